@@ -1,0 +1,26 @@
+import type { MonoAudio } from '@/features/rhythm/types';
+
+export type AudioProblem = 'unsupportedFormat' | 'unreadable' | 'protected' | 'tooLarge' | 'tooShort';
+
+export class AudioError extends Error {
+  constructor(readonly problem: AudioProblem) {
+    super(problem);
+  }
+}
+
+export interface SongFile {
+  /** A `file://` URI on phones, a `blob:` URL in the browser, a path in Node. */
+  readonly uri: string;
+  /** The name that the player knows it by. A picked copy's URI has a generated one. */
+  readonly name: string;
+}
+
+export interface DecodedAudio extends MonoAudio {
+  /** The length of the whole file, of which `samples` may hold only the start. */
+  readonly durationSec: number;
+}
+
+export interface AudioDecoder {
+  /** Rejects when the file cannot be decoded, with an `AudioError` where the cause is known. */
+  decode(uri: string, maxSeconds?: number, signal?: AbortSignal): Promise<DecodedAudio>;
+}
