@@ -1,0 +1,32 @@
+import { midiAddress } from './midi';
+import { createIdMaker, nameKey, patternKey } from './pattern-id';
+import type { Catalog, CatalogFolder, Pattern, PatternFacts } from './types';
+
+export interface ListedFolder {
+  readonly name: string;
+  readonly songs: readonly { readonly name: string; readonly facts: PatternFacts | null }[];
+}
+
+/** Gives folders and songs, listed in pedal order, their ids and addresses. */
+export function buildCatalog(source: Catalog['source'], listed: readonly ListedFolder[]): Catalog {
+  const makeFolderId = createIdMaker();
+  const makePatternId = createIdMaker();
+  const folders: CatalogFolder[] = [];
+  const patterns: Pattern[] = [];
+  for (const { name: folder, songs } of listed) {
+    const folderId = makeFolderId(nameKey(folder));
+    const folderNumber = folders.length + 1;
+    folders.push({ id: folderId, name: folder, number: folderNumber, songCount: songs.length });
+    songs.forEach(({ name, facts }, index) =>
+      patterns.push({
+        ...(facts ?? { role: 'unread' }),
+        id: makePatternId(patternKey(folder, name)),
+        name,
+        folder,
+        folderId,
+        ...midiAddress({ folderNumber, songNumber: index + 1 }),
+      }),
+    );
+  }
+  return { source, folders, patterns };
+}
