@@ -1,0 +1,66 @@
+import { LOUDEST_DIGIT } from './bar';
+import { readTimeSig, type TimeSignature } from './time-signature';
+import type { Bar } from './types';
+
+/**
+ * Bars are compared as written, not as timed, so that the "and" of a straight beat meets the "and" of a
+ * shuffle and the third eighth of a compound beat.
+ */
+export const SLOTS_PER_BEAT = 6;
+const SLOT_OF_SIXTEENTH = [0, 2, 4, 5];
+
+/** Beats that a drummer knows by name, and would swap for no other. */
+export type NamedBeat = 'oneDrop' | 'fourOnTheFloor';
+
+export interface DrumLine {
+  /** The loudness in each slot, scaled to a vector of length 1. */
+  readonly levels: readonly number[];
+  /** The slots that sound. */
+  readonly hits: readonly number[];
+}
+
+export interface Figure {
+  readonly signature: TimeSignature;
+  readonly kick: DrumLine;
+  readonly snare: DrumLine;
+  readonly name: NamedBeat | null;
+}
+
+function toSlots(accents: string, { family, beats }: TimeSignature): number[] {
+  const slots = new Array<number>(Math.ceil(beats) * SLOTS_PER_BEAT).fill(0);
+  for (let digit = 0; digit < accents.length; digit++) {
+    const slot = family === 'compound' ? digit : (digit >> 2) * SLOTS_PER_BEAT + SLOT_OF_SIXTEENTH[digit & 3];
+    if (slot < slots.length) slots[slot] = Number(accents[digit]) / LOUDEST_DIGIT;
+  }
+  return slots;
+}
+
+function toLine(slots: readonly number[]): DrumLine {
+  const length = Math.hypot(...slots) || 1;
+  const hits: number[] = [];
+  for (let slot = 0; slot < slots.length; slot++) if (slots[slot] > 0) hits.push(slot);
+  return { levels: slots.map((level) => level / length), hits };
+}
+
+const isOnBeat = (_: number, slot: number) => slot % SLOTS_PER_BEAT === 0;
+
+function nameBeat(kickSlots: readonly number[], snareSlots: readonly number[]): NamedBeat | null {
+  if (kickSlots.some((level, slot) => level > 0.5 && !isOnBeat(level, slot))) return null;
+  const kick = kickSlots.filter(isOnBeat);
+  const snare = snareSlots.filter(isOnBeat);
+  if (kick.every((level) => level > 0.6)) return 'fourOnTheFloor';
+  // Any beat may be the first, so a one drop shows only in kick and snare landing together, then resting.
+  const drop = kick.findIndex((level, beat) => level > 0.6 && snare[beat] > 0.5);
+  const restsBetween = kick.every(
+    (level, beat) => (beat - drop) % 2 === 0 || Math.max(level, snare[beat]) < 0.5,
+  );
+  return drop >= 0 && restsBetween ? 'oneDrop' : null;
+}
+
+export function toFigure({ timeSig, kickAccents, snareAccents }: Omit<Bar, 'swingUnit'>): Figure {
+  const signature = readTimeSig(timeSig);
+  const kick = toSlots(kickAccents, signature);
+  const snare = toSlots(snareAccents, signature);
+  const name = signature.family === 'duple' && signature.beats > 1 ? nameBeat(kick, snare) : null;
+  return { signature, kick: toLine(kick), snare: toLine(snare), name };
+}
