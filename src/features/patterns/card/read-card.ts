@@ -1,0 +1,136 @@
+import type { ListedFolder } from '../build-catalog';
+import { MIDI_VALUES } from '../midi';
+import { parseCardIndex, type IndexEntry } from './card-index';
+import { songFacts } from './song-facts';
+import { parseSongFile } from './song-file';
+import type { Card, CardDirectory, CardEntry, CardFailure, CardReadOptions } from './types';
+
+export const MAX_CARD_SONGS = 10_000;
+export const MAX_CARD_FOLDERS = 2000;
+
+const INDEX_NAME = 'config.csv';
+const SONGS_FOLDER = 'songs';
+/** The largest file on a real card of 2,584 songs is 68 kB. */
+const MAX_FILE_BYTES = 2_000_000;
+/** How long the reader may hold the thread before the screen gets a turn. */
+const SLICE_MS = 16;
+
+type Listing = ReadonlyMap<string, CardEntry>;
+
+interface IndexedFolder {
+  readonly name: string;
+  readonly listing: Listing;
+  readonly songs: readonly IndexEntry[];
+}
+
+/** Ends the reading, from any depth, with the reason to give. */
+class Refusal {
+  constructor(readonly failure: Omit<CardFailure, 'ok'>) {}
+}
+
+async function list(entry: CardDirectory | CardEntry | undefined): Promise<Listing | null> {
+  if (entry === undefined || !('list' in entry)) return null;
+  return new Map((await entry.list()).map((child) => [child.name.toLowerCase(), child]));
+}
+
+async function readBytes(entry: CardEntry | undefined): Promise<Uint8Array | null> {
+  if (entry === undefined || !('open' in entry)) return null;
+  const file = await entry.open();
+  return file.size > MAX_FILE_BYTES ? null : new Uint8Array(await file.arrayBuffer());
+}
+
+async function readIndex(listing: Listing): Promise<IndexEntry[] | null> {
+  const bytes = await readBytes(listing.get(INDEX_NAME));
+  return bytes && parseCardIndex(bytes);
+}
+
+/** Lets the screen draw now and then, and stops when the player has cancelled. */
+function createPacer(signal: AbortSignal | undefined): () => Promise<void> {
+  let sliceStart = Date.now();
+  return async () => {
+    if (Date.now() - sliceStart > SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStart = Date.now();
+    }
+    if (signal?.aborted) throw new Refusal({ problem: 'cancelled' });
+  };
+}
+
+async function readFolderIndex(picked: CardDirectory): Promise<{ listing: Listing; entries: IndexEntry[] }> {
+  const top = await list(picked);
+  const songsFolder = await list(top?.get(SONGS_FOLDER));
+  const listing = songsFolder ?? top;
+  if (!listing?.has(INDEX_NAME)) {
+    const holdsCardFolders = [...(listing?.keys() ?? [])].some((name) => /^[0-9a-f]{8}$/.test(name));
+    throw new Refusal({ problem: songsFolder && holdsCardFolders ? 'damagedIndex' : 'notACard' });
+  }
+  const entries = await readIndex(listing);
+  if (entries === null) throw new Refusal({ problem: 'damagedIndex' });
+  if (entries.length > MAX_CARD_FOLDERS) throw new Refusal({ problem: 'tooManySongs' });
+  // DRUMSETS, PLAYLISTS and a single song folder have a config.csv too, but it lists files.
+  if (entries.some(({ storedName }) => storedName.includes('.'))) throw new Refusal({ problem: 'notACard' });
+  return { listing, entries };
+}
+
+/** Reads every index before any song, so that a card is refused quickly or not at all. */
+async function readIndexes(picked: CardDirectory, pace: () => Promise<void>): Promise<IndexedFolder[]> {
+  const { listing: root, entries } = await readFolderIndex(picked);
+  const folders: IndexedFolder[] = [];
+  let songCount = 0;
+  for (const { storedName, name } of entries) {
+    await pace();
+    const listing = (await list(root.get(storedName))) ?? new Map<string, CardEntry>();
+    const holdsSongs = [...listing.keys()].some((file) => file.endsWith('.bbs') && !file.startsWith('._'));
+    // A folder with nothing in it still holds its place on the pedal.
+    const songs = holdsSongs || listing.has(INDEX_NAME) ? await readIndex(listing) : [];
+    if (songs === null || (holdsSongs && songs.length === 0))
+      throw new Refusal({ problem: 'damagedIndex', folder: name });
+    songCount += songs.length;
+    if (songCount > MAX_CARD_SONGS) throw new Refusal({ problem: 'tooManySongs' });
+    folders.push({ name, listing, songs });
+  }
+  if (songCount === 0) throw new Refusal({ problem: 'noSongs' });
+  return folders;
+}
+
+async function readSongs(picked: CardDirectory, { signal, onProgress }: CardReadOptions): Promise<Card> {
+  const pace = createPacer(signal);
+  const indexed = await readIndexes(picked, pace);
+  const listedCount = indexed.reduce((sum, { songs }) => sum + songs.length, 0);
+  const total = indexed.reduce((sum, { songs }) => sum + Math.min(songs.length, MIDI_VALUES), 0);
+  const folders: ListedFolder[] = [];
+  let done = 0;
+  let unreadCount = 0;
+  onProgress?.({ done, total });
+  for (const { name: folder, listing, songs: listed } of indexed) {
+    const songs: ListedFolder['songs'][number][] = [];
+    for (const { storedName, name } of listed.slice(0, MIDI_VALUES)) {
+      const bytes = await readBytes(listing.get(storedName)).catch(async () => {
+        // One bad file is kept as unread, but if the index fails too, the card has been pulled out.
+        await readIndex(listing);
+        return null;
+      });
+      const file = bytes && parseSongFile(bytes);
+      if (file === null) unreadCount++;
+      songs.push({ name, facts: songFacts(folder, name, file) });
+      await pace();
+    }
+    folders.push({ name: folder, songs });
+    done += songs.length;
+    if (songs.length > 0) onProgress?.({ done, total });
+  }
+  await pace();
+  return { folders, unreadCount, unaddressableCount: listedCount - total };
+}
+
+/** Reads an SD card, given its top folder or its SONGS folder. */
+export async function readCard(
+  picked: CardDirectory,
+  options: CardReadOptions = {},
+): Promise<{ readonly ok: true; readonly card: Card } | CardFailure> {
+  try {
+    return { ok: true, card: await readSongs(picked, options) };
+  } catch (error) {
+    return { ok: false, ...(error instanceof Refusal ? error.failure : { problem: 'unreadable' }) };
+  }
+}

@@ -1,0 +1,48 @@
+import { SIXTEENTH_HATS_PER_QUARTER } from '../apply-correction';
+import { findBundledPattern } from '../catalog';
+import { patternFactsSchema } from '../facts-schema';
+import { PEDAL_MAX_BPM, PEDAL_MIN_BPM } from '../pedal-tempo';
+import type { PatternFacts } from '../types';
+import { measureLoop } from './measure-loop';
+import type { SongFile } from './song-file';
+
+/** The pedal stores no tempo range, so it is estimated from the default, as for the bundled catalog. */
+const SLOWEST_SHARE = 0.75;
+const FASTEST_SHARE = 1.35;
+/** A main loop longer than this is a whole song, played through with one press. */
+const LONGEST_LOOP_BARS = 24;
+const SOUND_CHECK = /metronome|sound ?check|version check|test (beats|drumset)|drumset v\d/i;
+
+const toPedalStep = (bpm: number) =>
+  Math.min(PEDAL_MAX_BPM, Math.max(PEDAL_MIN_BPM, Math.round(bpm / 5) * 5));
+
+function guessRole(folder: string, name: string, { loop, hasAutopilot }: SongFile): PatternFacts['role'] {
+  if (loop.hits.length === 0 || SOUND_CHECK.test(`${folder}/${name}`)) return 'utility';
+  return hasAutopilot || loop.bars > LONGEST_LOOP_BARS ? 'song' : 'groove';
+}
+
+/** What the file says, and what only the bundled catalog knows: the song's role and how it is used. */
+export function songFacts(folder: string, name: string, file: SongFile | null): PatternFacts | null {
+  const bundled = findBundledPattern(folder, name);
+  if (file === null) return bundled ? patternFactsSchema.parse(bundled) : null;
+
+  const { defaultBpm, kit, parts, hasIntro, hasOutro } = file;
+  const measured = measureLoop(file.loop);
+  const isSixteenth = measured.hatsPerQuarter >= SIXTEENTH_HATS_PER_QUARTER || /16th/i.test(name);
+  // Players often save their own default tempo over a factory song, which does not narrow its use.
+  const known = bundled?.timeSig === measured.timeSig ? bundled : undefined;
+  return {
+    ...measured,
+    groove: isSixteenth ? 'sixteenth' : 'eighth',
+    feel: measured.swingUnit === null ? 'straight' : 'swing',
+    bpmMin: Math.min(toPedalStep(defaultBpm * SLOWEST_SHARE), known?.bpmMin ?? Infinity),
+    bpmMax: Math.max(toPedalStep(defaultBpm * FASTEST_SHARE), known?.bpmMax ?? 0),
+    defaultBpm,
+    role: bundled?.role ?? guessRole(folder, name, file),
+    listedSongs: bundled?.listedSongs ?? 0,
+    kit,
+    parts,
+    hasIntro,
+    hasOutro,
+  };
+}
