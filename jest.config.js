@@ -1,11 +1,25 @@
-const moduleNameMapper = { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' };
+const fake = (name) => `<rootDir>/test/support/phone/${name}.ts`;
+
+const shared = {
+  moduleNameMapper: {
+    '^@/assets/(.*)$': '<rootDir>/assets/$1',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^(expo-(?:crypto|document-picker|file-system|secure-store))$': fake('$1'),
+    '^@react-native-async-storage/async-storage$': fake('async-storage'),
+    '^@react-native-community/netinfo$': fake('netinfo'),
+    '^react-native-cloud-storage$': fake('cloud-storage'),
+  },
+  setupFilesAfterEnv: [fake('clean-up')],
+};
 
 const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/{src,test}/**/*.phone.test.{ts,tsx}'],
-  moduleNameMapper,
-  transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@?tamagui|@shopify|standard-navigation))'],
+  ...shared,
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@?tamagui|@shopify|standard-navigation))',
+  ],
 });
 
 module.exports = {
@@ -16,7 +30,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,cli,bench,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
-      moduleNameMapper,
+      ...shared,
       // Reading a global across Jest's sandbox makes signal processing many times slower.
       sandboxInjectedGlobals: ['Math'],
     },

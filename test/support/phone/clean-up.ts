@@ -1,0 +1,3 @@
+import { removeTempFolders } from './device';
+
+afterAll(removeTempFolders);
