@@ -4,7 +4,6 @@ import type { PatternFacts } from '@/features/patterns/types';
 
 export interface SongFileOptions extends Partial<PatternFacts> {
   readonly bars?: number;
-  readonly autopilot?: boolean;
   /** How far, in ticks, hits stray from the grid, as when a loop is played by hand. */
   readonly looseness?: number;
 }
@@ -52,7 +51,7 @@ export function songFileBytes(options: SongFileOptions = {}): Uint8Array<ArrayBu
 
   write(0, 'BBSF');
   bytes[4] = 1;
-  put(32, 32, 112, SONG, TRACK_DATA, TRACK_NAMES, TRACK_INDEX, options.autopilot ? TRACK_NAMES : 0);
+  put(32, 32, 112, SONG, TRACK_DATA, TRACK_NAMES, TRACK_INDEX);
   put(72, 80, 256, 3296, 64, 32, bytes.length - TRACK_DATA);
   write(112 + 40, options.kit ?? 'Standard');
   write(TRACK_NAMES, SOURCE_PATH);

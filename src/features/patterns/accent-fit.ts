@@ -1,8 +1,8 @@
 import { SLOTS_PER_BEAT, type DrumLine, type Figure } from './figure';
 
 const KICK_WEIGHT = 0.55;
-/** A dance pattern keeps its backbeat in claps, which the snare digits leave out. */
-const UNWRITTEN_BACKBEAT = 0.95;
+/** A dance pattern's first part is kick and hats alone, which clashes with no snare. */
+const KICK_ALONE = 0.95;
 /** The share of the fit that a named beat settles by its name alone. */
 const NAME_WEIGHT = 0.4;
 
@@ -43,10 +43,10 @@ export function accentFit(song: Figure, pattern: Figure): AccentFit {
   let turn = 0;
   if (!beatsAlign(song, pattern)) return { fit, turn };
   const sameName = song.name !== null && song.name === pattern.name;
-  const claps = sameName && pattern.snare.hits.length === 0 && song.snare.hits.length > 0;
+  const kickAlone = sameName && pattern.snare.hits.length === 0 && song.snare.hits.length > 0;
   for (let beat = 0; beat < song.signature.beats; beat++) {
     const shift = beat * SLOTS_PER_BEAT;
-    const snare = claps ? UNWRITTEN_BACKBEAT : likeness(song.snare, pattern.snare, shift);
+    const snare = kickAlone ? KICK_ALONE : likeness(song.snare, pattern.snare, shift);
     const turned = KICK_WEIGHT * likeness(song.kick, pattern.kick, shift) + (1 - KICK_WEIGHT) * snare;
     if (turned > fit + 1e-9) {
       fit = turned;

@@ -1,3 +1,5 @@
+import { plainLine, shorten } from '@/lib/plain-text';
+
 export interface IndexEntry {
   /** The folder's or file's name on the card, in lower case, since cards mix the cases. */
   readonly storedName: string;
@@ -8,10 +10,9 @@ const MAX_NAME_LENGTH = 120;
 
 /** Stored name, comma, position, full stop, name, and perhaps a tab and a MIDI id. */
 const ENTRY = /^([^,/\\\0]+),\s*(\d+)\.([^\t\0]*)(?:\t[^\0]*)?$/;
-const CONTROL_CHARACTERS = /[\x00-\x1f\x7f-\x9f]/g;
 
 export function cleanName(text: string): string {
-  return Array.from(text.replace(CONTROL_CHARACTERS, ' ').trim()).slice(0, MAX_NAME_LENGTH).join('');
+  return shorten(plainLine(text), MAX_NAME_LENGTH);
 }
 
 /**

@@ -5,15 +5,17 @@ import { readTimeSig } from '../time-signature';
 import type { Bar } from '../types';
 import type { Loop, LoopHit } from './song-file';
 
-// General MIDI drum notes.
+// General MIDI drum notes. The pedalled hat is left out: it marks beats, not their subdivision.
 const KICKS = [35, 36];
 const SNARES = [37, 38, 40];
-const HATS = [42, 44, 46, 51, 53, 59];
+const HATS = [42, 46, 51, 53, 59];
 
 /** Under this many hat hits a quarter, another drum keeps the time. */
 const FEWEST_HATS = 0.9;
 /** An offbeat this late in its pair swings, as in a song. */
 const SWING_FROM = 0.58;
+/** In quarter notes. */
+const SAME_STROKE = 1 / 16;
 
 export interface LoopMeasure extends Bar {
   readonly hatsPerQuarter: number;
@@ -22,48 +24,51 @@ export interface LoopMeasure extends Bar {
 const playedOn = (hits: readonly LoopHit[], notes: readonly number[]) =>
   hits.filter(({ note }) => notes.includes(note));
 
-/** Where the hits between `from` and `to` of each span fall. */
-function phasesWithin(hits: readonly LoopHit[], span: number, from: number, to: number): number[] {
-  return hits
-    .map(({ at }) => at / span - Math.floor(at / span))
-    .filter((phase) => phase >= from && phase < to);
-}
+const fraction = (value: number) => value - Math.floor(value);
 
-function swings(offbeats: number[], quarters: number): boolean {
-  return (
-    offbeats.length >= quarters / 8 && offbeats.sort((a, b) => a - b)[offbeats.length >> 1] >= SWING_FROM
-  );
-}
-
-function measureSwing(hits: readonly LoopHit[], quarters: number): SwingUnit | null {
-  if (swings(phasesWithin(hits, 1, 0.42, 0.72), quarters)) return 'eighth';
-  return swings(phasesWithin(hits, 1 / 2, 0.38, 0.8), quarters) ? 'sixteenth' : null;
-}
-
-/** Hits that land together, like a ride over a pedalled hat, are one stroke. */
-function countStrokes(hits: readonly LoopHit[]): number {
+/** When the hits sound, counting as one stroke those that land together or in a flam. */
+function strokeTimes(hits: readonly LoopHit[]): number[] {
   const times = hits.map(({ at }) => at).sort((a, b) => a - b);
-  return times.filter((at, index) => index === 0 || at - times[index - 1] > 1 / 12).length;
+  return times.filter((at, index) => index === 0 || at - times[index - 1] > SAME_STROKE);
+}
+
+/** Counts the strokes that fall within a stretch of each pair of notes, the pairs being `span` quarters long. */
+function countWithin(times: readonly number[], span: number, from: number, to: number): number {
+  return times.filter((at) => fraction(at / span) >= from && fraction(at / span) < to).length;
+}
+
+/** Late offbeats make swing when they are a habit, and not one roll or a burst of fast triplets. */
+function measureSwing(hits: readonly LoopHit[], quarters: number): SwingUnit | null {
+  const times = strokeTimes(hits);
+  const isHabit = (late: number, others: number) => late >= quarters / 4 && late >= 1.5 * others;
+  if (isHabit(countWithin(times, 1, SWING_FROM, 0.72), countWithin(times, 1, 0.42, SWING_FROM)))
+    return 'eighth';
+  const lateSixteenths = countWithin(times, 1 / 2, SWING_FROM, 0.8);
+  return isHabit(lateSixteenths, countWithin(times, 1 / 2, 0.25, SWING_FROM)) ? 'sixteenth' : null;
 }
 
 function measureHats(hits: readonly LoopHit[], quarters: number): number {
-  let strokes = countStrokes(playedOn(hits, HATS));
+  let strokes = strokeTimes(playedOn(hits, HATS)).length;
   if (strokes < FEWEST_HATS * quarters) {
     for (const note of new Set(hits.map((hit) => hit.note))) {
-      strokes = Math.max(strokes, countStrokes(playedOn(hits, [note])));
+      strokes = Math.max(strokes, strokeTimes(playedOn(hits, [note])).length);
     }
   }
   return Math.round((strokes / quarters) * 10) / 10;
 }
 
 function measureAccents(hits: readonly LoopHit[], positions: readonly number[], barQuarters: number): string {
-  const levels = positions.map(() => 0);
+  // A roll counts once, by its loudest stroke.
+  const loudestByStep = new Map<number, number>();
   for (const { at, velocity } of hits) {
-    const phase = at / barQuarters - Math.floor(at / barQuarters);
+    const phase = fraction(at / barQuarters);
     let digit = 0;
     while (digit < positions.length && phase > (positions[digit] + (positions[digit + 1] ?? 1)) / 2) digit++;
-    levels[digit % positions.length] += velocity;
+    const step = Math.floor(at / barQuarters) * positions.length + digit;
+    if (step >= 0) loudestByStep.set(step, Math.max(velocity, loudestByStep.get(step) ?? 0));
   }
+  const levels = positions.map(() => 0);
+  loudestByStep.forEach((velocity, step) => (levels[step % positions.length] += velocity));
   return toAccents(levels);
 }
 

@@ -1,3 +1,5 @@
+import { wait } from '@/lib/promises';
+
 import type { ListedFolder } from '../build-catalog';
 import { MIDI_VALUES } from '../midi';
 import { parseCardIndex, type IndexEntry } from './card-index';
@@ -49,7 +51,7 @@ function createPacer(signal: AbortSignal | undefined): () => Promise<void> {
   let sliceStart = Date.now();
   return async () => {
     if (Date.now() - sliceStart > SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await wait(0);
       sliceStart = Date.now();
     }
     if (signal?.aborted) throw new Refusal({ problem: 'cancelled' });

@@ -4,7 +4,7 @@ import { patternFactsSchema } from '../facts-schema';
 import { PEDAL_MAX_BPM, PEDAL_MIN_BPM } from '../pedal-tempo';
 import type { PatternFacts } from '../types';
 import { measureLoop } from './measure-loop';
-import type { SongFile } from './song-file';
+import type { Loop, SongFile } from './song-file';
 
 /** The pedal stores no tempo range, so it is estimated from the default, as for the bundled catalog. */
 const SLOWEST_SHARE = 0.75;
@@ -13,12 +13,18 @@ const FASTEST_SHARE = 1.35;
 const LONGEST_LOOP_BARS = 24;
 const SOUND_CHECK = /metronome|sound ?check|version check|test (beats|drumset)|drumset v\d/i;
 
+const ONE_PRESS = /autopilot|one.?press|\bOPB?\b/i;
+/** The maker's packs of covers are named like "Queen Style" and hold songs like "Bicycle Race- Queen". */
+const SONG_PACK = /\b(styles?|covers)\b/i;
+const TITLE_AND_ARTIST = /- ?[A-Z]/;
+
 const toPedalStep = (bpm: number) =>
   Math.min(PEDAL_MAX_BPM, Math.max(PEDAL_MIN_BPM, Math.round(bpm / 5) * 5));
 
-function guessRole(folder: string, name: string, { loop, hasAutopilot }: SongFile): PatternFacts['role'] {
+function guessRole(folder: string, name: string, loop: Loop): PatternFacts['role'] {
   if (loop.hits.length === 0 || SOUND_CHECK.test(`${folder}/${name}`)) return 'utility';
-  return hasAutopilot || loop.bars > LONGEST_LOOP_BARS ? 'song' : 'groove';
+  const isCover = SONG_PACK.test(folder) && TITLE_AND_ARTIST.test(name);
+  return isCover || ONE_PRESS.test(`${folder}/${name}`) || loop.bars > LONGEST_LOOP_BARS ? 'song' : 'groove';
 }
 
 /** What the file says, and what only the bundled catalog knows: the song's role and how it is used. */
@@ -27,7 +33,10 @@ export function songFacts(folder: string, name: string, file: SongFile | null): 
   if (file === null) return bundled ? patternFactsSchema.parse(bundled) : null;
 
   const { defaultBpm, kit, parts, hasIntro, hasOutro } = file;
-  const measured = measureLoop(file.loop);
+  // The factory's 12/8 loops are stored as pairs of 6/8 bars.
+  const isTwelveEight = file.loop.timeSig === '6/8' && name.includes('12/8') && file.loop.bars % 2 === 0;
+  const loop = isTwelveEight ? { ...file.loop, timeSig: '12/8', bars: file.loop.bars / 2 } : file.loop;
+  const measured = measureLoop(loop);
   const isSixteenth = measured.hatsPerQuarter >= SIXTEENTH_HATS_PER_QUARTER || /16th/i.test(name);
   // Players often save their own default tempo over a factory song, which does not narrow its use.
   const known = bundled?.timeSig === measured.timeSig ? bundled : undefined;
@@ -38,7 +47,7 @@ export function songFacts(folder: string, name: string, file: SongFile | null): 
     bpmMin: Math.min(toPedalStep(defaultBpm * SLOWEST_SHARE), known?.bpmMin ?? Infinity),
     bpmMax: Math.max(toPedalStep(defaultBpm * FASTEST_SHARE), known?.bpmMax ?? 0),
     defaultBpm,
-    role: bundled?.role ?? guessRole(folder, name, file),
+    role: bundled?.role ?? guessRole(folder, name, loop),
     listedSongs: bundled?.listedSongs ?? 0,
     kit,
     parts,

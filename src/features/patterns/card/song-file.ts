@@ -20,14 +20,12 @@ export interface SongFile {
   readonly parts: number;
   readonly hasIntro: boolean;
   readonly hasOutro: boolean;
-  /** Whether it steps through its parts by itself. */
-  readonly hasAutopilot: boolean;
   /** The first part's main loop. */
   readonly loop: Loop;
 }
 
 // Byte offsets in a .BBS file, which is little-endian throughout.
-const HEADER = { magic: 0, flags: 12, metadata: 36, song: 40, trackData: 44, trackIndex: 52, autopilot: 56 };
+const HEADER = { magic: 0, flags: 12, metadata: 36, song: 40, trackData: 44, trackIndex: 52 };
 const METADATA = { kit: 40, kitLength: 128 };
 const SONG = { bpm: 4, partCount: 8, intro: 32, outro: 128, parts: 224 };
 const PART = { mainLoop: 24, size: 96 };
@@ -97,7 +95,6 @@ function readSong(bytes: Uint8Array): SongFile | null {
       parts,
       hasIntro: trackOf(SONG.intro) >= 0,
       hasOutro: trackOf(SONG.outro) >= 0,
-      hasAutopilot: u32(HEADER.autopilot) !== 0,
       loop,
     }
   );

@@ -1,0 +1,27 @@
+import { readCard } from '@/features/patterns/card/read-card';
+import type { CardFailure, CardProblem, CardReadOptions } from '@/features/patterns/card/types';
+
+import { saveCard } from './card-store';
+import { pickCardFolder } from './pick-card-folder';
+import type { ImportedCard } from './stored-card';
+
+export type ImportProblem = CardProblem | 'notSaved';
+
+export type ImportOutcome =
+  | { readonly ok: true; readonly card: ImportedCard }
+  | (Omit<CardFailure, 'problem'> & { readonly problem: ImportProblem });
+
+/** Asks for the card's folder, reads it and puts it in use. On any problem the catalog stays as it was. */
+export async function importCard(options: CardReadOptions = {}): Promise<ImportOutcome> {
+  let folder;
+  try {
+    folder = await pickCardFolder();
+  } catch {
+    return { ok: false, problem: 'unreadable' };
+  }
+  if (folder === null) return { ok: false, problem: 'cancelled' };
+  const reading = await readCard(folder, options);
+  if (!reading.ok) return reading;
+  const card = { ...reading.card, importedAt: new Date().toISOString(), folderNumbers: {} };
+  return (await saveCard(card)) ? { ok: true, card } : { ok: false, problem: 'notSaved' };
+}
