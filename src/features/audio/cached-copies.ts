@@ -1,0 +1,4 @@
+// The browser's twin. Its picker makes no copy, only a URL that ends with the page.
+export const discardCopy = (uri: string) => URL.revokeObjectURL(uri);
+
+export const discardLeftoverCopies = () => {};
