@@ -1,4 +1,5 @@
 import { LOUDEST_DIGIT } from './bar';
+import { memoize } from './memoize';
 import { readTimeSig, type TimeSignature } from './time-signature';
 import type { Bar } from './types';
 
@@ -64,3 +65,5 @@ export function toFigure({ timeSig, kickAccents, snareAccents }: Omit<Bar, 'swin
   const name = signature.family === 'duple' && signature.beats > 1 ? nameBeat(kick, snare) : null;
   return { signature, kick: toLine(kick), snare: toLine(snare), name };
 }
+
+export const figureOf = memoize((pattern: Bar) => toFigure(pattern), new WeakMap());

@@ -1,14 +1,14 @@
 import type { Rhythm, SongTimeSig } from '@/features/rhythm/types';
 
-import { accentFit } from './accent-fit';
+import { accentFit, weighName } from './accent-fit';
 import { songBar } from './bar';
-import { toFigure, type Figure } from './figure';
-import type { MeterFamily } from './time-signature';
+import { figureOf, toFigure, type Figure } from './figure';
+import { readTimeSig } from './time-signature';
 import type { KnownPattern } from './types';
 
-const METER_MATCH = { sameMeter: 1, tripletKin: 0.8, waltzKin: 0.6, otherMeter: 0 };
-const OTHER_SWING = 0.5;
-const TRIPLETS_FOR_SWING = 0.4;
+const METER_MATCH = { sameMeter: 1, tripletKin: 0.85, waltzKin: 0.6, otherMeter: 0 };
+const OTHER_SWING = 0.35;
+const TRIPLETS_FOR_SWING = 0.5;
 const TEMPO_FALLOFF_BPM = 20;
 
 const GROOVE_FLOOR = 0.3;
@@ -43,8 +43,8 @@ export interface Matches {
   readonly groove: number;
   readonly feel: number;
   readonly tempo: number;
-  /** The fit to the heard accents, or to a plain beat where no drums were heard. */
-  readonly accents: number;
+  /** The fit to the heard accents, or to a plain beat where no drums were heard. Null if not compared. */
+  readonly accents: number | null;
 }
 
 const clampToUnit = (value: number) => Math.min(1, Math.max(0, value));
@@ -62,7 +62,8 @@ export function profileSong(rhythm: Rhythm): SongProfile {
   };
 }
 
-function kinshipOf(song: SongProfile, pattern: KnownPattern, family: MeterFamily): MeterKinship {
+function kinshipOf(song: SongProfile, pattern: KnownPattern): MeterKinship {
+  const { family } = readTimeSig(pattern.timeSig);
   const songFamily = song.heard.signature.family;
   if (family === songFamily) return 'sameMeter';
   if (family !== 'compound' && songFamily !== 'compound') return 'otherMeter';
@@ -81,33 +82,37 @@ function tempoFit(pedalBpm: number, { bpmMin, bpmMax }: KnownPattern): number {
   return clampToUnit(1 - Math.max(bpmMin - pedalBpm, pedalBpm - bpmMax) / TEMPO_FALLOFF_BPM);
 }
 
-function accentsMatch({ heard, plain, trust }: SongProfile, figure: Figure): number {
-  const heardFit = trust > 0 ? accentFit(heard, figure).fit : 0;
+function accentsMatch({ heard, plain, trust }: SongProfile, pattern: KnownPattern): number {
+  const figure = figureOf(pattern);
+  const heardFit = trust > 0 ? weighName(accentFit(heard, figure).fit, heard, figure, pattern) : 0;
   const plainFit = trust < 1 ? accentFit(plain, figure).fit : 0;
   return trust * heardFit + (1 - trust) * plainFit;
 }
 
 function grooveMatch(accents: number, { listedSongs }: KnownPattern): number {
-  const use = clampToUnit(Math.log1p(listedSongs) / Math.log1p(MOST_LISTED_SONGS));
+  const use = Math.min(1, Math.log1p(listedSongs) / Math.log1p(MOST_LISTED_SONGS));
   return GROOVE_FLOOR + GROOVE_ACCENTS * accents ** FIT_CONTRAST + GROOVE_USE * use;
 }
 
+/** Comparing the accents is the costly part, so `assumedAccents` can stand in for it to bound a score. */
 export function gradeMatches(
   song: SongProfile,
   pattern: KnownPattern,
-  figure: Figure,
   pedalBpm: number,
+  assumedAccents?: number,
 ): Matches {
   const tempo = tempoFit(pedalBpm, pattern);
   // A sound check or another song's arrangement is no beat to play along with, in any meter or feel.
   if (pattern.role !== 'groove')
-    return { kinship: 'otherMeter', meter: 0, groove: 0, feel: 0, tempo, accents: 0 };
-  const kinship = kinshipOf(song, pattern, figure.signature.family);
-  const accents = kinship === 'otherMeter' ? 0 : accentsMatch(song, figure);
+    return { kinship: 'otherMeter', meter: 0, groove: 0, feel: 0, tempo, accents: null };
+  const kinship = kinshipOf(song, pattern);
+  const sameGroove = pattern.groove === song.rhythm.groove;
+  const comparable = sameGroove && (kinship === 'sameMeter' || kinship === 'tripletKin');
+  const accents = comparable ? (assumedAccents ?? accentsMatch(song, pattern)) : null;
   return {
     kinship,
     meter: METER_MATCH[kinship],
-    groove: pattern.groove === song.rhythm.groove ? grooveMatch(accents, pattern) : 0,
+    groove: sameGroove ? grooveMatch(accents ?? 0, pattern) : 0,
     feel: feelMatch(song.rhythm, pattern, kinship),
     tempo,
     accents,

@@ -1,10 +1,10 @@
 import type { Rhythm } from '@/features/rhythm/types';
 
-import { toFigure, type Figure } from './figure';
 import { gradeMatches, profileSong, scoreOf } from './matches';
+import { memoize } from './memoize';
 import { pedalBpm } from './pedal-tempo';
 import { explain, type Reason } from './reasons';
-import type { Catalog, KnownPattern, Pattern } from './types';
+import type { Catalog, Pattern } from './types';
 
 export interface RankItem {
   readonly pattern: Pattern;
@@ -16,21 +16,6 @@ export interface RankItem {
 
 type Standing = Omit<RankItem, 'reasons'>;
 
-function remember<Key, Value>(
-  cache: Pick<Map<Key, Value>, 'get'> & { set(key: Key, value: Value): unknown },
-  key: Key,
-  make: () => Value,
-): Value {
-  const known = cache.get(key);
-  if (known !== undefined) return known;
-  const value = make();
-  cache.set(key, value);
-  return value;
-}
-
-const figures = new WeakMap<KnownPattern, Figure>();
-const figureOf = (pattern: KnownPattern) => remember(figures, pattern, () => toFigure(pattern));
-
 function distanceToDefault({ pattern, pedalBpm }: Standing): number {
   return pattern.role === 'unread' ? Number.MAX_SAFE_INTEGER : Math.abs(pedalBpm - pattern.defaultBpm);
 }
@@ -39,26 +24,38 @@ function compare(a: Standing, b: Standing): number {
   return b.score - a.score || distanceToDefault(a) - distanceToDefault(b);
 }
 
+const pedalTempos = (rhythm: Rhythm) => memoize((timeSig: string) => pedalBpm(rhythm, timeSig));
+
 /** Every pattern of the catalog by falling score, then by distance to its default tempo, then in card order. */
 export function rankPatterns(rhythm: Rhythm, catalog: Catalog): RankItem[] {
   const song = profileSong(rhythm);
-  const tempos = new Map<string, number>();
+  const tempoIn = pedalTempos(rhythm);
   const items = catalog.patterns.map((pattern): RankItem => {
-    const timeSig = pattern.role === 'unread' ? rhythm.timeSig : pattern.timeSig;
-    const tempo = remember(tempos, timeSig, () => pedalBpm(rhythm, timeSig));
-    if (pattern.role === 'unread') return { pattern, score: 0, reasons: ['unread'], pedalBpm: tempo };
-    const figure = figureOf(pattern);
-    const matches = gradeMatches(song, pattern, figure, tempo);
+    if (pattern.role === 'unread')
+      return { pattern, score: 0, reasons: ['unread'], pedalBpm: tempoIn(rhythm.timeSig) };
+    const tempo = tempoIn(pattern.timeSig);
+    const matches = gradeMatches(song, pattern, tempo);
     return {
       pattern,
       score: scoreOf(matches),
-      reasons: explain(song, pattern, figure, matches, tempo),
+      reasons: explain(song, pattern, matches, tempo),
       pedalBpm: tempo,
     };
   });
   return items.sort(compare);
 }
 
+/** The first of `rankPatterns`, without grading in full the patterns that could not beat the best so far. */
 export function topPattern(rhythm: Rhythm, catalog: Catalog): Pattern {
-  return rankPatterns(rhythm, catalog)[0].pattern;
+  const song = profileSong(rhythm);
+  const tempoIn = pedalTempos(rhythm);
+  let best: Standing | null = null;
+  for (const pattern of catalog.patterns) {
+    if (pattern.role === 'unread') continue;
+    const tempo = tempoIn(pattern.timeSig);
+    if (best && scoreOf(gradeMatches(song, pattern, tempo, 1)) < best.score) continue;
+    const standing = { pattern, score: scoreOf(gradeMatches(song, pattern, tempo)), pedalBpm: tempo };
+    if (!best || compare(standing, best) < 0) best = standing;
+  }
+  return best?.pattern ?? catalog.patterns[0];
 }

@@ -1,4 +1,4 @@
-import type { Figure } from './figure';
+import { figureOf } from './figure';
 import type { Matches, SongProfile } from './matches';
 import type { KnownPattern } from './types';
 
@@ -50,12 +50,12 @@ export function isMiss(reason: Reason): boolean {
 
 function accentReason(
   { heard, trust }: SongProfile,
-  figure: Figure,
-  { accents, kinship }: Matches,
+  pattern: KnownPattern,
+  { accents }: Matches,
 ): Reason | null {
-  if (kinship === 'otherMeter' || kinship === 'waltzKin') return null;
+  if (accents === null) return null;
   if (trust < 0.5) return accents >= CLOSE_ACCENTS ? 'plainBeat' : null;
-  if (heard.name !== null && heard.name === figure.name) return heard.name;
+  if (heard.name !== null && heard.name === figureOf(pattern).name) return heard.name;
   if (accents >= CLOSE_ACCENTS) return accents >= SAME_ACCENTS ? 'sameAccents' : 'closeAccents';
   return accents < OTHER_ACCENTS ? 'otherAccents' : null;
 }
@@ -86,7 +86,6 @@ function tempoReason(pedalBpm: number, { bpmMin, bpmMax }: KnownPattern): Reason
 export function explain(
   song: SongProfile,
   pattern: KnownPattern,
-  figure: Figure,
   matches: Matches,
   pedalBpm: number,
 ): Reason[] {
@@ -94,7 +93,7 @@ export function explain(
   const matched: Reason[] = [];
   const missed: Reason[] = [];
   const add = (reason: Reason | null) => reason && (isMiss(reason) ? missed : matched).push(reason);
-  add(accentReason(song, figure, matches));
+  add(accentReason(song, pattern, matches));
   add(matches.kinship);
   add(grooveReason(song, pattern));
   add(feelReason(song, pattern, matches));

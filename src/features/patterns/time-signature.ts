@@ -1,3 +1,5 @@
+import { memoize } from './memoize';
+
 /** Beats in twos (4/4, 2/4), in threes (3/4), split in three (6/8, 12/8), or none of these. */
 export type MeterFamily = 'duple' | 'triple' | 'compound' | 'odd';
 
@@ -18,10 +20,10 @@ function familyOf(numerator: number, denominator: number): MeterFamily {
   return denominator === 8 ? 'compound' : 'triple';
 }
 
-export function readTimeSig(timeSig: string): TimeSignature {
+export const readTimeSig = memoize((timeSig: string): TimeSignature => {
   const [numerator, denominator] = timeSig.split('/').map(Number);
   const family = familyOf(numerator, denominator);
   const quartersPerBeat = family === 'compound' ? 1.5 : 1;
   const sixteenths = (numerator * 16) / denominator;
   return { family, beats: sixteenths / 4 / quartersPerBeat, sixteenths, quartersPerBeat };
-}
+});

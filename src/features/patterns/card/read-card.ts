@@ -1,4 +1,4 @@
-import { wait } from '@/lib/promises';
+import { createPacer, type Pace } from '@/features/audio/pacer';
 
 import type { ListedFolder } from '../build-catalog';
 import { MIDI_VALUES } from '../midi';
@@ -14,8 +14,6 @@ const INDEX_NAME = 'config.csv';
 const SONGS_FOLDER = 'songs';
 /** The largest file on a real card of 2,584 songs is 68 kB. */
 const MAX_FILE_BYTES = 2_000_000;
-/** How long the reader may hold the thread before the screen gets a turn. */
-const SLICE_MS = 16;
 
 type Listing = ReadonlyMap<string, CardEntry>;
 
@@ -46,18 +44,6 @@ async function readIndex(listing: Listing): Promise<IndexEntry[] | null> {
   return bytes && parseCardIndex(bytes);
 }
 
-/** Lets the screen draw now and then, and stops when the player has cancelled. */
-function createPacer(signal: AbortSignal | undefined): () => Promise<void> {
-  let sliceStart = Date.now();
-  return async () => {
-    if (Date.now() - sliceStart > SLICE_MS) {
-      await wait(0);
-      sliceStart = Date.now();
-    }
-    if (signal?.aborted) throw new Refusal({ problem: 'cancelled' });
-  };
-}
-
 async function readFolderIndex(picked: CardDirectory): Promise<{ listing: Listing; entries: IndexEntry[] }> {
   const top = await list(picked);
   const songsFolder = await list(top?.get(SONGS_FOLDER));
@@ -75,7 +61,7 @@ async function readFolderIndex(picked: CardDirectory): Promise<{ listing: Listin
 }
 
 /** Reads every index before any song, so that a card is refused quickly or not at all. */
-async function readIndexes(picked: CardDirectory, pace: () => Promise<void>): Promise<IndexedFolder[]> {
+async function readIndexes(picked: CardDirectory, pace: Pace): Promise<IndexedFolder[]> {
   const { listing: root, entries } = await readFolderIndex(picked);
   const folders: IndexedFolder[] = [];
   let songCount = 0;
@@ -133,6 +119,7 @@ export async function readCard(
   try {
     return { ok: true, card: await readSongs(picked, options) };
   } catch (error) {
+    if (options.signal?.aborted) return { ok: false, problem: 'cancelled' };
     return { ok: false, ...(error instanceof Refusal ? error.failure : { problem: 'unreadable' }) };
   }
 }
