@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { analysisIdSchema, analysisSchema, type Analysis } from '@/features/history/analysis-record';
+import { portableChoicesSchema, type PortableChoices } from '@/features/settings/settings';
+import { FORMAT, formatSchema, parseJson } from '@/lib/stored-data';
+
+import type { FileProblem } from './backup-problem';
+
+export const APP_MARK = 'beatbuddy-patterns';
+export const MAX_BACKUP_MB = 100;
+
+export interface Backup {
+  readonly settings: PortableChoices;
+  /** Songs that were deleted, so that an older file does not bring them back. */
+  readonly purgedIds: readonly string[];
+  readonly analyses: readonly Analysis[];
+}
+
+export type BackupReading =
+  { readonly ok: true; readonly backup: Backup } | { readonly ok: false; readonly problem: FileProblem };
+
+const headSchema = z.object({ app: z.literal(APP_MARK), format: z.number().catch(0) });
+
+const backupSchema = z.object({
+  format: formatSchema,
+  settings: portableChoicesSchema,
+  purgedIds: z.array(analysisIdSchema),
+  analyses: z.array(analysisSchema),
+});
+
+const OPENING = `{"app":"${APP_MARK}"`;
+
+export const serializeBackup = ({ settings, purgedIds, analyses }: Backup) =>
+  JSON.stringify({ app: APP_MARK, format: FORMAT, settings, purgedIds, analyses });
+
+function opensAsOurs(text: string): boolean {
+  return OPENING.startsWith(text.slice(0, 200).replace(/\s/g, '').slice(0, OPENING.length));
+}
+
+export function parseBackup(text: string): BackupReading {
+  // Trimming also takes off a byte order mark.
+  const json = parseJson(text.trim());
+  const head = headSchema.safeParse(json).data;
+  if (!head) return { ok: false, problem: opensAsOurs(text) ? 'damaged' : 'foreign' };
+  if (head.format > FORMAT) return { ok: false, problem: 'newerFormat' };
+  const backup = backupSchema.safeParse(json).data;
+  return backup ? { ok: true, backup } : { ok: false, problem: 'damaged' };
+}
