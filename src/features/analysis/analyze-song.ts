@@ -1,6 +1,6 @@
 import { problemWithName } from '@/features/audio/file-name';
 import { MAX_SECONDS, MIN_SECONDS } from '@/features/audio/limits';
-import { createPacer } from '@/features/audio/pacer';
+import { createPacer } from '@/lib/pacer';
 import { AudioError, type AudioDecoder, type SongFile } from '@/features/audio/types';
 import { analyzeRhythm } from '@/features/rhythm/analyze-rhythm';
 import type { MonoAudio, RhythmOutcome, RhythmStage } from '@/features/rhythm/types';

@@ -34,7 +34,7 @@ export const audioDecoder = createDecoder({
 
   async decode(clip, source) {
     // The library picks its decoder by the extension alone.
-    const file = new File(copiesFolder(), `${randomUUID()}.${clip.format === 'alac' ? 'm4a' : clip.format}`);
+    const file = new File(copiesFolder(), `${randomUUID()}.${clip.format}`);
     try {
       await writeClip(file, clip, source);
       return channelsOf(await decodeAudioData(file.uri, ANALYSIS_RATE));

@@ -3,19 +3,14 @@ import { open } from 'node:fs/promises';
 
 import type { ClipFormat } from './clip';
 import { createDecoder } from './create-decoder';
-import { decodeInPieces, type PieceDecoder } from './decode-in-pieces';
+import { decodeInPieces } from './decode-in-pieces';
+import { decodeInScript } from './decode-in-script';
 
-const loadAac = () => import('@audio/decode-aac');
-
-const CODECS: Record<ClipFormat, () => Promise<{ decoder(): PieceDecoder | Promise<PieceDecoder> }>> = {
-  mp3: () => import('@audio/decode-mp3'),
-  aac: loadAac,
-  m4a: loadAac,
-  alac: loadAac,
-  wav: () => import('@audio/decode-wav'),
-  aiff: () => import('@audio/decode-aiff'),
-  flac: () => import('@audio/decode-flac'),
-};
+/** Each holds a WebAssembly module, so only the one in need is loaded. */
+function loadCodec(format: ClipFormat) {
+  if (format === 'mp3') return import('@audio/decode-mp3');
+  return format === 'flac' ? import('@audio/decode-flac') : import('@audio/decode-aac');
+}
 
 export const audioDecoder = createDecoder({
   async open(path) {
@@ -30,8 +25,7 @@ export const audioDecoder = createDecoder({
     };
   },
 
-  async decode(clip, source, maxSeconds) {
-    const codec = await CODECS[clip.format]();
-    return decodeInPieces(await codec.decoder(), clip, source, maxSeconds);
-  },
+  decode: async (clip, source, maxSeconds) =>
+    decodeInScript(clip, source, maxSeconds) ??
+    decodeInPieces(await (await loadCodec(clip.format)).decoder(), clip, source, maxSeconds),
 });

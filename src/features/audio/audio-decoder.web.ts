@@ -1,10 +1,7 @@
-import { decoder as aiffDecoder } from '@audio/decode-aiff';
-import { decoder as wavDecoder } from '@audio/decode-wav';
-
 import type { ByteSource } from './byte-source';
 import { byteCount, readClip, type Clip } from './clip';
 import { channelsOf, createDecoder } from './create-decoder';
-import { decodeInPieces } from './decode-in-pieces';
+import { decodeInScript } from './decode-in-script';
 import { ANALYSIS_RATE } from './limits';
 
 async function decodeInBrowser(clip: Clip, source: ByteSource) {
@@ -26,10 +23,6 @@ export const audioDecoder = createDecoder({
     };
   },
 
-  async decode(clip, source, maxSeconds) {
-    // Chromium reads no AIFF, and only some kinds of WAV.
-    if (clip.format === 'aiff') return decodeInPieces(await aiffDecoder(), clip, source, maxSeconds);
-    if (clip.format === 'wav') return decodeInPieces(await wavDecoder(), clip, source, maxSeconds);
-    return decodeInBrowser(clip, source);
-  },
+  decode: (clip, source, maxSeconds) =>
+    decodeInScript(clip, source, maxSeconds) ?? decodeInBrowser(clip, source),
 });

@@ -1,4 +1,4 @@
-import type { Pace } from './pacer';
+import type { Pace } from '@/lib/pacer';
 
 export interface ByteSource {
   readonly size: number;

@@ -1,6 +1,7 @@
+import type { AlacTrack } from './alac/alac-decoder';
 import { WINDOW_BYTES, type ByteRange, type ByteSource } from './byte-source';
 
-export type ClipFormat = 'mp3' | 'aac' | 'm4a' | 'alac' | 'wav' | 'aiff' | 'flac';
+export type ClipFormat = 'mp3' | 'aac' | 'm4a' | 'wav' | 'aiff' | 'flac';
 
 /**
  * A plain, well-formed file with the start of a song and no tags or pictures: a new header, then
@@ -12,6 +13,8 @@ export interface Clip {
   readonly ranges: readonly ByteRange[];
   /** The length of the whole song. */
   readonly durationSec: number;
+  /** Set when an M4A holds Apple Lossless and not AAC. */
+  readonly alac?: AlacTrack;
 }
 
 export const byteCount = (ranges: readonly ByteRange[]) =>

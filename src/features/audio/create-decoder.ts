@@ -2,7 +2,7 @@ import { bufferSource, type ByteSource } from './byte-source';
 import type { Clip } from './clip';
 import { downmix } from './downmix';
 import { MAX_SECONDS, MIN_SECONDS } from './limits';
-import { createPacer } from './pacer';
+import { createPacer } from '@/lib/pacer';
 import { prepareClip } from './prepare-clip';
 import { AudioError, type AudioDecoder } from './types';
 
@@ -38,7 +38,11 @@ export const createDecoder = (backEnd: BackEnd): AudioDecoder => ({
     try {
       const source = bufferSource(file, pace);
       const clip = await prepareClip(source, maxSeconds);
-      const { channels, sampleRate } = await backEnd.decode(clip, source, maxSeconds);
+      const { channels, sampleRate } = await backEnd
+        .decode(clip, source, maxSeconds)
+        .catch((cause: unknown) => {
+          throw new AudioError('unreadable', { cause });
+        });
       // Decoders stop at the damage in a file, which must not pass for a short song.
       const leastSeconds = Math.min(clip.durationSec, maxSeconds, MIN_SECONDS) - SLACK_SECONDS;
       if (!(channels[0]?.length / sampleRate >= leastSeconds)) throw new AudioError('unreadable');

@@ -11,9 +11,9 @@ interface Piece {
 
 /** The shape that the `@audio/decode-*` packages share. */
 export interface PieceDecoder {
-  decode(bytes: Uint8Array): Piece;
+  decode(bytes: Uint8Array): Piece | Piece[];
   flush?(): Piece;
-  free(): void;
+  free?(): void;
 }
 
 /** Small, because this much of a lossless file's silence already decodes to a minute of sound. */
@@ -42,10 +42,10 @@ export async function decodeInPieces(
   }
 
   try {
-    await readClip(clip, source, (bytes) => keep(decoder.decode(bytes)), PIECE_BYTES);
+    await readClip(clip, source, (bytes) => [decoder.decode(bytes)].flat().forEach(keep), PIECE_BYTES);
     keep(decoder.flush?.());
   } finally {
-    decoder.free();
+    decoder.free?.();
   }
   return { channels: decimators.map((decimator) => decimator.samples), sampleRate };
 }

@@ -1,4 +1,4 @@
-import type { Pace } from './pacer';
+import type { Pace } from '@/lib/pacer';
 
 /** A prime, so that the probes do not fall in step with the beat. */
 const PROBE_STEP = 61;

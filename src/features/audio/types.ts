@@ -3,8 +3,11 @@ import type { MonoAudio } from '@/features/rhythm/types';
 export type AudioProblem = 'unsupportedFormat' | 'unreadable' | 'protected' | 'tooLarge' | 'tooShort';
 
 export class AudioError extends Error {
-  constructor(readonly problem: AudioProblem) {
-    super(problem);
+  constructor(
+    readonly problem: AudioProblem,
+    options?: ErrorOptions,
+  ) {
+    super(problem, options);
   }
 }
 

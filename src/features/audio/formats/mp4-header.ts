@@ -15,7 +15,12 @@ function box(type: string, ...parts: Uint8Array[]): Uint8Array {
 const fields = (type: string, values: number[]) => box(type, uint32Bytes(values));
 
 /** All of an M4A file that comes before its packets: one sound track, in one chunk. */
-export function writeMp4Header(description: Uint8Array, timescale: number, packets: PacketList): Uint8Array {
+export function writeMp4Header(
+  codec: string,
+  entry: Uint8Array,
+  timescale: number,
+  packets: PacketList,
+): Uint8Array {
   const count = packets.sizes.length;
   const packetTicks = Math.ceil(packets.ticks / count);
   const ticks = count * packetTicks;
@@ -24,7 +29,7 @@ export function writeMp4Header(description: Uint8Array, timescale: number, packe
   function write(chunkOffset: number): Uint8Array {
     const tables = box(
       'stbl',
-      box('stsd', description),
+      box('stsd', uint32Bytes([0, 1]), box(codec, uint32Bytes([0, 1, 0, 0]), entry)),
       fields('stts', [0, 1, count, packetTicks]),
       fields('stsc', [0, 1, 1, count, 1]),
       sizes,

@@ -1,7 +1,8 @@
+import type { AlacTrack } from '../alac/alac-decoder';
 import type { ByteRange, ByteSource } from '../byte-source';
 import type { Clip } from '../clip';
 import { AudioError } from '../types';
-import { tagAt, uint64At, viewOf } from './bytes';
+import { concatBytes, tagAt, uint64At, viewOf } from './bytes';
 import { checkLayout } from './layout';
 import { findBox, readBody, requireBox, viewBody } from './mp4-boxes';
 import { readFragments } from './mp4-fragments';
@@ -11,8 +12,9 @@ import { PacketList, readSampleTables } from './mp4-packets';
 /** FairPlay, Common Encryption and Audible. */
 const PROTECTED_CODECS = ['drms', 'enca', 'aavd'];
 const MAX_DESCRIPTION_BYTES = 4096;
+/** Where the fields that every sound description has lie, from the channel count to the rate. */
+const [ENTRY_FIELDS, ENTRY_END] = [32, 44];
 const MAX_ALAC_PACKET_FRAMES = 16_384;
-const ALAC_CONFIG_BYTES = 24;
 
 async function findSoundTrack(source: ByteSource, movie: ByteRange): Promise<ByteRange> {
   let track = await findBox(source, movie, 'trak');
@@ -23,13 +25,29 @@ async function findSoundTrack(source: ByteSource, movie: ByteRange): Promise<Byt
   throw new AudioError('unreadable');
 }
 
-/** The settings follow the inner `alac` box's name and version; the outer one is the sample entry. */
-function readAlacConfig(description: Uint8Array): Uint8Array {
-  const at = description.findLastIndex((_, offset) => tagAt(description, offset) === 'alac') + 8;
-  const config = description.subarray(at, at + ALAC_CONFIG_BYTES);
-  checkLayout(config[9], viewOf(config).getUint32(20));
-  if (viewOf(config).getUint32(0) > MAX_ALAC_PACKET_FRAMES) throw new AudioError('unreadable');
-  return config;
+/** The box with the codec's settings, which QuickTime nests deeper than MP4 does. */
+function findSettings(description: Uint8Array, type: string): Uint8Array {
+  const start = String.fromCharCode(...description).indexOf(type, ENTRY_END) - 4;
+  return description.subarray(start, start + viewOf(description).getUint32(start));
+}
+
+function readAlacTrack(settings: Uint8Array, packetSizes: number[]): AlacTrack {
+  const config = settings.subarray(12);
+  const [bitDepth, historyWeight, initialHistory, maxShift, channels] = config.subarray(5);
+  const packetFrames = viewOf(config).getUint32(0);
+  const sampleRate = viewOf(config).getUint32(20);
+  checkLayout(channels, sampleRate);
+  if (packetFrames > MAX_ALAC_PACKET_FRAMES) throw new AudioError('unreadable');
+  return {
+    packetFrames,
+    bitDepth,
+    historyWeight,
+    initialHistory,
+    maxShift,
+    channels,
+    sampleRate,
+    packetSizes,
+  };
 }
 
 /** Rewrites the sound track as a plain M4A, wherever the original keeps its tables. */
@@ -42,7 +60,6 @@ export async function clipMp4(source: ByteSource, start: number, maxSeconds: num
   const codec = tagAt(description, 12);
   if (PROTECTED_CODECS.includes(codec)) throw new AudioError('protected');
   if (codec !== 'mp4a' && codec !== 'alac') throw new AudioError('unsupportedFormat');
-  if (codec === 'alac') readAlacConfig(description);
 
   // Version 1 of both headers has 64-bit times.
   const trackHeader = await viewBody(source, await requireBox(source, track, 'tkhd'), 24);
@@ -56,12 +73,15 @@ export async function clipMp4(source: ByteSource, start: number, maxSeconds: num
   const isFragmented = await readFragments(source, movie, trackId, packets);
   if (packets.ticks === 0) throw new AudioError('unreadable');
 
+  const settings = findSettings(description, codec === 'alac' ? 'alac' : 'esds');
+  const entry = concatBytes(description.subarray(ENTRY_FIELDS, ENTRY_END), settings);
   const { ranges, ticks } = packets;
   const isCut = packets.isFull && !packets.isBrokenOff;
   const wholeTicks = isFragmented ? (ticks * source.size) / ranges[ranges.length - 1].end : statedTicks;
   return {
-    format: codec === 'alac' ? 'alac' : 'm4a',
-    header: writeMp4Header(description, timescale, packets),
+    format: 'm4a',
+    alac: codec === 'alac' ? readAlacTrack(settings, packets.sizes) : undefined,
+    header: writeMp4Header(codec, entry, timescale, packets),
     ranges,
     durationSec: (isCut ? Math.max(ticks, wholeTicks) : ticks) / timescale,
   };

@@ -1,5 +1,6 @@
 import type { ByteRange, ByteSource } from '../byte-source';
 import type { Clip } from '../clip';
+import { MAX_SECONDS } from '../limits';
 import { AudioError } from '../types';
 import { concatBytes, tagAt, tagBytes, uint32Bytes, viewOf } from './bytes';
 import { clipFrameStream } from './frame-stream';
@@ -56,7 +57,7 @@ function cutBlocks({ start, end }: ByteRange, blocks: Blocks, maxSeconds: number
   checkLayout(channels, sampleRate);
   const total = Math.floor((end - start) / blockBytes);
   if (!(total > 0 && blockBytes > 0 && blockFrames > 0)) throw new AudioError('unreadable');
-  const seconds = maxSeconds * Math.min(1, CHANNELS_IN_FULL / channels);
+  const seconds = Math.min(maxSeconds, (MAX_SECONDS * CHANNELS_IN_FULL) / channels);
   const count = Math.min(total, Math.ceil((seconds * sampleRate) / blockFrames));
   const bytes = count * blockBytes;
   const durationSec = (total * blockFrames) / sampleRate;

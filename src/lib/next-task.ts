@@ -1,0 +1,3 @@
+import { wait } from './promises';
+
+export const nextTask = () => wait(0);
