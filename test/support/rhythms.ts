@@ -1,4 +1,13 @@
-import type { Rhythm, RhythmFeatures } from '@/features/rhythm/types';
+import * as fc from 'fast-check';
+
+import { readTimeSig } from '@/features/patterns/time-signature';
+import {
+  GROOVES,
+  SONG_TIME_SIGS,
+  SWING_UNITS,
+  type Rhythm,
+  type RhythmFeatures,
+} from '@/features/rhythm/types';
 
 /** A plain rock song at 120, clearly heard, unless told otherwise. */
 export function aRhythm(overrides: Partial<Rhythm> = {}, features: Partial<RhythmFeatures> = {}): Rhythm {
@@ -44,3 +53,36 @@ export const aWaltz = (bpm: number) =>
     { bpm, meter: 'ternary', timeSig: '3/4', alternativeTimeSig: '4/4' },
     { kickAccents: '900000000000', snareAccents: '000090009000' },
   );
+
+const accentsOf = (length: number) =>
+  fc.string({ unit: fc.constantFrom(...'0000123456789'), minLength: length, maxLength: length });
+
+/** Any rhythm that the analysis could report. */
+export const anyRhythm = fc.constantFrom(...SONG_TIME_SIGS).chain((timeSig) => {
+  const { family, sixteenths } = readTimeSig(timeSig);
+  const compound = family === 'compound';
+  return fc
+    .record({
+      tenths: fc.integer({ min: 600, max: 2000 }),
+      groove: fc.constantFrom(...GROOVES),
+      swingUnit: compound ? fc.constant(null) : fc.constantFrom(null, ...SWING_UNITS),
+      inQuarters: fc.boolean(),
+      drumPresence: fc.double({ min: 0, max: 1, noNaN: true }),
+      kickAccents: accentsOf(sixteenths),
+      snareAccents: accentsOf(sixteenths),
+    })
+    .map(({ tenths, groove, swingUnit, inQuarters, ...features }) =>
+      aRhythm(
+        {
+          bpm: tenths / 10,
+          beatUnit: compound && !(inQuarters && tenths < 900) ? 'dottedQuarter' : 'quarter',
+          timeSig,
+          meter: family === 'duple' ? 'binary' : 'ternary',
+          groove,
+          swingUnit,
+          feel: swingUnit ? 'swing' : 'straight',
+        },
+        { ...features, hatsPerQuarter: groove === 'eighth' ? 2 : 4 },
+      ),
+    );
+});

@@ -14,7 +14,8 @@ const FASTEST_TAPPED_BPM = 200;
 const HATS_PER_QUARTER = { eighth: 2, sixteenth: 4 };
 const SWING_RATIO = { straight: 0.5, swing: 0.67 };
 
-export const toTenths = (value: number) => Math.round(value * 10) / 10;
+// One decimal more than is shown, so that Half and then Double return to the same tempo.
+const toHundredths = (value: number) => Math.round(value * 100) / 100;
 
 function withSwing(rhythm: Rhythm, swingUnit: SwingUnit | null): Rhythm {
   const feel = swingUnit === null ? 'straight' : 'swing';
@@ -46,8 +47,8 @@ function withBeat(rhythm: Rhythm, timeSig: SongTimeSig, beat: number): Rhythm {
   const { family, quartersPerBeat } = readTimeSig(timeSig);
   const wasInQuarters = rhythm.bpm > beatBpm(rhythm);
   const dotted = family === 'compound' && !(wasInQuarters && beat < SLOWEST_TAPPED_BPM);
-  const bpm = toTenths(dotted ? beat : beat * quartersPerBeat);
-  const scaled = (value: number) => toTenths((value * bpm) / rhythm.bpm);
+  const bpm = toHundredths(dotted ? beat : beat * quartersPerBeat);
+  const scaled = (value: number) => toHundredths((value * bpm) / rhythm.bpm);
   const { alternativeBpm, tempoDrift } = rhythm;
   return {
     ...rhythm,

@@ -3,6 +3,7 @@ import type { Rhythm } from '@/features/rhythm/types';
 import { applyCorrection } from './apply-correction';
 import { correctionSchema, type Correction } from './correction';
 import { beatBpm } from './pedal-tempo';
+import { readTimeSig } from './time-signature';
 
 /** Under this confidence the other answer is worth offering. */
 export const LOW_CONFIDENCE = 60;
@@ -32,6 +33,8 @@ export function scaledTempo(shown: Rhythm, factor: number): Correction | null {
 
 /** One change for each answer that the analysis doubts. */
 export function likelyAlternatives(shown: Rhythm): Correction[] {
+  // Doubt about swing in 6/8 is doubt about the meter.
+  const canSwing = readTimeSig(shown.timeSig).family !== 'compound';
   const doubts: [confidence: number, change: Correction | null][] = [
     [
       shown.bpmConfidence,
@@ -39,7 +42,10 @@ export function likelyAlternatives(shown: Rhythm): Correction[] {
     ],
     [shown.meterConfidence, { timeSig: shown.alternativeTimeSig }],
     [shown.grooveConfidence, { groove: shown.groove === 'eighth' ? 'sixteenth' : 'eighth' }],
-    [shown.feelConfidence, { feel: shown.feel === 'straight' ? 'swing' : 'straight' }],
+    [
+      shown.feelConfidence,
+      shown.feel === 'swing' ? { feel: 'straight' } : canSwing ? { feel: 'swing' } : null,
+    ],
   ];
   return doubts.flatMap(([confidence, change]) => (change && confidence < LOW_CONFIDENCE ? [change] : []));
 }

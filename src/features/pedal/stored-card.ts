@@ -14,6 +14,9 @@ export interface ImportedCard extends Card {
 
 const countSchema = z.int().min(0);
 
+// On Hermes, zod mistakes a rest schema passed as `tuple`'s second argument for options.
+const songRowSchema = z.tuple([z.string()]).rest(z.unknown());
+
 const packedSchema = z.object({
   format: formatSchema,
   importedAt: timeSchema,
@@ -21,9 +24,7 @@ const packedSchema = z.object({
   unreadCount: countSchema,
   unaddressableCount: countSchema,
   columns: z.array(z.string()),
-  folders: z.array(
-    z.object({ name: z.string(), songs: z.array(z.tuple([z.string()], z.unknown())).max(MIDI_VALUES) }),
-  ),
+  folders: z.array(z.object({ name: z.string(), songs: z.array(songRowSchema).max(MIDI_VALUES) })),
 });
 
 /** A song is one row: its name, then its facts, if any, under `columns`. That is a third of the size. */

@@ -1,4 +1,4 @@
-import { createPacer, type Pace } from '@/features/audio/pacer';
+import { createPacer, type Pace } from '@/lib/pacer';
 
 import type { ListedFolder } from '../build-catalog';
 import { MIDI_VALUES } from '../midi';
@@ -12,6 +12,7 @@ export const MAX_CARD_FOLDERS = 2000;
 
 const INDEX_NAME = 'config.csv';
 const SONGS_FOLDER = 'songs';
+const STORED_FOLDER_NAME = /^[0-9a-f]{8}$/;
 /** The largest file on a real card of 2,584 songs is 68 kB. */
 const MAX_FILE_BYTES = 2_000_000;
 
@@ -46,14 +47,12 @@ async function readIndex(listing: Listing): Promise<IndexEntry[] | null> {
 
 async function readFolderIndex(picked: CardDirectory): Promise<{ listing: Listing; entries: IndexEntry[] }> {
   const top = await list(picked);
-  const songsFolder = await list(top?.get(SONGS_FOLDER));
-  const listing = songsFolder ?? top;
-  if (!listing?.has(INDEX_NAME)) {
-    const holdsCardFolders = [...(listing?.keys() ?? [])].some((name) => /^[0-9a-f]{8}$/.test(name));
-    throw new Refusal({ problem: songsFolder && holdsCardFolders ? 'damagedIndex' : 'notACard' });
+  const listing = (await list(top?.get(SONGS_FOLDER))) ?? top;
+  const entries = listing && (await readIndex(listing));
+  if (!listing || !entries?.length) {
+    const looksLikeCard = [...(listing?.keys() ?? [])].some((name) => STORED_FOLDER_NAME.test(name));
+    throw new Refusal({ problem: looksLikeCard ? 'damagedIndex' : 'notACard' });
   }
-  const entries = await readIndex(listing);
-  if (entries === null) throw new Refusal({ problem: 'damagedIndex' });
   if (entries.length > MAX_CARD_FOLDERS) throw new Refusal({ problem: 'tooManySongs' });
   // DRUMSETS, PLAYLISTS and a single song folder have a config.csv too, but it lists files.
   if (entries.some(({ storedName }) => storedName.includes('.'))) throw new Refusal({ problem: 'notACard' });
