@@ -4,7 +4,7 @@ import type { ListedFolder } from '../build-catalog';
 import { MIDI_VALUES } from '../midi';
 import { parseCardIndex, type IndexEntry } from './card-index';
 import { songFacts } from './song-facts';
-import { parseSongFile } from './song-file';
+import { parseSongFile, type SongFile } from './song-file';
 import type { Card, CardDirectory, CardEntry, CardFailure, CardReadOptions } from './types';
 
 export const MAX_CARD_SONGS = 10_000;
@@ -15,6 +15,7 @@ const SONGS_FOLDER = 'songs';
 const STORED_FOLDER_NAME = /^[0-9a-f]{8}$/;
 /** The largest file on a real card of 2,584 songs is 68 kB. */
 const MAX_FILE_BYTES = 2_000_000;
+const READS_AT_ONCE = 8;
 
 type Listing = ReadonlyMap<string, CardEntry>;
 
@@ -43,6 +44,15 @@ async function readBytes(entry: CardEntry | undefined): Promise<Uint8Array | nul
 async function readIndex(listing: Listing): Promise<IndexEntry[] | null> {
   const bytes = await readBytes(listing.get(INDEX_NAME));
   return bytes && parseCardIndex(bytes);
+}
+
+async function readSongFile(listing: Listing, storedName: string): Promise<SongFile | null> {
+  const bytes = await readBytes(listing.get(storedName)).catch(async () => {
+    // One bad file is kept as unread, but if the index fails too, the card has been pulled out.
+    await readIndex(listing);
+    return null;
+  });
+  return bytes && parseSongFile(bytes);
 }
 
 async function readFolderIndex(picked: CardDirectory): Promise<{ listing: Listing; entries: IndexEntry[] }> {
@@ -91,15 +101,12 @@ async function readSongs(picked: CardDirectory, { signal, onProgress }: CardRead
   onProgress?.({ done, total });
   for (const { name: folder, listing, songs: listed } of indexed) {
     const songs: ListedFolder['songs'][number][] = [];
-    for (const { storedName, name } of listed.slice(0, MIDI_VALUES)) {
-      const bytes = await readBytes(listing.get(storedName)).catch(async () => {
-        // One bad file is kept as unread, but if the index fails too, the card has been pulled out.
-        await readIndex(listing);
-        return null;
-      });
-      const file = bytes && parseSongFile(bytes);
-      if (file === null) unreadCount++;
-      songs.push({ name, facts: songFacts(folder, name, file) });
+    const addressable = listed.slice(0, MIDI_VALUES);
+    for (let start = 0; start < addressable.length; start += READS_AT_ONCE) {
+      const batch = addressable.slice(start, start + READS_AT_ONCE);
+      const files = await Promise.all(batch.map(({ storedName }) => readSongFile(listing, storedName)));
+      songs.push(...batch.map(({ name }, index) => ({ name, facts: songFacts(folder, name, files[index]) })));
+      unreadCount += files.filter((file) => file === null).length;
       await pace();
     }
     folders.push({ name: folder, songs });
