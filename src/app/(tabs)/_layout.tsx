@@ -1,0 +1,42 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { Dock } from '@/components/ui/dock';
+import { Floating } from '@/components/ui/floating';
+import { AnalyzePill } from '@/features/analysis/analyze-pill';
+import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
+
+const TABS = [
+  { route: 'index', title: 'songs.title', icon: 'musical-notes' },
+  { route: 'pedal', title: 'pedal.title', icon: 'footsteps' },
+  { route: 'settings', title: 'settings.title', icon: 'settings' },
+] as const;
+
+export default function TabsLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabsFoot {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+function TabsFoot({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const current = state.routes[state.index].name;
+  if (useKeyboardOpen()) return null;
+  return (
+    <Floating>
+      {current === 'index' && <AnalyzePill />}
+      <Dock
+        tabs={TABS.map(({ route, title, icon }) => ({
+          label: t(title),
+          icon,
+          chosen: route === current,
+          onPress: () => navigation.navigate(route),
+        }))}
+      />
+    </Floating>
+  );
+}

@@ -1,0 +1,5 @@
+import { MissingScreen } from '@/components/missing-screen';
+
+export default function NotFoundRoute() {
+  return <MissingScreen what="page" />;
+}

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+
+import { colors, corner, space } from '@/constants/theme';
+
+import { Copy } from './copy';
+import { Touchable } from './touchable';
+
+interface CapsuleSwitcherProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; spokenLabel?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function CapsuleSwitcher<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: CapsuleSwitcherProps<Value>) {
+  return (
+    <XStack
+      role="radiogroup"
+      aria-label={label}
+      flexGrow={1}
+      flexWrap="wrap"
+      maxWidth="100%"
+      borderRadius={corner.row}
+      backgroundColor={colors.inset}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={option.spokenLabel}
+            onPress={() => chosen || onChange(option.value)}
+            style={styles.option}>
+            {chosen && (
+              <YStack
+                position="absolute"
+                inset={space.xs}
+                borderRadius={corner.tile}
+                borderWidth={1}
+                borderColor={colors.accentOutline}
+                backgroundColor={colors.accentWash}
+              />
+            )}
+            <Copy kind="label" tone={chosen ? 'text' : 'quiet'} textAlign="center">
+              {option.label}
+            </Copy>
+          </Touchable>
+        );
+      })}
+    </XStack>
+  );
+}
+
+const styles = StyleSheet.create({ option: { flexGrow: 1, paddingHorizontal: 10 } });

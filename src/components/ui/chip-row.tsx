@@ -1,0 +1,53 @@
+import { FlatList } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { colors, corner, space } from '@/constants/theme';
+
+import { Copy } from './copy';
+import { Touchable } from './touchable';
+
+interface ChipRowProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among many, scrolling out to the screen's edges. */
+export function ChipRow<Value extends string | null>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipRowProps<Value>) {
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      data={options}
+      windowSize={9}
+      keyExtractor={(option) => option.value ?? ''}
+      style={{ marginHorizontal: -space.md }}
+      contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.md }}
+      renderItem={({ item }) => {
+        const chosen = item.value === value;
+        return (
+          <Touchable role="radio" aria-checked={chosen} onPress={() => onChange(item.value)}>
+            <XStack
+              paddingHorizontal={space.md}
+              paddingVertical={space.sm}
+              borderRadius={corner.pill}
+              backgroundColor={chosen ? colors.accent : colors.card}>
+              <Copy kind="label" tone={chosen ? 'onAccent' : 'text'} numberOfLines={1} maxWidth={200}>
+                {item.label}
+              </Copy>
+            </XStack>
+          </Touchable>
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { BlurView } from 'expo-blur';
+import { StyleSheet } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { colors, corner, floatShadow, size, space } from '@/constants/theme';
+
+import { Copy } from './copy';
+import { Icon } from './icon';
+import { Touchable } from './touchable';
+
+/** The height that the dock and the pill above it take from the foot of a tab. */
+export const DOCK_ROOM = size.dock + size.pill + 2 * space.sm;
+
+export interface DockTab {
+  label: string;
+  icon: 'musical-notes' | 'footsteps' | 'settings';
+  chosen: boolean;
+  onPress: () => void;
+}
+
+export function Dock({ tabs }: { tabs: readonly DockTab[] }) {
+  return (
+    <XStack
+      role="tablist"
+      width="100%"
+      maxWidth={480}
+      height={size.dock}
+      borderRadius={corner.dock}
+      boxShadow={floatShadow}>
+      <BlurView tint="dark" intensity={60} style={styles.glass} />
+      <XStack
+        position="absolute"
+        inset={0}
+        borderRadius={corner.dock}
+        borderWidth={1}
+        borderColor={colors.hairline}
+        backgroundColor={colors.dock}
+      />
+      {tabs.map(({ label, icon, chosen, onPress }) => (
+        <Touchable key={icon} role="tab" aria-selected={chosen} onPress={onPress} style={styles.tab}>
+          <Icon name={chosen ? icon : `${icon}-outline`} size={22} tone={chosen ? 'accent' : 'quiet'} />
+          <Copy
+            kind="caption"
+            tone={chosen ? 'accent' : 'quiet'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}>
+            {label}
+          </Copy>
+        </Touchable>
+      ))}
+    </XStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  glass: { position: 'absolute', inset: 0, borderRadius: corner.dock, overflow: 'hidden' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, borderRadius: corner.dock },
+});

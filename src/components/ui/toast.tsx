@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { colors, corner, floatShadow, size, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
+
+import { Copy } from './copy';
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
+
+interface ToastProps {
+  icon?: IconName;
+  message: string;
+  lines?: number;
+  actionLabel: string;
+  onAction: () => void;
+}
+
+export function Toast({ icon, message, lines, actionLabel, onAction }: ToastProps) {
+  useAnnouncement(message);
+  return (
+    <Animated.View role="alert" entering={FadeInDown.duration(160)} style={styles.toast}>
+      {icon && <Icon name={icon} tone="danger" />}
+      <Copy kind="label" flex={1} numberOfLines={lines} marginVertical={space.sm}>
+        {message}
+      </Copy>
+      <Touchable onPress={onAction} style={styles.action}>
+        <Copy kind="strong" tone="accent">
+          {actionLabel}
+        </Copy>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '100%',
+    maxWidth: 440,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    borderRadius: corner.hero,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.toast,
+    boxShadow: floatShadow,
+  },
+  action: { paddingHorizontal: space.md },
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/notice';
+import { PillButton } from '@/components/ui/pill-button';
+import { useStore } from '@/hooks/use-store';
+import { loadStores } from '@/lib/start-up';
+
+import { historyStore } from './history-store';
+
+export function HistoryNotices() {
+  const { t } = useTranslation();
+  const { unreadable, damagedIds } = useStore(historyStore);
+  return (
+    <>
+      {unreadable && (
+        <Notice look="error" title={t('songs.unreadable')} hint={t('songs.unreadableHint')}>
+          <PillButton label={t('common.tryAgain')} onPress={() => void loadStores()} />
+        </Notice>
+      )}
+      {damagedIds.size > 0 && (
+        <Notice
+          look="caution"
+          title={t('songs.damaged', { count: damagedIds.size })}
+          hint={t('songs.damagedHint')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { Heading } from '@/components/ui/copy';
+import { Icon } from '@/components/ui/icon';
+import { BareInput, FieldError } from '@/components/ui/text-field';
+import { corner, fonts, space } from '@/constants/theme';
+import { watchWrite } from '@/lib/failed-write';
+import { plainLine } from '@/lib/plain-text';
+
+import type { Analysis } from './analysis-record';
+import { renameAnalysis } from './history-store';
+import { MAX_TITLE_LENGTH, titleProblem } from './title';
+
+const INSETS = { paddingTop: 9, paddingBottom: 9, paddingLeft: space.xs, paddingRight: space.lg };
+
+/** Saves when the player leaves the field or the screen. */
+export function TitleField({ song }: { song: Analysis }) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<string | null>(null);
+  const text = draft ?? song.title;
+  const problem = draft === null ? null : titleProblem(plainLine(draft));
+
+  const save = async () => {
+    if (draft === null || problem) return;
+    if (await watchWrite(renameAnalysis(song.id, draft)))
+      setDraft((latest) => (latest === draft ? null : latest));
+  };
+  const saveOnLeaving = useEffectEvent(save);
+  useEffect(() => () => void saveOnLeaving(), []);
+
+  return (
+    <YStack flex={1}>
+      <YStack justifyContent="center">
+        {/* Unseen: it gives the field the height of its text, which a browser's text area does not take by itself. */}
+        <YStack opacity={0} {...INSETS}>
+          <Heading level={1} kind="heading" fontVariant={[]} numberOfLines={3}>
+            {text.trim() ? text : song.title}
+          </Heading>
+        </YStack>
+        <YStack position="absolute" right={space.xs}>
+          <Icon name="pencil" size={15} tone="quiet" />
+        </YStack>
+        <BareInput
+          multiline
+          blurOnSubmit
+          enterKeyHint="done"
+          aria-label={t('result.titleLabel')}
+          value={text}
+          onChangeText={setDraft}
+          onBlur={() => void save()}
+          style={styles.input}
+        />
+      </YStack>
+      <FieldError message={problem && t(`result.${problem}`, { max: MAX_TITLE_LENGTH })} />
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    position: 'absolute',
+    inset: 0,
+    ...INSETS,
+    borderRadius: corner.tile,
+    fontFamily: fonts.heavy,
+    fontSize: 19,
+    lineHeight: 26,
+  },
+});

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/notice';
+import { useStore } from '@/hooks/use-store';
+
+import { cardLostStore } from './card-store';
+
+export function CardLost() {
+  const { t } = useTranslation();
+  return (
+    useStore(cardLostStore) && <Notice look="caution" title={t('card.lost')} hint={t('card.lostHint')} />
+  );
+}

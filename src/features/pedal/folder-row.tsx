@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { XStack, YStack } from 'tamagui';
+
+import { Copy } from '@/components/ui/copy';
+import { ActionRow, RowDivider } from '@/components/ui/group';
+import { Icon } from '@/components/ui/icon';
+import { colors, corner, space } from '@/constants/theme';
+import { midiAddress } from '@/features/patterns/midi';
+import type { CatalogFolder } from '@/features/patterns/types';
+
+interface FolderRowProps {
+  folder: CatalogFolder;
+  setByPlayer: boolean;
+  first: boolean;
+  last: boolean;
+  onPress: () => void;
+}
+
+export function FolderRow({ folder, setByPlayer, first, last, onPress }: FolderRowProps) {
+  const { t } = useTranslation();
+  const { msb, lsb } = midiAddress({ folderNumber: folder.number, songNumber: 1 });
+  const top = first ? corner.card : 0;
+  const bottom = last ? corner.card : 0;
+
+  return (
+    <YStack
+      borderTopLeftRadius={top}
+      borderTopRightRadius={top}
+      borderBottomLeftRadius={bottom}
+      borderBottomRightRadius={bottom}
+      backgroundColor={colors.card}>
+      {!first && <RowDivider />}
+      <ActionRow
+        testID="folder-row"
+        label={folder.name}
+        hint={`${t('pedal.patterns', { count: folder.songCount })} · MSB ${msb} · LSB ${lsb}`}
+        onPress={onPress}>
+        <XStack alignItems="center" gap={space.sm}>
+          <Copy testID="folder-number" kind="heading" tone={setByPlayer ? 'accent' : 'text'}>
+            {folder.number}
+          </Copy>
+          <Icon name="pencil" size={15} tone={setByPlayer ? 'accent' : 'quiet'} />
+        </XStack>
+      </ActionRow>
+    </YStack>
+  );
+}
