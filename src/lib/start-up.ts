@@ -5,13 +5,16 @@ import { loadHistory } from '@/features/history/history-store';
 import { loadCard } from '@/features/pedal/card-store';
 import { loadSettings } from '@/features/settings/settings-store';
 
-async function loadEverything(): Promise<void> {
+/** Also the way to try again when the history was `unreadable`. */
+export const loadStores = () => Promise.all([loadHistory(), loadSettings(), loadCard(), readAiKey()]);
+
+async function start(): Promise<void> {
   discardLeftoverCopies();
-  await Promise.all([loadHistory(), loadSettings(), loadCard(), readAiKey()]);
+  await loadStores();
   startBackups();
 }
 
 let started: Promise<void> | undefined;
 
 /** Fills every store and starts the backups, once. */
-export const startUp = () => (started ??= loadEverything());
+export const startUp = () => (started ??= start());

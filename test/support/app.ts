@@ -1,0 +1,47 @@
+import type { BackupStore } from '../../src/features/backup/backup-store';
+
+interface Surroundings {
+  /** Replaces the platform's backup places. Node has none of its own. */
+  backupStores?: BackupStore[];
+  aiUrl?: string;
+}
+
+/** Real sockets need the rest of the event loop. */
+export const useFakeClock = () =>
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
+
+export const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
+
+/** Stops the running app at once, and starts the app's logic afresh on the same fake phone. Needs the fake clock. */
+export async function startApp({ backupStores, aiUrl = 'no-stand-in:' }: Surroundings = {}) {
+  jest.clearAllTimers();
+  jest.resetModules();
+  const stateListeners: ((state: string) => void)[] = [];
+  const addEventListener = (_event, listener) => stateListeners.push(listener);
+  jest.doMock('react-native', () => ({ AppState: { addEventListener } }));
+  jest.doMock('../../src/features/ai/provider-url', () => ({ PROVIDER_URL: aiUrl }));
+  if (backupStores || !process.env.EXPO_OS) {
+    const drives = { open: async () => backupStores ?? [], pickFolder: null };
+    jest.doMock('../../src/features/backup/drives', () => ({ drives }), { virtual: true });
+  }
+
+  const app = {
+    ...jest.requireActual('../../src/lib/start-up'),
+    ...jest.requireActual('../../src/features/history/history-store'),
+    ...jest.requireActual('../../src/features/history/deletion'),
+    ...jest.requireActual('../../src/features/history/new-analysis'),
+    ...jest.requireActual('../../src/features/settings/settings-store'),
+    ...jest.requireActual('../../src/features/ai/ai-key'),
+    ...jest.requireActual('../../src/features/ai/ai-run'),
+    ...jest.requireActual('../../src/features/backup/backup'),
+    song: (id: string) => app.historyStore.get().analyses.get(id),
+    titles: () => [...app.historyStore.get().analyses.values()].map(({ title }) => title).sort(),
+    paused: () => app.backupStatusStore.get().places.map(({ paused }) => paused),
+    async changeAppState(state: string) {
+      stateListeners.forEach((listener) => listener(state));
+      await pass(0);
+    },
+  };
+  await app.startUp();
+  return app;
+}

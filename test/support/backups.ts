@@ -1,0 +1,16 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Analysis } from '../../src/features/history/analysis-record';
+import { tempFolder } from './phone/device';
+
+export const OLD_PHONES_FILE = 'beatbuddy-patterns-2026-03-02T10-00-00-000Z-0a1b2c3d.json';
+
+export const backupText = (analyses: readonly Analysis[], more = {}) =>
+  JSON.stringify({ app: 'beatbuddy-patterns', format: 1, settings: {}, purgedIds: [], analyses, ...more });
+
+export function fileWith(text: string): string {
+  const path = join(tempFolder(), 'picked.json');
+  writeFileSync(path, text);
+  return path;
+}
