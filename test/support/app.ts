@@ -14,7 +14,10 @@ export const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
 
 /** Stops the running app at once, and starts the app's logic afresh on the same fake phone. Needs the fake clock. */
 export async function startApp({ backupStores, aiUrl = 'no-stand-in:' }: Surroundings = {}) {
+  // Clearing the timers also sets the clock back.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now + 1000);
   jest.resetModules();
   const stateListeners: ((state: string) => void)[] = [];
   const addEventListener = (_event, listener) => stateListeners.push(listener);

@@ -171,9 +171,7 @@ describe('a new phone', () => {
     await app.changeSettings({ folderNumbers: { rock: 21 }, rockConfirmed: true, language: 'es' });
     await app.saveAiKey('sk-ant-abc');
     await saveAndWait(first, second);
-    const time = Date.now();
     await moveToNewPhone();
-    jest.setSystemTime(time + 1000);
   });
 
   test('gets the songs and settings back once, and not the key', async () => {
