@@ -1,0 +1,24 @@
+import { predict, type Network } from './network';
+import { sigmoid } from './numbers';
+import { describeOnsets, findOnsets, mixBands } from './onsets';
+import type { Spectrum } from './spectrum';
+import type { Sliced } from './types';
+
+export const DRUMS = ['kick', 'snare', 'hat'] as const;
+export type Drum = (typeof DRUMS)[number];
+
+/** An onset, with the chance that each drum is part of it. */
+export type Hit = Readonly<Record<Drum | 'frame', number>>;
+
+const ONSETS_PER_SLICE = 64;
+
+export function* findHits(spectrum: Spectrum, network: Network): Sliced<Hit[]> {
+  const describe = describeOnsets(spectrum);
+  const hits: Hit[] = [];
+  for (const frame of findOnsets(mixBands(spectrum.rises))) {
+    if (hits.length % ONSETS_PER_SLICE === 0) yield 'tempo';
+    const [kick, snare, hat] = predict(network, describe(frame)).map(sigmoid);
+    hits.push({ frame, kick, snare, hat });
+  }
+  return hits;
+}
