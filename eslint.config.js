@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 
 module.exports = defineConfig([
   expoConfig,
-  { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'playwright-report'] },
+  { ignores: ['dist', 'cli/dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'playwright-report'] },
   {
     // The engine and the ranking also run in Node and on a bare Hermes VM.
     files: ['src/features/{rhythm,patterns}/**'],
