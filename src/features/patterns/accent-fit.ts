@@ -1,17 +1,8 @@
-import { SLOTS_PER_BEAT, type DrumLine, type Figure, type NamedBeat } from './figure';
-import type { Pattern } from './types';
+import { SLOTS_PER_BEAT, type DrumLine, type Figure } from './figure';
 
 const KICK_WEIGHT = 0.55;
 /** A dance pattern's first part is kick and hats alone, which clashes with no snare. */
 const KICK_ALONE = 0.95;
-/** The share of the fit that a named beat settles by its name alone. */
-const NAME_WEIGHT = 0.4;
-/** The styles that a named beat belongs to. Their other beats are the next best thing. */
-const HOME_STYLES: Record<NamedBeat, RegExp> = {
-  oneDrop: /reggae|\bska\b/i,
-  fourOnTheFloor: /techno|disco/i,
-};
-const HOME_STYLE = 0.75;
 
 export interface AccentFit {
   /** From 0 to 1. */
@@ -49,8 +40,11 @@ export function accentFit(song: Figure, pattern: Figure): AccentFit {
   let fit = 0;
   let turn = 0;
   if (!beatsAlign(song, pattern)) return { fit, turn };
-  const sameName = song.name !== null && song.name === pattern.name;
-  const kickAlone = sameName && pattern.snare.hits.length === 0 && song.snare.hits.length > 0;
+  const kickAlone =
+    song.name === 'fourOnTheFloor' &&
+    pattern.name === song.name &&
+    pattern.snare.hits.length === 0 &&
+    song.snare.hits.length > 0;
   for (let beat = 0; beat < song.signature.beats; beat++) {
     const shift = beat * SLOTS_PER_BEAT;
     const snare = kickAlone ? KICK_ALONE : likeness(song.snare, pattern.snare, shift);
@@ -61,11 +55,4 @@ export function accentFit(song: Figure, pattern: Figure): AccentFit {
     }
   }
   return { fit: Math.min(1, fit), turn };
-}
-
-/** Moves the fit toward the patterns that play the song's named beat, and away from the rest. */
-export function weighName(fit: number, song: Figure, figure: Figure, { folder, name }: Pattern): number {
-  if (song.name === null) return fit;
-  const atHome = HOME_STYLES[song.name].test(`${folder}/${name}`) ? HOME_STYLE : 0;
-  return (1 - NAME_WEIGHT) * fit + NAME_WEIGHT * (song.name === figure.name ? 1 : atHome);
 }

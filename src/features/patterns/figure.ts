@@ -1,3 +1,5 @@
+import type { SwingUnit } from '@/features/rhythm/types';
+
 import { LOUDEST_DIGIT } from './bar';
 import { memoize } from './memoize';
 import { readTimeSig, type TimeSignature } from './time-signature';
@@ -9,9 +11,10 @@ import type { Bar } from './types';
  */
 export const SLOTS_PER_BEAT = 6;
 const SLOT_OF_SIXTEENTH = [0, 2, 4, 5];
+const STRESS = 1.5;
 
 /** Beats that a drummer knows by name, and would swap for no other. */
-export type NamedBeat = 'oneDrop' | 'fourOnTheFloor';
+export type NamedBeat = 'oneDrop' | 'fourOnTheFloor' | 'jazzTime';
 
 export interface DrumLine {
   /** The loudness in each slot, scaled to a vector of length 1. */
@@ -36,19 +39,34 @@ function toSlots(accents: string, { family, beats }: TimeSignature): number[] {
   return slots;
 }
 
+/** Faint digits are ghost notes, or in a song often another instrument, so the loud ones count for more. */
 function toLine(slots: readonly number[]): DrumLine {
-  const length = Math.hypot(...slots) || 1;
+  const stressed = slots.map((level) => level ** STRESS);
+  const length = Math.hypot(...stressed) || 1;
   const hits: number[] = [];
   for (let slot = 0; slot < slots.length; slot++) if (slots[slot] > 0) hits.push(slot);
-  return { levels: slots.map((level) => level / length), hits };
+  return { levels: stressed.map((level) => level / length), hits };
 }
 
 const isOnBeat = (_: number, slot: number) => slot % SLOTS_PER_BEAT === 0;
 
-function nameBeat(kickSlots: readonly number[], snareSlots: readonly number[]): NamedBeat | null {
-  if (kickSlots.some((level, slot) => level > 0.5 && !isOnBeat(level, slot))) return null;
+/** Whether the snare is firm on every beat, or stands out on some beat from those on both sides of it. */
+function hasBackbeat(snare: readonly number[]): boolean {
+  if (snare.every((level) => level > 0.7)) return true;
+  const at = (beat: number) => snare[(beat + snare.length) % snare.length];
+  return snare.some((level, beat) => level > 0.5 && level - Math.max(at(beat - 1), at(beat + 1)) > 0.2);
+}
+
+function nameBeat(
+  kickSlots: readonly number[],
+  snareSlots: readonly number[],
+  swingUnit: SwingUnit | null,
+): NamedBeat | null {
   const kick = kickSlots.filter(isOnBeat);
   const snare = snareSlots.filter(isOnBeat);
+  // Swung eighths with a backbeat are a shuffle. Without one, the ride cymbal carries the time.
+  if (swingUnit === 'eighth' && !hasBackbeat(snare)) return 'jazzTime';
+  if (kickSlots.some((level, slot) => level > 0.5 && !isOnBeat(level, slot))) return null;
   if (kick.every((level) => level > 0.6)) return 'fourOnTheFloor';
   // Any beat may be the first, so a one drop shows only in kick and snare landing together, then resting.
   const drop = kick.findIndex((level, beat) => level > 0.6 && snare[beat] > 0.5);
@@ -58,12 +76,12 @@ function nameBeat(kickSlots: readonly number[], snareSlots: readonly number[]): 
   return drop >= 0 && restsBetween ? 'oneDrop' : null;
 }
 
-export function toFigure({ timeSig, kickAccents, snareAccents }: Omit<Bar, 'swingUnit'>): Figure {
+export function toFigure({ timeSig, swingUnit, kickAccents, snareAccents }: Bar): Figure {
   const signature = readTimeSig(timeSig);
   const kick = toSlots(kickAccents, signature);
   const snare = toSlots(snareAccents, signature);
-  const name = signature.family === 'duple' && signature.beats > 1 ? nameBeat(kick, snare) : null;
+  const name = signature.family === 'duple' && signature.beats > 1 ? nameBeat(kick, snare, swingUnit) : null;
   return { signature, kick: toLine(kick), snare: toLine(snare), name };
 }
 
-export const figureOf = memoize((pattern: Bar) => toFigure(pattern), new WeakMap());
+export const figureOf = memoize(toFigure, new WeakMap());

@@ -1,8 +1,9 @@
 import type { Rhythm, SongTimeSig } from '@/features/rhythm/types';
 
-import { accentFit, weighName } from './accent-fit';
+import { accentFit } from './accent-fit';
 import { songBar } from './bar';
 import { figureOf, toFigure, type Figure } from './figure';
+import { weighName } from './named-beats';
 import { readTimeSig } from './time-signature';
 import type { KnownPattern } from './types';
 
@@ -57,7 +58,7 @@ export function profileSong(rhythm: Rhythm): SongProfile {
   return {
     rhythm,
     heard,
-    plain: toFigure({ timeSig, kickAccents, snareAccents }),
+    plain: toFigure({ timeSig, swingUnit: null, kickAccents, snareAccents }),
     trust: hasHits ? clampToUnit((rhythm.features.drumPresence - 0.2) / 0.5) : 0,
   };
 }
@@ -84,7 +85,7 @@ function tempoFit(pedalBpm: number, { bpmMin, bpmMax }: KnownPattern): number {
 
 function accentsMatch({ heard, plain, trust }: SongProfile, pattern: KnownPattern): number {
   const figure = figureOf(pattern);
-  const heardFit = trust > 0 ? weighName(accentFit(heard, figure).fit, heard, figure, pattern) : 0;
+  const heardFit = trust > 0 ? weighName(accentFit(heard, figure).fit, heard.name, pattern) : 0;
   const plainFit = trust < 1 ? accentFit(plain, figure).fit : 0;
   return trust * heardFit + (1 - trust) * plainFit;
 }

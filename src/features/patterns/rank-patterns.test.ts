@@ -91,6 +91,16 @@ describe('as a drummer would choose', () => {
     expect(rank(aShuffle(66))[0]).toMatchObject({ pattern: { timeSig: '6/8' }, pedalBpm: 99 });
   });
 
+  it('gives swung eighths without a backbeat Jazz first', () => {
+    const comping = beat(
+      { bpm: 132, feel: 'swing', swingUnit: 'eighth' },
+      '4000300030000000',
+      '3040300000403040',
+    );
+    expect(best(comping, 3).map(({ folder }) => folder)).toEqual(['Jazz', 'Jazz', 'Jazz']);
+    expect(rank(comping)[0].reasons[0]).toBe('jazzTime');
+  });
+
   it('gives a waltz the waltz', () => {
     expect(rank(aWaltz(150))[0]).toMatchObject({ pattern: { name: 'Waltz' }, pedalBpm: 150 });
   });

@@ -1,10 +1,11 @@
-import { figureOf } from './figure';
 import type { Matches, SongProfile } from './matches';
+import { playsBeat } from './named-beats';
 import type { KnownPattern } from './types';
 
 export const MATCH_REASONS = [
   'oneDrop',
   'fourOnTheFloor',
+  'jazzTime',
   'sameAccents',
   'closeAccents',
   'plainBeat',
@@ -55,7 +56,7 @@ function accentReason(
 ): Reason | null {
   if (accents === null) return null;
   if (trust < 0.5) return accents >= CLOSE_ACCENTS ? 'plainBeat' : null;
-  if (heard.name !== null && heard.name === figureOf(pattern).name) return heard.name;
+  if (heard.name !== null && playsBeat(pattern, heard.name)) return heard.name;
   if (accents >= CLOSE_ACCENTS) return accents >= SAME_ACCENTS ? 'sameAccents' : 'closeAccents';
   return accents < OTHER_ACCENTS ? 'otherAccents' : null;
 }
