@@ -6,6 +6,7 @@ import { checkLayout } from './layout';
 
 const STREAM_INFO_BYTES = 34;
 const LAST_BLOCK = 0x80;
+const FRAME_SYNC = 0x7ffc;
 const MAX_BLOCKS = 1000;
 const MAX_HEADER_BYTES = 16;
 const SCAN_BYTES = 32 * 1024;
@@ -57,9 +58,10 @@ export async function clipFlac(source: ByteSource, start: number, maxSeconds: nu
 
   const audioStart = await skipMetadata(source, start + 4);
   const model = await source.read(audioStart, MAX_HEADER_BYTES);
-  const isFrame = viewOf(model).getUint16(0) >> 1 === 0x7ffc && frameNumber(model, model) !== null;
-  if (!isFrame) throw new AudioError('unreadable');
-  const samplesPerNumber = model[1] & 1 ? 1 : blockSamples;
+  // A file that was trimmed without encoding it again does not count from zero.
+  const firstNumber = viewOf(model).getUint16(0) >> 1 === FRAME_SYNC ? frameNumber(model, model) : null;
+  if (firstNumber === null || blockSamples === 0) throw new AudioError('unreadable');
+  const sampleOf = (number: number) => (number - firstNumber) * (model[1] & 1 ? 1 : blockSamples);
 
   async function nextFrame(from: number, to: number): Promise<FlacFrame | null> {
     for (let offset = from; offset < to; offset += SCAN_BYTES) {
@@ -68,7 +70,7 @@ export async function clipFlac(source: ByteSource, start: number, maxSeconds: nu
       for (let i = 0; i < length; i++) {
         if (bytes[i] !== 0xff || bytes[i + 1] !== model[1]) continue;
         const number = frameNumber(bytes.subarray(i, i + MAX_HEADER_BYTES), model);
-        if (number !== null) return { offset: offset + i, firstSample: number * samplesPerNumber };
+        if (number !== null) return { offset: offset + i, firstSample: sampleOf(number) };
       }
     }
     return null;
@@ -80,15 +82,16 @@ export async function clipFlac(source: ByteSource, start: number, maxSeconds: nu
     for (let end = source.size; end - found.offset > 1;) {
       const middle = Math.ceil((found.offset + end) / 2);
       const frame = await nextFrame(middle, end);
-      if (frame && frame.firstSample < sample) found = frame;
+      if (frame && frame.firstSample > found.firstSample && frame.firstSample < sample) found = frame;
       else end = middle;
     }
     return found;
   }
 
-  // A file written to a pipe states no length, and a broken download states too much.
-  const stated = view.getUint32(14) || Infinity;
-  const total = Math.min(stated, (await lastFrameBefore(stated)).firstSample + blockSamples);
+  // The stated length is missing after a pipe and wrong after a broken download, so it only refines the last frame.
+  const lastStart = (await lastFrameBefore(Infinity)).firstSample;
+  const statedRest = view.getUint32(14) - lastStart;
+  const total = lastStart + (statedRest > 0 ? Math.min(statedRest, blockSamples) : blockSamples);
   const wanted = maxSeconds * sampleRate + blockSamples;
   const cut = total > wanted ? await lastFrameBefore(wanted) : { offset: source.size, firstSample: total };
   view.setUint32(14, cut.firstSample);

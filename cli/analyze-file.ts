@@ -1,0 +1,53 @@
+import { constants } from 'node:fs';
+import { access, stat } from 'node:fs/promises';
+import { basename } from 'node:path';
+
+import { analyzeSong } from '@/features/analysis/analyze-song';
+import type { AnalysisProblem } from '@/features/analysis/types';
+import { audioDecoder } from '@/features/audio/audio-decoder';
+import { MAX_FILE_GB, MIN_SECONDS } from '@/features/audio/limits';
+import { rankPatterns } from '@/features/patterns/rank-patterns';
+import type { Catalog } from '@/features/patterns/types';
+import type { Rhythm } from '@/features/rhythm/types';
+
+export interface Report {
+  readonly durationSec: number;
+  readonly rhythm: Rhythm;
+  readonly ranking: ReturnType<typeof rankPatterns>;
+  /** Everything after decoding. */
+  readonly analysisMs: number;
+}
+
+const PROBLEMS: Record<AnalysisProblem, string> = {
+  unsupportedFormat: 'Unsupported format: use MP3, M4A, AAC, WAV, AIFF or FLAC',
+  unreadable: 'Unsupported or unreadable file',
+  protected: 'The file is copy-protected',
+  tooLarge: `The file is too large: the limit is ${MAX_FILE_GB} GB`,
+  tooShort: `The audio is too short: it takes at least ${MIN_SECONDS} seconds`,
+  silent: 'The audio is silent',
+  noPulse: 'No steady pulse was found',
+  cancelled: 'Cancelled',
+};
+
+async function problemWithPath(path: string): Promise<string | null> {
+  try {
+    await access(path, constants.R_OK);
+    return (await stat(path)).isFile() ? null : 'Not a file';
+  } catch (error) {
+    return (error as NodeJS.ErrnoException).code === 'EACCES' ? 'Permission denied' : 'No such file';
+  }
+}
+
+export async function analyzeFile(path: string, catalog: Catalog): Promise<Report | { error: string }> {
+  const error = await problemWithPath(path);
+  if (error) return { error };
+
+  let decodedAt = 0;
+  const onStage = (stage: string) => {
+    if (stage === 'tempo') decodedAt ||= performance.now();
+  };
+  const outcome = await analyzeSong(audioDecoder, { uri: path, name: basename(path) }, { onStage });
+  if (!outcome.ok) return { error: PROBLEMS[outcome.problem] };
+  const ranking = rankPatterns(outcome.rhythm, catalog);
+  return { ...outcome, ranking, analysisMs: performance.now() - decodedAt };
+}

@@ -1,0 +1,53 @@
+import { ffmpegFile } from './audio-files';
+import { loudnessError } from './likeness';
+import { BAD_FILES, cleanSong, GOOD_FILES, SONG_SECONDS } from './song-files';
+
+const LONG_FILES: [name: string, args?: string][] = [
+  ['a.wav'],
+  ['a.aiff'],
+  ['a.flac'],
+  ['a.mp3', '-q:a 5 -compression_level 9'],
+  ['a.aac', '-aac_coder fast'],
+  ['moov-last.m4a', '-aac_coder fast'],
+  ['moov-first.m4a', '-aac_coder fast -movflags +faststart'],
+  ['fragments.m4a', '-aac_coder fast -movflags empty_moov -frag_duration 5000000'],
+  ['alac.m4a', '-c:a alac'],
+];
+
+/** Music for 8 minutes, then 4 of silence, so that a cut by the share of bytes would fall short. */
+const longFile = (name: string, args = '') =>
+  ffmpegFile(name, [
+    ...['-stream_loop', '39', '-i', cleanSong(), '-af', 'pan=mono|c0=c0,apad=whole_dur=720', '-ar', '22050'],
+    ...args.split(' ').filter(Boolean),
+  ]);
+
+/** What every back end must do. `decode` takes a path, and rejects as `AudioDecoder.decode` does. */
+export function testDecoder(decode) {
+  for (const [name, make] of Object.entries(GOOD_FILES)) {
+    test(`decodes ${name}`, async () => {
+      const audio = await decode(make());
+      expect(audio.durationSec).toBeCloseTo(SONG_SECONDS, 0);
+      expect(audio.samples.length / audio.sampleRate).toBeCloseTo(SONG_SECONDS, 0);
+      expect(loudnessError(audio, await decode(cleanSong()))).toBeLessThan(0.1);
+    });
+  }
+
+  for (const [name, problem, make] of BAD_FILES) {
+    test(`refuses ${name}`, async () => {
+      const outcome = await decode(make()).catch((error) => error.problem);
+      expect(outcome).toBe(problem);
+    });
+  }
+
+  for (const [name, args] of LONG_FILES) {
+    test(`gives exactly the first 8 minutes of a long ${name}`, async () => {
+      const { samples, sampleRate, durationSec } = await decode(longFile(name, args));
+      expect(samples.length).toBe(480 * sampleRate);
+      const lastLoop = { samples: samples.subarray((480 - SONG_SECONDS) * sampleRate), sampleRate };
+      expect(loudnessError(lastLoop, await decode(cleanSong()))).toBeLessThan(0.1);
+      // Raw AAC and fragments state no length, so theirs is a guess from the bytes.
+      if (name === 'a.aac' || name === 'fragments.m4a') expect(durationSec).toBeGreaterThan(480);
+      else expect(durationSec).toBeCloseTo(720, 0);
+    });
+  }
+}
