@@ -7,7 +7,7 @@ const {
   withGradleProperties,
 } = require('expo/config-plugins');
 
-// AsyncStorage's default of 6 MB holds about 1,400 songs that have AI results.
+// A song with an AI result takes about 3 kB, so 2,000 of them would fill AsyncStorage's default of 6 MB.
 const DATABASE_SIZE = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' };
 
 // Naming one folder leaves out all else, the keychain's preferences included.

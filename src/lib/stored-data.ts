@@ -10,7 +10,7 @@ export const timeSchema = z.iso.datetime({ precision: 3 });
 
 /** Now, or just after `previous` if the clock is behind it: an edit must win a merge with what it edited. */
 export function timeAfter(previous: string | undefined): string {
-  return new Date(Math.max(Date.now(), Date.parse(previous ?? '') + 1 || 0)).toISOString();
+  return new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
 }
 
 /** Undefined when the text is not JSON. */

@@ -25,13 +25,13 @@ let changeTimer: ReturnType<typeof setTimeout> | undefined;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 async function writeEverywhere(): Promise<BackupStatus['places']> {
-  const { backupEnabled } = settingsStore.get();
+  const { backupEnabled, lastBackupAt } = settingsStore.get();
   const shelves = await openShelves();
   const device = deviceBackup();
   const outcomes = await Promise.allSettled(shelves.map((shelf) => backupEnabled && shelf.save(device)));
-  if (outcomes.some((outcome) => outcome.status === 'fulfilled' && outcome.value)) {
-    await changeSettings({ lastBackupAt: new Date().toISOString() });
-  }
+  const times = outcomes.flatMap((outcome) => (outcome.status === 'fulfilled' && outcome.value) || []);
+  const latest = times.sort().at(-1);
+  if (latest && latest !== lastBackupAt) await changeSettings({ lastBackupAt: latest });
   return shelves.map(({ store }, index) => ({
     ...store.place,
     paused: outcomes[index].status === 'rejected',

@@ -1,21 +1,9 @@
-import { randomUUID } from 'expo-crypto';
-
 import { createQueue, succeeds } from '@/lib/promises';
-import { timeAfter } from '@/lib/stored-data';
 
-import { APP_MARK, parseBackup, serializeBackup, type Backup, type BackupReading } from './backup-file';
+import { parseBackup, serializeBackup, type Backup, type BackupReading } from './backup-file';
+import { nameAfter, timeInName } from './backup-name';
 import type { BackupStore } from './backup-store';
 import { addsTo, mergeBackups } from './merge-backups';
-
-// The time orders the files, and the random part keeps two phones from ever writing the same one.
-const FILE_NAME = new RegExp(
-  `^${APP_MARK}-(\\d{4}-\\d\\d-\\d\\dT\\d\\d)-(\\d\\d)-(\\d\\d)-(\\d{3})Z-[\\da-f]{8}\\.json$`,
-);
-
-function nameAfter(latestName: string | undefined): string {
-  const time = timeAfter(latestName?.replace(FILE_NAME, '$1:$2:$3.$4Z'));
-  return `${APP_MARK}-${time.replace(/[:.]/g, '-')}-${randomUUID().slice(0, 8)}.json`;
-}
 
 /** The name of the file being written, kept across a restart so that a cut-short file can be cleared away. */
 export interface WriteJournal {
@@ -39,7 +27,7 @@ export function createShelf(store: BackupStore, journal: WriteJournal) {
     if (!(await store.isAvailable())) throw new Error('The place cannot be reached');
     const cutShort = await journal.read();
     const readings = new Map<string, BackupReading>();
-    for (const name of (await store.list()).filter((listed) => FILE_NAME.test(listed)).sort()) {
+    for (const name of (await store.list()).filter(timeInName).sort()) {
       const earlier = known.get(name);
       const reading = earlier?.ok ? earlier : await readFile(name);
       if (name === cutShort && !reading.ok && reading.problem === 'damaged') {
@@ -73,21 +61,21 @@ export function createShelf(store: BackupStore, journal: WriteJournal) {
         return [...(await readFiles())];
       }),
 
-    /** True when it wrote, false when the place already held it all. Rejects when it could not write. */
+    /** Writes only if the place lacks something. Gives the time of its latest backup, and rejects on failure. */
     save: (device: Backup) =>
       inTurn(async () => {
         const readings = [...(await readFiles())];
         const files = readings.flatMap(([name, reading]) => (reading.ok ? { name, ...reading } : []));
         const held = mergeBackups(files.map(({ backup }) => backup));
         const merged = mergeBackups([held, device]);
-        if (!addsTo(held, merged)) return false;
+        if (!addsTo(held, merged)) return timeInName(files.at(-1)?.name);
 
         const name = nameAfter(readings.at(-1)?.[0]);
         await writeChecked(name, serializeBackup(merged));
         known.set(name, { ok: true, backup: merged });
         // One that stays is merged and removed the next time.
         for (const file of files) await succeeds(() => store.remove(file.name));
-        return true;
+        return timeInName(name);
       }),
   };
 }

@@ -112,13 +112,14 @@ describe('writing', () => {
   test('leaves alone every file that it cannot read or did not name', async () => {
     const others = {
       [OLD_PHONES_FILE]: backupText([], { format: 2 }),
-      [OLD_PHONES_FILE.replace('03-02', '99-99')]: '{"app":"beatbuddy-patterns","form',
+      [OLD_PHONES_FILE.replace('03-02', '99-99')]: backupText([third]),
+      [OLD_PHONES_FILE.replace('03-02', '03-03')]: '{"app":"beatbuddy-patterns","form',
       'my copy.json': backupText([third]),
     };
     for (const [name, text] of Object.entries(others)) writeFileSync(join(folder, name), text);
     await saveAndWait(first);
     await saveAndWait(second);
-    expect(readdirSync(folder)).toHaveLength(4);
+    expect(readdirSync(folder)).toHaveLength(5);
     for (const [name, text] of Object.entries(others))
       expect(readFileSync(join(folder, name), 'utf8')).toBe(text);
   });
@@ -188,6 +189,13 @@ describe('a new phone', () => {
       false,
     ]);
     expect(app.settingsStore.get()).toMatchObject({ folderNumbers: { rock: 21 }, language: 'es' });
+  });
+
+  test('shows when the old phone last wrote, and writes nothing while it is empty', async () => {
+    const names = readdirSync(folder);
+    await pass(5000);
+    expect(readdirSync(folder)).toEqual(names);
+    expect(names[0]).toContain(app.settingsStore.get().lastBackupAt.replace(/[:.]/g, '-'));
   });
 
   test('that is used before it is restored adds to the backup', async () => {

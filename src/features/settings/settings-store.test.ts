@@ -40,3 +40,9 @@ test('a damaged or unknown setting costs no other', async () => {
     folderNumbers: { rock: 21 },
   });
 });
+
+test('damaged folder numbers are no longer confirmed', async () => {
+  await app.changeSettings({ folderNumbers: { rock: 21 }, rockConfirmed: true });
+  phone.storage.set('setting:folderNumbers', '{"form');
+  expect((await startApp()).settingsStore.get()).toEqual(DEFAULT_SETTINGS);
+});

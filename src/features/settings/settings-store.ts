@@ -51,7 +51,11 @@ export const loadSettings = () =>
       const entry = entrySchema.safeParse(parseJson(text)).data ?? null;
       return choicesSchema.safeParse({ [key.slice(PREFIX.length)]: entry }).data;
     });
-    adopt(Object.assign({}, ...readable));
+    const loaded: Choices = Object.assign({}, ...readable);
+    // Without the player's folder numbers the addresses may be wrong, so the question about Rock comes back.
+    if (!loaded.folderNumbers && entries.some(([key]) => key === `${PREFIX}folderNumbers`))
+      delete loaded.rockConfirmed;
+    adopt(loaded);
   });
 
 export const changeSettings = (changes: Partial<Settings>) =>
