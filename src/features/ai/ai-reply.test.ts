@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { message } from '../../../test/support/ai-stand-in';
 import { readReply, usableReply } from './ai-reply';

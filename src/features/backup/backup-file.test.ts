@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anAiResult, anAnalysis } from '../../../test/support/analyses';
 import { backupText } from '../../../test/support/backups';

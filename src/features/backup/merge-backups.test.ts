@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anAnalysis } from '../../../test/support/analyses';
 import { addsTo, mergeBackups } from './merge-backups';
