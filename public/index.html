@@ -22,6 +22,9 @@
       * {
         scrollbar-width: thin;
       }
+      button {
+        text-align: start;
+      }
       :focus-visible {
         outline: 2px solid #66a3ff;
         outline-offset: -2px;

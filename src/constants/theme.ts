@@ -15,7 +15,7 @@ export const colors = {
   amberWash: 'rgba(240, 192, 101, 0.12)',
   danger: '#FF6369',
   dangerWash: 'rgba(255, 99, 105, 0.1)',
-  dock: 'rgba(42, 47, 59, 0.92)',
+  dock: 'rgba(35, 42, 52, 0.88)',
   toast: '#0D1118',
   scrim: 'rgba(8, 10, 14, 0.72)',
   pageClear: 'rgba(25, 30, 39, 0)',

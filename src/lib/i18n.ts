@@ -1,9 +1,12 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import de from '@/locales/de.json';
 import en from '@/locales/en.json';
+import es from '@/locales/es.json';
+import fr from '@/locales/fr.json';
 
-export const translations = { en, es: en, fr: en, de: en };
+export const translations = { en, es, fr, de };
 
 export type Language = keyof typeof translations;
 

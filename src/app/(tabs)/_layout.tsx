@@ -1,7 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { Dock } from '@/components/ui/dock';
+import { Dock, DockShade } from '@/components/ui/dock';
 import { Floating } from '@/components/ui/floating';
 import { AnalyzePill } from '@/features/analysis/analyze-pill';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
@@ -27,16 +27,19 @@ function TabsFoot({ state, navigation }: BottomTabBarProps) {
   const current = state.routes[state.index].name;
   if (useKeyboardOpen()) return null;
   return (
-    <Floating>
-      {current === 'index' && <AnalyzePill />}
-      <Dock
-        tabs={TABS.map(({ route, title, icon }) => ({
-          label: t(title),
-          icon,
-          chosen: route === current,
-          onPress: () => navigation.navigate(route),
-        }))}
-      />
-    </Floating>
+    <>
+      <DockShade />
+      <Floating>
+        {current === 'index' && <AnalyzePill />}
+        <Dock
+          tabs={TABS.map(({ route, title, icon }) => ({
+            label: t(title),
+            icon,
+            chosen: route === current,
+            onPress: () => navigation.navigate(route),
+          }))}
+        />
+      </Floating>
+    </>
   );
 }

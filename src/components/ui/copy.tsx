@@ -10,6 +10,7 @@ export const Copy = styled(Text, {
   fontVariant: ['tabular-nums'],
   variants: {
     kind: {
+      stage: { ...giant, fontSize: 72, lineHeight: 80 },
       giant: { ...giant, fontSize: 56, lineHeight: 64 },
       title: { fontFamily: '$heavy', fontSize: 28, lineHeight: 36, letterSpacing: -0.4 },
       heading: { fontFamily: '$heavy', fontSize: 19, lineHeight: 26 },

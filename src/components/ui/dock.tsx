@@ -1,5 +1,7 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack } from 'tamagui';
 
 import { colors, corner, floatShadow, size, space } from '@/constants/theme';
@@ -16,6 +18,18 @@ export interface DockTab {
   icon: 'musical-notes' | 'footsteps' | 'settings';
   chosen: boolean;
   onPress: () => void;
+}
+
+/** Fades the content out under the dock, which would otherwise merge with the cards that pass it. */
+export function DockShade() {
+  const height = useSafeAreaInsets().bottom + DOCK_ROOM;
+  return (
+    <LinearGradient
+      colors={[colors.pageClear, colors.page]}
+      locations={[0, 0.7]}
+      style={[styles.shade, { height }]}
+    />
+  );
 }
 
 export function Dock({ tabs }: { tabs: readonly DockTab[] }) {
@@ -53,6 +67,7 @@ export function Dock({ tabs }: { tabs: readonly DockTab[] }) {
 }
 
 const styles = StyleSheet.create({
+  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   glass: { position: 'absolute', inset: 0, borderRadius: corner.dock, overflow: 'hidden' },
   tab: { flex: 1, alignItems: 'center', gap: 2, borderRadius: corner.dock },
 });

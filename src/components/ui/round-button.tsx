@@ -20,7 +20,7 @@ export function RoundButton({ icon, label, onPress }: RoundButtonProps) {
         alignItems="center"
         justifyContent="center"
         borderRadius={corner.pill}
-        backgroundColor={colors.card}>
+        backgroundColor={colors.accentWash}>
         <Icon name={icon} />
       </YStack>
     </Touchable>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Copy } from '@/components/ui/copy';
@@ -8,9 +9,13 @@ import type { Correction } from '@/features/patterns/correction';
 import { LOW_CONFIDENCE } from '@/features/patterns/correction-steps';
 import type { Rhythm } from '@/features/rhythm/types';
 
+const NARROW = 360;
+
 /** Tempo very large, and meter, groove and feel beside it, each with its confidence. */
 export function RhythmSummary({ rhythm, correction }: { rhythm: Rhythm; correction: Correction | null }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width < NARROW;
   const facts = [
     {
       name: 'meter',
@@ -33,9 +38,9 @@ export function RhythmSummary({ rhythm, correction }: { rhythm: Rhythm; correcti
   ] as const;
 
   return (
-    <XStack flexWrap="wrap" alignItems="center" columnGap={space.md} rowGap={space.sm}>
-      <YStack accessible flexGrow={1} flexBasis={156}>
-        <Copy testID="bpm" kind="giant">
+    <XStack flexWrap="wrap" alignItems="center" gap={space.sm}>
+      <YStack accessible flexGrow={1} flexBasis={narrow ? 116 : 152}>
+        <Copy testID="bpm" kind="giant" {...(narrow && { fontSize: 44, lineHeight: 52 })}>
           {t('rhythm.bpmFigure', { bpm: rhythm.bpm })}
         </Copy>
         <Copy testID="beat-unit" kind="label" tone="accent">
@@ -43,7 +48,7 @@ export function RhythmSummary({ rhythm, correction }: { rhythm: Rhythm; correcti
         </Copy>
         <Confidence value={rhythm.bpmConfidence} corrected={!!correction?.beatBpm} spelledOut />
       </YStack>
-      <YStack flexGrow={1} flexBasis={140} gap={space.xs}>
+      <YStack flexGrow={1} flexBasis={132 * fontScale} gap={space.xs}>
         {facts.map(({ name, value, confidence, corrected }) => (
           <YStack key={name} accessible>
             <XStack justifyContent="space-between" gap={space.sm}>
@@ -76,7 +81,9 @@ function Confidence({
   const tone = corrected ? 'accent' : low ? 'amber' : 'quiet';
   return (
     <XStack alignItems="center" gap={space.xs} flexShrink={1}>
-      {(corrected || low) && <Icon name={corrected ? 'pencil' : 'alert-circle'} size={12} tone={tone} />}
+      {(corrected || low) && (
+        <Icon name={corrected ? 'checkmark-circle' : 'alert-circle'} size={12} tone={tone} />
+      )}
       <Copy kind={spelledOut ? 'note' : 'caption'} tone={tone} flexShrink={1}>
         {corrected ? t('rhythm.corrected') : t('rhythm.confidence', { value })}
       </Copy>

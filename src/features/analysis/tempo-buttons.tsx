@@ -12,7 +12,7 @@ import { addTap, tappedBpm } from '@/features/patterns/tap-tempo';
 import type { Rhythm } from '@/features/rhythm/types';
 
 const SCALES = [
-  { name: 'half', symbol: '÷2', factor: 0.5 },
+  { name: 'half', symbol: '½', factor: 0.5 },
   { name: 'double', symbol: '×2', factor: 2 },
 ] as const;
 
@@ -51,7 +51,7 @@ export function TempoButtons({
             disabled={change === null}
             onPress={() => change && onChange(change)}
             style={styles.key}>
-            <Copy kind="label">{symbol}</Copy>
+            <Copy kind="figure">{symbol}</Copy>
           </Touchable>
         );
       })}

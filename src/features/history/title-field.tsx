@@ -14,13 +14,16 @@ import type { Analysis } from './analysis-record';
 import { renameAnalysis } from './history-store';
 import { MAX_TITLE_LENGTH, titleProblem } from './title';
 
-const INSETS = { paddingTop: 9, paddingBottom: 9, paddingLeft: space.xs, paddingRight: space.lg };
+const ABOVE_AND_BELOW = 9;
+const INSETS = { paddingTop: ABOVE_AND_BELOW, paddingLeft: space.xs, paddingRight: space.lg };
+const LONG_TITLE = 36;
 
 /** Saves when the player leaves the field or the screen. */
 export function TitleField({ song }: { song: Analysis }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<string | null>(null);
   const text = draft ?? song.title;
+  const type = text.length > LONG_TITLE ? { fontSize: 16, lineHeight: 21 } : { fontSize: 19, lineHeight: 26 };
   const problem = draft === null ? null : titleProblem(plainLine(draft));
 
   const save = async () => {
@@ -35,13 +38,13 @@ export function TitleField({ song }: { song: Analysis }) {
     <YStack flex={1}>
       <YStack justifyContent="center">
         {/* Unseen: it gives the field the height of its text, which a browser's text area does not take by itself. */}
-        <YStack opacity={0} {...INSETS}>
-          <Heading level={1} kind="heading" fontVariant={[]} numberOfLines={3}>
+        <YStack opacity={0} paddingBottom={ABOVE_AND_BELOW} {...INSETS}>
+          <Heading level={1} kind="heading" fontVariant={[]} numberOfLines={3} {...type}>
             {text.trim() ? text : song.title}
           </Heading>
         </YStack>
         <YStack position="absolute" right={space.xs}>
-          <Icon name="pencil" size={15} tone="quiet" />
+          <Icon name="create-outline" size={18} tone="quiet" />
         </YStack>
         <BareInput
           multiline
@@ -51,7 +54,7 @@ export function TitleField({ song }: { song: Analysis }) {
           value={text}
           onChangeText={setDraft}
           onBlur={() => void save()}
-          style={styles.input}
+          style={[styles.input, type]}
         />
       </YStack>
       <FieldError message={problem && t(`result.${problem}`, { max: MAX_TITLE_LENGTH })} />
@@ -62,11 +65,14 @@ export function TitleField({ song }: { song: Analysis }) {
 const styles = StyleSheet.create({
   input: {
     position: 'absolute',
-    inset: 0,
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: ABOVE_AND_BELOW,
     ...INSETS,
+    paddingBottom: 0,
+    textAlignVertical: 'top',
     borderRadius: corner.tile,
     fontFamily: fonts.heavy,
-    fontSize: 19,
-    lineHeight: 26,
   },
 });

@@ -39,7 +39,7 @@ export function FolderRow({ folder, setByPlayer, first, last, onPress }: FolderR
           <Copy testID="folder-number" kind="heading" tone={setByPlayer ? 'accent' : 'text'}>
             {folder.number}
           </Copy>
-          <Icon name="pencil" size={15} tone={setByPlayer ? 'accent' : 'quiet'} />
+          <Icon name="create-outline" size={18} tone={setByPlayer ? 'accent' : 'quiet'} />
         </XStack>
       </ActionRow>
     </YStack>

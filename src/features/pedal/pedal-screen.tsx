@@ -4,11 +4,12 @@ import { YStack } from 'tamagui';
 
 import { Copy, Heading } from '@/components/ui/copy';
 import { Dialog } from '@/components/ui/dialog';
+import { DOCK_ROOM } from '@/components/ui/dock';
 import { GroupHeading } from '@/components/ui/group';
 import { Page } from '@/components/ui/page';
 import { PageList } from '@/components/ui/page-list';
 import { PillButton } from '@/components/ui/pill-button';
-import { size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { CatalogFolder } from '@/features/patterns/types';
 import { settingsStore } from '@/features/settings/settings-store';
 import { useStore } from '@/hooks/use-store';
@@ -37,7 +38,7 @@ export function PedalScreen() {
   return (
     <Page>
       <PageList
-        room={size.dock}
+        room={DOCK_ROOM}
         data={folders}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

@@ -11,6 +11,7 @@ import { describeReasons } from './describe-reasons';
 import { MidiBadge } from './midi-badge';
 
 const PODIUM = 3;
+const REASONS_IN_A_LINE = 5;
 
 interface PatternRowProps {
   songId: string;
@@ -59,14 +60,13 @@ export function PatternRow({ songId, rank, item, aiReason }: PatternRowProps) {
             </Copy>
           </XStack>
           <Copy kind="note" tone="quiet">
-            {aiReason ?? describeReasons(item.reasons, t)}
+            {aiReason ?? describeReasons(item.reasons.slice(0, REASONS_IN_A_LINE), t, pattern)}
           </Copy>
           <XStack
             flexWrap="wrap"
             alignItems="center"
             justifyContent="space-between"
-            columnGap={space.sm}
-            rowGap={space.xs}
+            gap={space.xs}
             paddingTop={2}>
             <MidiBadge address={pattern} />
             <Copy testID="pedal-tempo" kind="label">

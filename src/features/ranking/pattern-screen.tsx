@@ -41,14 +41,14 @@ export function PatternScreen({ song, patternId }: { song: Analysis; patternId: 
         </YStack>
         <AddressCard address={pattern} />
         <CardLost />
-        <RockQuestion />
         <TempoCard pedalBpm={pedalBpm} songBpm={rhythm.bpm} />
+        <RockQuestion />
         <GroupHeading>{t('pattern.why')}</GroupHeading>
         <Card>
           <Copy kind="label" tone="accent">
             {t('pattern.standing', { rank: index + 1, total: ranking.length, score })}
           </Copy>
-          <Copy>{describeReasons(reasons, t)}</Copy>
+          <Copy>{describeReasons(reasons, t, pattern)}</Copy>
           {!!aiReason && (
             <Copy>
               <Copy kind="strong" tone="amber">

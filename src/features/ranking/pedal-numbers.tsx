@@ -7,8 +7,12 @@ import { colors, corner, space } from '@/constants/theme';
 import { pedalPosition, tempoControls } from '@/features/patterns/midi';
 import type { MidiAddress } from '@/features/patterns/types';
 
+// As many of the largest figures as fit across a small phone.
+const MOST_STAGE_DIGITS = 5;
+
 export function AddressCard({ address }: { address: MidiAddress }) {
   const { t } = useTranslation();
+  const digits = `${address.msb}${address.lsb}${address.pc}`.length;
   return (
     <Card borderRadius={corner.hero} borderWidth={1} borderColor={colors.accentOutline}>
       <XStack flexWrap="wrap" justifyContent="space-around" columnGap={space.sm}>
@@ -17,7 +21,7 @@ export function AddressCard({ address }: { address: MidiAddress }) {
             <Copy kind="strong" tone="accent">
               {part.toUpperCase()}
             </Copy>
-            <Copy testID={part} kind="giant">
+            <Copy testID={part} kind={digits > MOST_STAGE_DIGITS ? 'giant' : 'stage'}>
               {address[part]}
             </Copy>
           </YStack>
@@ -48,7 +52,7 @@ export function TempoCard({ pedalBpm, songBpm }: { pedalBpm: number; songBpm: nu
           <Copy kind="strong" tone="accent">
             {t('pattern.pedalTempo')}
           </Copy>
-          <Copy testID="pedal-bpm" kind="giant">
+          <Copy testID="pedal-bpm" kind="stage">
             {pedalBpm}
           </Copy>
         </YStack>
@@ -59,8 +63,8 @@ export function TempoCard({ pedalBpm, songBpm }: { pedalBpm: number; songBpm: nu
               accessible
               alignItems="center"
               justifyContent="space-between"
-              gap={space.md}
-              paddingHorizontal={12}
+              gap={space.sm}
+              paddingHorizontal={10}
               paddingVertical={space.xs}
               borderRadius={corner.tile}
               backgroundColor={colors.inset}>

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Heading } from '@/components/ui/copy';
+import { DOCK_ROOM } from '@/components/ui/dock';
 import { ActionRow, ChoiceGroup, Group, GroupHeading } from '@/components/ui/group';
 import { Page, PageScroll } from '@/components/ui/page';
-import { size } from '@/constants/theme';
 import { AiKeyForm } from '@/features/ai/ai-key-form';
 import { AI_MODELS } from '@/features/ai/models';
 import { BackupSection } from '@/features/backup/backup-section';
@@ -23,7 +23,7 @@ export function SettingsScreen() {
 
   return (
     <Page>
-      <PageScroll room={size.dock}>
+      <PageScroll room={DOCK_ROOM}>
         <Heading level={1}>{t('settings.title')}</Heading>
         <GroupHeading>{t('settings.ai')}</GroupHeading>
         <AiKeyForm />
