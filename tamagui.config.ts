@@ -8,7 +8,8 @@ const face = (family: string) => createFont({ family, size: { true: 15 } });
 export const tamaguiConfig = createTamagui({
   fonts: { body: face(fonts.medium), semibold: face(fonts.semibold), heavy: face(fonts.heavy) },
   themes: { dark: { background: colors.page, color: colors.text } },
-  tokens: { color: {}, radius: {}, size: { true: 0 }, space: { true: 0 }, zIndex: {} },
+  // Tamagui requires these scales. Views take their values from the theme module instead.
+  tokens: { radius: { true: 0 }, size: { true: 0 }, space: { true: 0 }, zIndex: { true: 0 } },
   settings: {
     defaultFont: 'body',
     styleCompat: 'react-native',

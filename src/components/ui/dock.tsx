@@ -35,7 +35,7 @@ export function DockShade() {
 export function Dock({ tabs }: { tabs: readonly DockTab[] }) {
   return (
     <XStack
-      role="tablist"
+      role="navigation"
       width="100%"
       maxWidth={480}
       height={size.dock}
@@ -50,18 +50,20 @@ export function Dock({ tabs }: { tabs: readonly DockTab[] }) {
         borderColor={colors.hairline}
         backgroundColor={colors.dock}
       />
-      {tabs.map(({ label, icon, chosen, onPress }) => (
-        <Touchable key={icon} role="tab" aria-selected={chosen} onPress={onPress} style={styles.tab}>
-          <Icon name={chosen ? icon : `${icon}-outline`} size={22} tone={chosen ? 'accent' : 'quiet'} />
-          <Copy
-            kind="caption"
-            tone={chosen ? 'accent' : 'quiet'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}>
-            {label}
-          </Copy>
-        </Touchable>
-      ))}
+      <XStack role="tablist" flex={1}>
+        {tabs.map(({ label, icon, chosen, onPress }) => (
+          <Touchable key={icon} role="tab" aria-selected={chosen} onPress={onPress} style={styles.tab}>
+            <Icon name={chosen ? icon : `${icon}-outline`} size={22} tone={chosen ? 'accent' : 'quiet'} />
+            <Copy
+              kind="caption"
+              tone={chosen ? 'accent' : 'quiet'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}>
+              {label}
+            </Copy>
+          </Touchable>
+        ))}
+      </XStack>
     </XStack>
   );
 }

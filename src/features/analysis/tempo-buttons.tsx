@@ -31,8 +31,8 @@ export function TempoButtons({
   const [tapping, setTapping] = useState(false);
 
   // The touch's own time, since ranking again after the last tap may have kept this one waiting.
-  const tap = ({ timeStamp }: GestureResponderEvent) => {
-    taps.current = addTap(taps.current, timeStamp);
+  const tap = ({ nativeEvent, timeStamp }: GestureResponderEvent) => {
+    taps.current = addTap(taps.current, nativeEvent.timestamp ?? timeStamp);
     const beatBpm = tappedBpm(taps.current);
     if (beatBpm !== null) onChange({ beatBpm });
     setTapping(true);
@@ -58,6 +58,8 @@ export function TempoButtons({
       <Touchable
         aria-label={t('correct.tapTempo')}
         onPressIn={tap}
+        // Without it, a browser reports no press shorter than 50 ms.
+        onPress={() => undefined}
         style={[styles.key, tapping && styles.tapping]}>
         <Copy kind="label" tone={tapping ? 'onAccent' : 'text'}>
           {t('correct.tap')}
