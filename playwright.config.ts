@@ -3,15 +3,16 @@ import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './scripts/chromium-path';
 
 // E2E_EXPORT names a finished web export to test in place of a fresh one.
-const { E2E_EXPORT, E2E_PORT = '4173', CI } = process.env;
-const serve = (folder: string) => `npx sirv "${folder}" --single --quiet --host 127.0.0.1 --port ${E2E_PORT}`;
-const baseURL = `http://127.0.0.1:${E2E_PORT}`;
+const finishedExport = process.env.E2E_EXPORT;
+const port = process.env.E2E_PORT ?? '4173';
+const serve = (folder: string) => `npx sirv "${folder}" --single --quiet --host 127.0.0.1 --port ${port}`;
+const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
   testDir: 'e2e',
-  outputDir: `test-results/${E2E_PORT}`,
+  outputDir: `test-results/${port}`,
   fullyParallel: true,
-  forbidOnly: !!CI,
+  forbidOnly: !!process.env.CI,
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -24,8 +25,8 @@ export default defineConfig({
     launchOptions: { executablePath: chromiumPath },
   },
   webServer: {
-    command: E2E_EXPORT
-      ? serve(E2E_EXPORT)
+    command: finishedExport
+      ? serve(finishedExport)
       : `npx expo export -p web --output-dir dist/web && ${serve('dist/web')}`,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: baseURL,

@@ -22,8 +22,7 @@ export function SongRow({ song }: { song: Analysis }) {
 
   return (
     <SwipeToDelete
-      // A recycled row would keep the swipe of the song that it showed before.
-      key={song.id}
+      itemId={song.id}
       testID="song-row"
       deleteLabel={t('songs.delete', { title: song.title })}
       onPress={() => router.navigate({ pathname: '/song/[id]', params: { id: song.id } })}

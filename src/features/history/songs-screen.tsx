@@ -68,6 +68,8 @@ function SearchableSongs({ songs }: { songs: readonly Analysis[] }) {
     <PageList
       room={DOCK_ROOM}
       data={matches}
+      // Each keystroke of a search draws every row again.
+      drawDistance={120}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SongRow song={item} />}
       ListHeaderComponent={
