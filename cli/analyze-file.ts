@@ -24,6 +24,7 @@ const PROBLEMS: Record<AnalysisProblem, string> = {
   protected: 'The file is copy-protected',
   tooLarge: `The file is too large: the limit is ${MAX_FILE_GB} GB`,
   tooShort: `The audio is too short: it takes at least ${MIN_SECONDS} seconds`,
+  noSpace: 'There is not enough free storage',
   silent: 'The audio is silent',
   noPulse: 'No steady pulse was found',
   cancelled: 'Cancelled',

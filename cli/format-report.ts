@@ -43,9 +43,15 @@ function patternLines(items: readonly RankItem[]): string[] {
     `  ${rank.padStart(2)}  ${title.padEnd(width)}  ${score.padStart(5)}  ${tempo.padStart(9)}  ${address}`;
   return [
     row('', 'Pattern', 'Score', 'Pedal BPM', 'MSB · LSB · PC'),
-    ...items.flatMap(({ pattern: { msb, lsb, pc }, score, reasons, pedalBpm }, index) => [
-      row(`${index + 1}`, titles[index], score.toFixed(1), `${pedalBpm}`, `${msb} · ${lsb} · ${pc}`),
-      `      ${describeReasons(reasons, english.t)}`,
+    ...items.flatMap(({ pattern, score, reasons, pedalBpm }, index) => [
+      row(
+        `${index + 1}`,
+        titles[index],
+        score.toFixed(1),
+        `${pedalBpm}`,
+        `${pattern.msb} · ${pattern.lsb} · ${pattern.pc}`,
+      ),
+      `      ${describeReasons(reasons, english.t, pattern)}`,
     ]),
   ];
 }

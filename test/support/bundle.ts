@@ -6,7 +6,8 @@ import { rawFile, ROOT } from './audio-files';
 
 /** One module of the app with all that it imports, as text. */
 export const bundle = (entry: string, options: BuildOptions) =>
-  buildSync({ entryPoints: [join(ROOT, entry)], bundle: true, write: false, ...options }).outputFiles[0].text;
+  buildSync({ entryPoints: [join(ROOT, entry)], bundle: true, write: false, ...options }).outputFiles![0]
+    .text;
 
 /** Loads a module with Node's own loader: the codec packages are ES modules, which Jest's cannot run. */
 export function requireOutsideJest(entry: string) {

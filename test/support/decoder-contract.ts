@@ -1,8 +1,18 @@
+import { copyFileSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import * as fc from 'fast-check';
+
+import { MAX_FILE_GB } from '@/features/audio/limits';
+
 import { ffmpegFile } from './audio-files';
+import { damagedCopy, fuzzRuns, KINDS } from './damage';
 import { loudnessError } from './likeness';
+import { LONG_FILES } from './long-files';
+import { tempFolder } from './phone/device';
 import { BAD_FILES, cleanSong, GOOD_FILES, SONG_SECONDS } from './song-files';
 
-const LONG_FILES: [name: string, args?: string][] = [
+const CUT_FILES: [name: string, args?: string][] = [
   ['a.wav'],
   ['a.aiff'],
   ['a.flac'],
@@ -39,7 +49,26 @@ export function testDecoder(decode) {
     });
   }
 
-  for (const [name, args] of LONG_FILES) {
+  test.each(KINDS)('gives sound or names a problem for a damaged %s', (kind) => {
+    const folder = tempFolder();
+    const property = fc.asyncProperty(damagedCopy(readFileSync(GOOD_FILES[kind]())), async (bytes) => {
+      const path = join(folder, 'damaged.mp3');
+      writeFileSync(path, bytes);
+      const outcome = await decode(path).catch((error) => error);
+      expect(outcome.problem ?? outcome.samples.constructor.name).toMatch(/^(un[a-zA-Z]+|Float32Array)$/);
+    });
+    return fc.assert(property, fuzzRuns(5));
+  });
+
+  test('takes a two-hour WAV, and refuses a file past the size limit', async () => {
+    expect((await decode(LONG_FILES.WAV(120))).durationSec).toBe(7200);
+    const huge = join(tempFolder(), 'huge.wav');
+    copyFileSync(cleanSong(), huge);
+    truncateSync(huge, MAX_FILE_GB * 1e9 + 1);
+    await expect(decode(huge)).rejects.toMatchObject({ problem: 'tooLarge' });
+  });
+
+  for (const [name, args] of CUT_FILES) {
     test(`gives exactly the first 8 minutes of a long ${name}`, async () => {
       const { samples, sampleRate, durationSec } = await decode(longFile(name, args));
       expect(samples.length).toBe(480 * sampleRate);

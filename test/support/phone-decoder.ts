@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { cachedFile, ROOT } from './audio-files';
-import { tempFolder } from './phone/device';
+import { phone } from './phone/device';
 
 const LIBRARY = join(ROOT, 'node_modules/react-native-audio-api/common/cpp');
 const JSI = join(ROOT, 'node_modules/react-native/ReactCommon/jsi');
@@ -41,7 +41,7 @@ export const crashes: string[] = [];
 
 /** Stands in for the package's export of this name, with only the JSI call left out. */
 export async function decodeAudioData(uri: string, sampleRate: number) {
-  const out = join(tempFolder(), 'samples');
+  const out = join(phone.root(), 'samples');
   const run = spawnSync(buildPhoneDecoder(), [fileURLToPath(uri), `${sampleRate}`, out]);
   if (run.signal) crashes.push(run.signal);
   if (run.status !== 0) throw new Error(`${run.stderr}`);

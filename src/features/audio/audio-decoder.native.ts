@@ -7,6 +7,7 @@ import { copiesFolder, discardCopy } from './cached-copies.native';
 import { readClip, type Clip } from './clip';
 import { channelsOf, createDecoder } from './create-decoder';
 import { ANALYSIS_RATE } from './limits';
+import { AudioError } from './types';
 
 async function writeClip(file: File, clip: Clip, source: ByteSource): Promise<void> {
   file.create({ intermediates: true });
@@ -36,7 +37,9 @@ export const audioDecoder = createDecoder({
     // The library picks its decoder by the extension alone.
     const file = new File(copiesFolder(), `${randomUUID()}.${clip.format}`);
     try {
-      await writeClip(file, clip, source);
+      await writeClip(file, clip, source).catch((cause: unknown) => {
+        throw new AudioError('noSpace', { cause });
+      });
       return channelsOf(await decodeAudioData(file.uri, ANALYSIS_RATE));
     } finally {
       discardCopy(file.uri);

@@ -63,12 +63,16 @@ test('text named .mp3 never reaches the native decoder', async () => {
 });
 
 test.each([
-  ['the decoder fails', () => decodeNatively.mockRejectedValue(new Error('Failed to decode any frames'))],
-  ['the disk is full', () => (phone.diskFull = true)],
-])('no clip stays when %s', async (_when, arrange) => {
+  [
+    'the decoder fails',
+    'unreadable',
+    () => decodeNatively.mockRejectedValue(new Error('Failed to decode any frames')),
+  ],
+  ['the disk is full', 'noSpace', () => (phone.diskFull = true)],
+])('no clip stays when %s', async (_when, problem, arrange) => {
   const { uri } = await pick();
   arrange();
-  await expect(audioDecoder.decode(uri)).rejects.toMatchObject({ problem: 'unreadable' });
+  await expect(audioDecoder.decode(uri)).rejects.toMatchObject({ problem });
   expect(copies()).toHaveLength(1);
 });
 

@@ -3,6 +3,7 @@ import { byteCount, readClip, type Clip } from './clip';
 import { channelsOf, createDecoder } from './create-decoder';
 import { decodeInScript } from './decode-in-script';
 import { ANALYSIS_RATE } from './limits';
+import { AudioError } from './types';
 
 async function decodeInBrowser(clip: Clip, source: ByteSource) {
   const file = new Uint8Array(clip.header.length + byteCount(clip.ranges));
@@ -16,10 +17,16 @@ async function decodeInBrowser(clip: Clip, source: ByteSource) {
 
 export const audioDecoder = createDecoder({
   async open(uri) {
-    const blob = await (await fetch(uri)).blob();
+    // Fetching the whole blob would copy it, which fails at about a gigabyte.
+    const fetchRange = (start: number, length: number) =>
+      fetch(uri, { headers: { Range: `bytes=${start}-${start + length - 1}` } });
+    // An empty file has no first byte, and fails here.
+    const probe = await fetchRange(0, 1).catch((cause: unknown) => {
+      throw new AudioError('unreadable', { cause });
+    });
     return {
-      size: blob.size,
-      read: async (start, length) => new Uint8Array(await blob.slice(start, start + length).arrayBuffer()),
+      size: Number(probe.headers.get('Content-Range')?.split('/')[1]),
+      read: async (start, length) => new Uint8Array(await (await fetchRange(start, length)).arrayBuffer()),
     };
   },
 

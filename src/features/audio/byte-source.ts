@@ -11,7 +11,8 @@ export interface ByteRange {
   readonly end: number;
 }
 
-export const WINDOW_BYTES = 256 * 1024;
+/** A read costs a browser milliseconds, whatever its size. */
+const WINDOW_BYTES = 2 * 1024 * 1024;
 
 /** Serves many small reads from one large one, and paces whoever reads. */
 export function bufferSource(file: ByteSource, pace: Pace): ByteSource {

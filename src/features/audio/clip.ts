@@ -1,5 +1,5 @@
 import type { AlacTrack } from './alac/alac-decoder';
-import { WINDOW_BYTES, type ByteRange, type ByteSource } from './byte-source';
+import type { ByteRange, ByteSource } from './byte-source';
 
 export type ClipFormat = 'mp3' | 'aac' | 'm4a' | 'wav' | 'aiff' | 'flac';
 
@@ -24,7 +24,7 @@ export async function readClip(
   clip: Clip,
   source: ByteSource,
   onBytes: (bytes: Uint8Array) => void,
-  pieceBytes = WINDOW_BYTES,
+  pieceBytes = 256 * 1024,
 ): Promise<void> {
   if (clip.header.length > 0) onBytes(clip.header);
   for (const { start, end } of clip.ranges) {

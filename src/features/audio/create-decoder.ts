@@ -41,7 +41,7 @@ export const createDecoder = (backEnd: BackEnd): AudioDecoder => ({
       const { channels, sampleRate } = await backEnd
         .decode(clip, source, maxSeconds)
         .catch((cause: unknown) => {
-          throw new AudioError('unreadable', { cause });
+          throw cause instanceof AudioError ? cause : new AudioError('unreadable', { cause });
         });
       // Decoders stop at the damage in a file, which must not pass for a short song.
       const leastSeconds = Math.min(clip.durationSec, maxSeconds, MIN_SECONDS) - SLACK_SECONDS;

@@ -1,7 +1,7 @@
 import type { ByteSource } from './byte-source';
 import { readClip, type Clip } from './clip';
 import type { ChannelAudio } from './create-decoder';
-import { Decimator } from './decimator';
+import { createHalver } from './halver';
 import { ANALYSIS_RATE } from './limits';
 
 interface Piece {
@@ -19,26 +19,39 @@ export interface PieceDecoder {
 /** Small, because this much of a lossless file's silence already decodes to a minute of sound. */
 const PIECE_BYTES = 16 * 1024;
 
-/** Runs a JavaScript or WebAssembly decoder, and keeps its output at the whole fraction nearest above 22,050 Hz. */
+/** Gathers one channel at a rate that is halved the given number of times. */
+function createTrack(halvings: number, capacity: number) {
+  const halvers = Array.from({ length: halvings }, createHalver);
+  const samples = new Float32Array(capacity);
+  let length = 0;
+  return {
+    add(piece: Float32Array) {
+      const kept = halvers.reduce((input, halve) => halve(input), piece).subarray(0, capacity - length);
+      samples.set(kept, length);
+      length += kept.length;
+    },
+    samples: () => samples.subarray(0, length),
+  };
+}
+
+/** Runs a JavaScript or WebAssembly decoder, and halves its rate as far down as 22,050 Hz. */
 export async function decodeInPieces(
   decoder: PieceDecoder,
   clip: Clip,
   source: ByteSource,
   maxSeconds: number,
 ): Promise<ChannelAudio> {
-  let decimators: Decimator[] = [];
+  let tracks: ReturnType<typeof createTrack>[] = [];
   let sampleRate = 0;
   function keep(piece: Piece | undefined) {
     if (!piece?.channelData[0]?.length) return;
-    if (sampleRate === 0) {
-      const factor = Math.max(1, Math.floor(piece.sampleRate / ANALYSIS_RATE));
-      sampleRate = piece.sampleRate / factor;
+    if (tracks.length === 0) {
+      const halvings = Math.max(0, Math.floor(Math.log2(piece.sampleRate / ANALYSIS_RATE)));
+      sampleRate = piece.sampleRate / 2 ** halvings;
       const capacity = Math.ceil(Math.min(clip.durationSec, maxSeconds) * sampleRate);
-      decimators = piece.channelData.map(() => new Decimator(factor, capacity));
+      tracks = piece.channelData.map(() => createTrack(halvings, capacity));
     }
-    decimators.forEach((decimator, index) =>
-      decimator.push(piece.channelData[index] ?? piece.channelData[0]),
-    );
+    tracks.forEach((track, index) => track.add(piece.channelData[index] ?? piece.channelData[0]));
   }
 
   try {
@@ -47,5 +60,5 @@ export async function decodeInPieces(
   } finally {
     decoder.free?.();
   }
-  return { channels: decimators.map((decimator) => decimator.samples), sampleRate };
+  return { channels: tracks.map((track) => track.samples()), sampleRate };
 }

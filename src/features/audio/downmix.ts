@@ -1,14 +1,14 @@
 import type { Pace } from '@/lib/pacer';
 
-/** A prime, so that the probes do not fall in step with the beat. */
-const PROBE_STEP = 61;
+const PROBES = 40_000;
 /** A channel 40 dB under the loudest carries no music. */
 const SILENT_SHARE = 1e-4;
-const BLOCK_FRAMES = 65_536;
+const BLOCK_FRAMES = 32_768;
 
 function covariance(a: Float32Array, b: Float32Array): number {
   let [sumA, sumB, product, count] = [0, 0, 0, 0];
-  for (let i = 0, end = a.length; i < end; i += PROBE_STEP) {
+  const step = Math.floor(a.length / PROBES) | 1;
+  for (let i = 0, end = a.length; i < end; i += step) {
     const x = a[i];
     const y = b[i];
     sumA += x;

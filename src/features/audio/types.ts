@@ -1,6 +1,7 @@
 import type { MonoAudio } from '@/features/rhythm/types';
 
-export type AudioProblem = 'unsupportedFormat' | 'unreadable' | 'protected' | 'tooLarge' | 'tooShort';
+export type AudioProblem =
+  'unsupportedFormat' | 'unreadable' | 'protected' | 'tooLarge' | 'tooShort' | 'noSpace';
 
 export class AudioError extends Error {
   constructor(

@@ -1,4 +1,4 @@
-import { appendRange, WINDOW_BYTES, type ByteRange, type ByteSource } from '../byte-source';
+import { appendRange, type ByteRange, type ByteSource } from '../byte-source';
 import type { Clip } from '../clip';
 import { AudioError } from '../types';
 import { tagAt, viewOf } from './bytes';
@@ -7,6 +7,7 @@ import { skipId3Tags } from './id3';
 
 const FRAMES_TO_TRUST = 4;
 const MAX_JUNK_BYTES = 1024 * 1024;
+const WALK_BYTES = 64 * 1024;
 const SCAN_BYTES = 16 * 1024;
 
 const sameStream = (a: Frame, b: Frame) => a.format === b.format && a.sampleRate === b.sampleRate;
@@ -54,7 +55,7 @@ export async function clipFrameStream(source: ByteSource, start: number, maxSeco
   let seconds = 0;
   let offset: number | undefined = audioStart;
   while (offset !== undefined && seconds < maxSeconds) {
-    const bytes = await source.read(offset, WINDOW_BYTES / 4);
+    const bytes = await source.read(offset, WALK_BYTES);
     let used = 0;
     while (seconds < maxSeconds) {
       const frame = frameAt(bytes, used);
