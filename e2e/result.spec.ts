@@ -61,7 +61,7 @@ test('half and double change the tempo and the ranking, are saved, and can be ta
 for (const [choice, fact, value, reason] of [
   ['6/8', 'meter', '6/8 · Ternary', /(6|12)\/8/],
   ['16ths', 'groove', 'Sixteenth hi-hat', /16th hats/],
-  ['Swing', 'feel', 'Swing · 8ths', /shuffle/],
+  ['Swing', 'feel', 'Swing · 8ths', /swung 8ths/],
 ] as const) {
   test(`one tap on ${choice} corrects the ${fact}, and the ranking follows`, async ({ page }) => {
     await openSong(page, anAnalysis());

@@ -25,7 +25,7 @@ export function ChipRow<Value extends string | null>({
       horizontal
       role="radiogroup"
       aria-label={label}
-      showsHorizontalScrollIndicator={false}
+      indicatorStyle="white"
       keyboardShouldPersistTaps="handled"
       data={options}
       windowSize={9}

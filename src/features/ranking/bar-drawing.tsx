@@ -8,7 +8,7 @@ import type { BarHit, BarPicture } from '@/features/patterns/bar';
 const DRUMS = ['snare', 'kick'] as const;
 const COUNT_HEIGHT = 16;
 // Fainter hits are bleed from other instruments, and would only clutter the picture.
-const FAINTEST_DRAWN = 0.2;
+const isDrawn = ({ strength }: BarHit) => strength >= 0.2;
 
 interface BarDrawingProps {
   label: string;
@@ -22,9 +22,15 @@ export function BarDrawing({ label, song, pattern }: BarDrawingProps) {
   const { t } = useTranslation();
   const laneHeight = pattern ? 40 : 22;
   const { beats } = pattern ?? song;
+  const blank = !pattern && ![...song.kick, ...song.snare].some(isDrawn);
 
   return (
-    <XStack accessible role="img" aria-label={label} gap={space.md} paddingRight={space.xs}>
+    <XStack
+      accessible
+      role="img"
+      aria-label={blank ? t('bar.blank') : label}
+      gap={space.md}
+      paddingRight={space.xs}>
       <YStack paddingTop={COUNT_HEIGHT}>
         {DRUMS.map((drum) => (
           <YStack key={drum} height={laneHeight} justifyContent="center">
@@ -58,6 +64,25 @@ export function BarDrawing({ label, song, pattern }: BarDrawingProps) {
             {pattern && <Hits rings hits={pattern[drum]} largest={28} />}
           </YStack>
         ))}
+        {blank && (
+          <YStack
+            position="absolute"
+            top={COUNT_HEIGHT}
+            bottom={0}
+            left={0}
+            right={0}
+            alignItems="center"
+            justifyContent="center">
+            <Copy
+              kind="note"
+              tone="quiet"
+              textAlign="center"
+              paddingHorizontal={space.sm}
+              backgroundColor={colors.card}>
+              {t('bar.blank')}
+            </Copy>
+          </YStack>
+        )}
       </YStack>
     </XStack>
   );
@@ -72,21 +97,14 @@ function Hits({
   largest: number;
   rings?: boolean;
 }) {
-  return hits
-    .filter(({ strength }) => strength >= FAINTEST_DRAWN)
-    .map(({ position, strength }) => {
-      const diameter = 2 * Math.round((largest * (0.2 + 0.8 * strength)) / 2);
-      return (
-        <YStack
-          key={position}
-          position="absolute"
-          top="50%"
-          left={`${position * 100}%`}
-          margin={-diameter / 2}>
-          <HitMark ring={rings} diameter={diameter} opacity={0.35 + 0.65 * strength} />
-        </YStack>
-      );
-    });
+  return hits.filter(isDrawn).map(({ position, strength }) => {
+    const diameter = 2 * Math.round((largest * (0.2 + 0.8 * strength)) / 2);
+    return (
+      <YStack key={position} position="absolute" top="50%" left={`${position * 100}%`} margin={-diameter / 2}>
+        <HitMark ring={rings} diameter={diameter} opacity={0.35 + 0.65 * strength} />
+      </YStack>
+    );
+  });
 }
 
 export function HitMark({
