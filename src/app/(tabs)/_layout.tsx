@@ -30,7 +30,7 @@ function TabsFoot({ state, navigation }: BottomTabBarProps) {
     <>
       <DockShade />
       <Floating>
-        {current === 'index' && <AnalyzePill />}
+        <AnalyzePill />
         <Dock
           tabs={TABS.map(({ route, title, icon }) => ({
             label: t(title),

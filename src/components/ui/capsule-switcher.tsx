@@ -3,22 +3,16 @@ import { XStack, YStack } from 'tamagui';
 
 import { colors, corner, space } from '@/constants/theme';
 
+import type { ChoiceProps } from './choice';
 import { Copy } from './copy';
 import { Touchable } from './touchable';
-
-interface CapsuleSwitcherProps<Value> {
-  label: string;
-  options: readonly { value: Value; label: string; spokenLabel?: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
 
 export function CapsuleSwitcher<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: CapsuleSwitcherProps<Value>) {
+}: ChoiceProps<Value>) {
   return (
     <XStack
       role="radiogroup"
@@ -35,7 +29,7 @@ export function CapsuleSwitcher<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={chosen}
-            aria-label={option.spokenLabel}
+
             onPress={() => chosen || onChange(option.value)}
             style={styles.option}>
             {chosen && (

@@ -3,15 +3,9 @@ import { XStack } from 'tamagui';
 
 import { colors, corner, space } from '@/constants/theme';
 
+import type { ChoiceProps } from './choice';
 import { Copy } from './copy';
 import { Touchable } from './touchable';
-
-interface ChipRowProps<Value> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
 
 /** One choice among many, scrolling out to the screen's edges. */
 export function ChipRow<Value extends string | null>({
@@ -19,7 +13,7 @@ export function ChipRow<Value extends string | null>({
   options,
   value,
   onChange,
-}: ChipRowProps<Value>) {
+}: ChoiceProps<Value>) {
   return (
     <FlatList
       horizontal

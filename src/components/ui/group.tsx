@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { colors, corner, size, space } from '@/constants/theme';
 
+import type { ChoiceProps } from './choice';
 import { Copy, Heading } from './copy';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
@@ -100,19 +101,7 @@ export function ActionRow({
   );
 }
 
-interface ChoiceGroupProps<Value> {
-  label: string;
-  options: readonly { value: Value; label: string; hint?: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-export function ChoiceGroup<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceGroupProps<Value>) {
+export function ChoiceGroup<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
     <Group choiceLabel={label}>
       {options.map((option) => {
@@ -123,7 +112,7 @@ export function ChoiceGroup<Value extends string>({
             role="radio"
             aria-checked={chosen}
             label={option.label}
-            hint={option.hint}
+
             onPress={() => onChange(option.value)}>
             <Icon
               name={chosen ? 'checkmark-circle' : 'ellipse-outline'}

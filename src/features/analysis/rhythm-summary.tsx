@@ -46,7 +46,7 @@ export function RhythmSummary({ rhythm, correction }: { rhythm: Rhythm; correcti
         <Copy testID="beat-unit" kind="label" tone="accent">
           {t(`rhythm.beatUnits.${rhythm.beatUnit}`)}
         </Copy>
-        <Confidence value={rhythm.bpmConfidence} corrected={!!correction?.beatBpm} spelledOut />
+        <Confidence value={rhythm.bpmConfidence} corrected={!!correction?.beatBpm} large />
       </YStack>
       <YStack flexGrow={1} flexBasis={132 * fontScale} gap={space.xs}>
         {facts.map(({ name, value, confidence, corrected }) => (
@@ -70,11 +70,11 @@ export function RhythmSummary({ rhythm, correction }: { rhythm: Rhythm; correcti
 function Confidence({
   value,
   corrected,
-  spelledOut = false,
+  large = false,
 }: {
   value: number;
   corrected: boolean;
-  spelledOut?: boolean;
+  large?: boolean;
 }) {
   const { t } = useTranslation();
   const low = value < LOW_CONFIDENCE;
@@ -84,7 +84,7 @@ function Confidence({
       {(corrected || low) && (
         <Icon name={corrected ? 'checkmark-circle' : 'alert-circle'} size={12} tone={tone} />
       )}
-      <Copy kind={spelledOut ? 'note' : 'caption'} tone={tone} flexShrink={1}>
+      <Copy kind={large ? 'note' : 'caption'} tone={tone} flexShrink={1}>
         {corrected ? t('rhythm.corrected') : t('rhythm.confidence', { value })}
       </Copy>
     </XStack>

@@ -58,8 +58,7 @@ export function TempoButtons({
       <Touchable
         aria-label={t('correct.tapTempo')}
         onPressIn={tap}
-        // Without it, a browser reports no press shorter than 50 ms.
-        onPress={() => undefined}
+
         style={[styles.key, tapping && styles.tapping]}>
         <Copy kind="label" tone={tapping ? 'onAccent' : 'text'}>
           {t('correct.tap')}

@@ -75,7 +75,6 @@ export function CardSection() {
         ) : (
           <>
             <PillButton
-              look="primary"
               icon="download-outline"
               label={t('card.import')}
               onPress={() => run('import', startImport)}
