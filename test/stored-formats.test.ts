@@ -54,3 +54,12 @@ test('a backup of format 1 restores whole', async () => {
   });
   expectFormatOneWhole(await startApp());
 });
+
+test('a backup of format 1 restores its card', async () => {
+  newPhone({ nextPickedFile: { path: join(__dirname, 'fixtures/format-1/backup-with-card.json') } });
+  await (await startApp()).restoreFromFile();
+  expect((await startApp()).catalogStore.get().patterns).toMatchObject([
+    { name: 'Lost', role: 'unread', lsb: 0 },
+    { id: 'rock--rock-1', lsb: 4, kickAccents: '9000000090000000' },
+  ]);
+});

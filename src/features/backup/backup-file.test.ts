@@ -1,13 +1,16 @@
 import * as fc from 'fast-check';
 
+import storedCard from '../../../test/fixtures/card-format-1.json';
 import { anAiResult, anAnalysis } from '../../../test/support/analyses';
 import { backupText } from '../../../test/support/backups';
 import { titleFromFileName } from '../history/title';
+import { unpackCardChoice } from '../pedal/stored-card';
 import { parseBackup, serializeBackup } from './backup-file';
 
 const seeded = { seed: 1, numRuns: 200 };
 const backup = {
   settings: { folderNumbers: { value: { rock: 21 }, changedAt: '2026-03-01T10:00:00.000Z' } },
+  card: unpackCardChoice(storedCard),
   purgedIds: ['6f1d1c1e-8a52-4c0b-9d5e-3b1f6f0c7a11'],
   analyses: [anAnalysis({ aiStatus: 'done', aiResult: anAiResult(), correction: { feel: 'swing' } })],
 };

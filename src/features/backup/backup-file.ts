@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { analysisIdSchema, analysisSchema, type Analysis } from '@/features/history/analysis-record';
+import { packCardChoice, unpackCardChoice, type CardChoice } from '@/features/pedal/stored-card';
 import { portableChoicesSchema, type PortableChoices } from '@/features/settings/settings';
 import { FORMAT, formatSchema, parseJson } from '@/lib/stored-data';
 
@@ -11,6 +12,8 @@ export const MAX_BACKUP_MB = 100;
 
 export interface Backup {
   readonly settings: PortableChoices;
+  /** Without it a new phone would show the bundled addresses for a pedal that has others. */
+  readonly card?: CardChoice;
   /** Songs that were deleted, so that an older file does not bring them back. */
   readonly purgedIds: readonly string[];
   readonly analyses: readonly Analysis[];
@@ -24,14 +27,22 @@ const headSchema = z.object({ app: z.literal(APP_MARK), format: z.number().catch
 const backupSchema = z.object({
   format: formatSchema,
   settings: portableChoicesSchema,
+  card: z.looseObject({}).transform(unpackCardChoice).pipe(z.custom<CardChoice>(Boolean)).optional(),
   purgedIds: z.array(analysisIdSchema),
   analyses: z.array(analysisSchema),
 });
 
 const OPENING = `{"app":"${APP_MARK}"`;
 
-export const serializeBackup = ({ settings, purgedIds, analyses }: Backup) =>
-  JSON.stringify({ app: APP_MARK, format: FORMAT, settings, purgedIds, analyses });
+export const serializeBackup = ({ settings, card, purgedIds, analyses }: Backup) =>
+  JSON.stringify({
+    app: APP_MARK,
+    format: FORMAT,
+    settings,
+    card: card && packCardChoice(card),
+    purgedIds,
+    analyses,
+  });
 
 function opensAsOurs(text: string): boolean {
   return OPENING.startsWith(text.slice(0, 200).replace(/\s/g, '').slice(0, OPENING.length));

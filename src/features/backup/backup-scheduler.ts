@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { historyStore } from '@/features/history/history-store';
+import { cardStore } from '@/features/pedal/card-store';
 import { PORTABLE_SETTINGS } from '@/features/settings/settings';
 import { changeSettings, settingsStore } from '@/features/settings/settings-store';
 import { createQueue } from '@/lib/promises';
@@ -56,7 +57,7 @@ function backUpSoon() {
   changeTimer ??= setTimeout(backUpNow, DELAY_MS);
 }
 
-/** Call once, after the history and the settings are loaded. */
+/** Call once, after the history, the settings and the card are loaded. */
 export function startBackups() {
   let seen = settingsStore.get();
   settingsStore.subscribe(() => {
@@ -66,6 +67,7 @@ export function startBackups() {
     seen = settings;
   });
   historyStore.subscribe(backUpSoon);
+  cardStore.subscribe(backUpSoon);
   // Leaving writes what is waiting. Coming back finds out whether the place is still there.
   AppState.addEventListener('change', () => void backUpNow());
 

@@ -1,4 +1,5 @@
 import { historyStore } from '@/features/history/history-store';
+import { currentCardChoice } from '@/features/pedal/card-store';
 import { portableChoicesSchema } from '@/features/settings/settings';
 import { currentChoices } from '@/features/settings/settings-store';
 
@@ -9,6 +10,7 @@ export function deviceBackup(): Backup {
   const { analyses, purgedIds } = historyStore.get();
   return {
     settings: portableChoicesSchema.parse(currentChoices()),
+    card: currentCardChoice(),
     purgedIds: [...purgedIds],
     analyses: Array.from(analyses.values(), (song) => (song.deleted ? { ...song, deleted: false } : song)),
   };

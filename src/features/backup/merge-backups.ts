@@ -1,4 +1,5 @@
 import type { Analysis } from '@/features/history/analysis-record';
+import { isLaterChoice, type CardChoice } from '@/features/pedal/stored-card';
 import { laterChoices, type PortableChoices } from '@/features/settings/settings';
 
 import type { Backup } from './backup-file';
@@ -11,7 +12,9 @@ export function mergeBackups(backups: readonly Backup[]): Backup {
   const analyses = new Map<string, Analysis>();
   const purgedIds = new Set<string>();
   const settings: PortableChoices = {};
+  let card: CardChoice | undefined;
   for (const backup of backups) {
+    if (isLaterChoice(backup.card, card)) card = backup.card;
     Object.assign(settings, laterChoices(settings, backup.settings));
     for (const id of backup.purgedIds) {
       analyses.delete(id);
@@ -23,7 +26,7 @@ export function mergeBackups(backups: readonly Backup[]): Backup {
         analyses.set(analysis.id, analysis);
     }
   }
-  return { settings, purgedIds: [...purgedIds], analyses: [...analyses.values()] };
+  return { settings, card, purgedIds: [...purgedIds], analyses: [...analyses.values()] };
 }
 
 const sameItems = <Item>(a: readonly Item[], b: readonly Item[]) =>
@@ -33,4 +36,5 @@ const sameItems = <Item>(a: readonly Item[], b: readonly Item[]) =>
 export const addsTo = (first: Backup, merged: Backup) =>
   !sameItems(first.analyses, merged.analyses) ||
   !sameItems(first.purgedIds, merged.purgedIds) ||
+  first.card !== merged.card ||
   Object.keys(laterChoices(first.settings, merged.settings)).length > 0;

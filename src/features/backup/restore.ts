@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { discardCopy } from '@/features/audio/cached-copies';
 import { historyStore, importAnalyses } from '@/features/history/history-store';
+import { importCardChoice } from '@/features/pedal/card-store';
 import { importChoices } from '@/features/settings/settings-store';
 import { joinCalls, wait } from '@/lib/promises';
 
@@ -26,9 +27,10 @@ const refusal = (problem: RestoreProblem): RestoreOutcome => ({ ok: false, probl
 async function apply(backups: readonly Backup[], skipped: Skipped | null): Promise<RestoreOutcome> {
   // Without the stored songs there is no telling which copy is the newer.
   if (historyStore.get().unreadable) return refusal('notSaved');
-  const { analyses, settings } = mergeBackups(backups);
+  const { analyses, settings, card } = mergeBackups(backups);
   const counts = await importAnalyses(analyses.map((analysis) => ({ ...analysis, deleted: false })));
-  if (!counts || (await importChoices(settings))) return refusal('notSaved');
+  if (!counts || (await importChoices(settings)) || !(await importCardChoice(card)))
+    return refusal('notSaved');
   return { ok: true, ...counts, skipped };
 }
 

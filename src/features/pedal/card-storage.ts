@@ -34,6 +34,4 @@ export const cardStorage: CardStorage = {
     }
     earlier.forEach((stale) => stale.delete());
   },
-
-  clear: async () => oldestFirst().forEach((file) => file.delete()),
 };

@@ -1,4 +1,4 @@
-import { del, get, set } from 'idb-keyval';
+import { get, set } from 'idb-keyval';
 
 import type { CardStorage } from './types';
 
@@ -11,5 +11,4 @@ export const cardStorage: CardStorage = {
     return text === undefined ? [] : [text];
   },
   write: (text) => set(KEY, text),
-  clear: () => del(KEY),
 };

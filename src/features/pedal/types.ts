@@ -3,5 +3,4 @@ export interface CardStorage {
   /** The stored texts, newest first. There is more than one only after a write that was cut short. */
   read(): Promise<string[]>;
   write(text: string): Promise<void>;
-  clear(): Promise<void>;
 }
