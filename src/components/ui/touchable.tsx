@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { pressSpring, size } from '@/constants/theme';
+import { isSecondTap } from '@/lib/second-tap';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -12,7 +13,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** Anything that can be tapped: large enough for a thumb, and it dims and shrinks under one. */
-export function Touchable({ style, disabled, onPressIn, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, onPress, onPressIn, ...props }: TouchableProps) {
   const depth = useSharedValue(0);
   const pressed = useAnimatedStyle(() => ({
     opacity: disabled ? 0.45 : 1 - 0.3 * depth.get(),
@@ -23,6 +24,8 @@ export function Touchable({ style, disabled, onPressIn, ...props }: TouchablePro
     <AnimatedPressable
       role="button"
       disabled={disabled}
+      // The first tap may have brought another control under the finger.
+      onPress={(event) => isSecondTap(event) || onPress?.(event)}
       onPressIn={(event) => {
         depth.set(withSpring(1, pressSpring));
         onPressIn?.(event);

@@ -7,6 +7,7 @@ import type { SongFile } from '@/features/audio/types';
 import type { Analysis } from '@/features/history/analysis-record';
 import { saveAnalysis } from '@/features/history/history-store';
 import { newAnalysis } from '@/features/history/new-analysis';
+import { plainLine } from '@/lib/plain-text';
 import { createStore } from '@/lib/store';
 
 import { analyzeSong } from './analyze-song';
@@ -36,11 +37,12 @@ export async function saveAndOpen(analysis: Analysis): Promise<void> {
 
 async function analyze(file: SongFile): Promise<void> {
   const { signal } = controller;
-  const fileName = file.name;
+  const fileName = plainLine(file.name);
   const outcome = await analyzeSong(audioDecoder, file, {
     signal,
     onStage: (stage) => runStore.set({ fileName, stage }),
-  }).finally(() => discardCopy(file.uri));
+  }).catch(() => ({ ok: false, problem: 'unreadable' }) as const);
+  discardCopy(file.uri);
   if (signal.aborted) return;
   if (outcome.ok) await saveAndOpen(newAnalysis({ fileName, ...outcome }));
   else if (outcome.problem !== 'cancelled') runStore.set({ fileName, problem: outcome.problem });
@@ -57,7 +59,9 @@ export async function pickAndAnalyze(): Promise<void> {
 
   controller = new AbortController();
   runStore.set(
-    file === 'unreadable' ? { fileName: '', problem: file } : { fileName: file.name, stage: 'decoding' },
+    file === 'unreadable'
+      ? { fileName: '', problem: file }
+      : { fileName: plainLine(file.name), stage: 'decoding' },
   );
   router.navigate('/analyze');
   if (file !== 'unreadable') await analyze(file);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { Heading } from '@/components/ui/copy';
@@ -18,7 +18,7 @@ const ABOVE_AND_BELOW = 9;
 const INSETS = { paddingTop: ABOVE_AND_BELOW, paddingLeft: space.xs, paddingRight: space.lg };
 const LONG_TITLE = 36;
 
-/** Saves when the player leaves the field or the screen. */
+/** Saves when the player leaves the field, the screen or the app. */
 export function TitleField({ song }: { song: Analysis }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<string | null>(null);
@@ -32,7 +32,13 @@ export function TitleField({ song }: { song: Analysis }) {
       setDraft((latest) => (latest === draft ? null : latest));
   };
   const saveOnLeaving = useEffectEvent(save);
-  useEffect(() => () => void saveOnLeaving(), []);
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () => void saveOnLeaving());
+    return () => {
+      listener.remove();
+      void saveOnLeaving();
+    };
+  }, []);
 
   return (
     <YStack flex={1}>
