@@ -86,6 +86,10 @@ export function BackupSection() {
             onPress={() => run('folder', chooseFolder)}
           />
         )}
+      </Group>
+      {/* Over the rows that bring it, since under them it could appear behind the dock. */}
+      {outcome && <Notice {...outcome} />}
+      <Group>
         {RESTORES.map(({ name, icon, restore }) => (
           <ActionRow
             key={name}
@@ -97,7 +101,6 @@ export function BackupSection() {
           </ActionRow>
         ))}
       </Group>
-      {outcome && <Notice {...outcome} />}
     </>
   );
 }

@@ -14,7 +14,7 @@ const LICENCES = {
   'SIL Open Font License 1.1': 'Manrope',
   'Apache 2.0': 'idb-keyval',
   'MIT-0': 'miniaudio',
-  MIT: 'React, React Native, React Native for Web, Hermes, Expo, Tamagui, FlashList, Ionicons, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, React Native Audio API, React Native Cloud Storage, Async Storage, NetInfo, i18next, axios, zod, fft.js, decode-aiff',
+  MIT: 'React, React Native, React Native for Web, Hermes, Expo, Tamagui, FlashList, Ionicons, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, React Native Audio API, React Native Cloud Storage, Async Storage, NetInfo, i18next, axios, zod, fft.js, decode-aiff, decode-wav',
 };
 
 export function AboutScreen() {
