@@ -1,4 +1,4 @@
-import { anAnalysis } from '../test/support/analyses';
+import { anAnalysis, manyAnalyses } from '../test/support/analyses';
 import { rawFile, songFile } from '../test/support/audio-files';
 import { backupText } from '../test/support/backups';
 import { storedEntries } from '../test/support/browser-storage';
@@ -159,4 +159,23 @@ test.describe('storage is full', () => {
     await button(page, 'Back').click();
     await expect(shown(page, 'song-title')).toHaveText(['Opener in G']);
   });
+});
+
+test('typing fast in the search while the list scrolls breaks nothing on a slow device', async ({ page }) => {
+  await openApp(page, manyAnalyses(200));
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setCPUThrottlingRate', { rate: 3 });
+  await page.getByRole('searchbox').evaluate(async (field) => {
+    const list = [...document.querySelectorAll('div')].find(
+      (element) => getComputedStyle(element).overflowY === 'auto',
+    );
+    for (let step = 0; step < 40; step++) {
+      field.select();
+      document.execCommand('insertText', false, ['e', 'polka', 'river 1', 'r', 'zug 6'][step % 5]);
+      list.scrollTop = (step * 370) % 900;
+      await new Promise((resolve) => setTimeout(resolve, (step * 13) % 40));
+    }
+  });
+  await page.getByRole('searchbox').fill('zug 61');
+  await expect(shown(page, 'song-title')).toHaveText(['Zug Zug 61']);
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
@@ -62,7 +62,8 @@ function SearchableSongs({ songs }: { songs: readonly Analysis[] }) {
   const { t } = useTranslation();
   const { sort } = useStore(settingsStore);
   const [query, setQuery] = useState('');
-  const matches = searchSongs(songs, useDeferredValue(query));
+  // Not deferred: FlashList changes its layouts while it renders, and throws if that render is interrupted.
+  const matches = searchSongs(songs, query);
 
   return (
     <PageList
