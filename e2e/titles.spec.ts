@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { patternKey } from '../src/features/patterns/pattern-id';
 import { message } from '../test/support/ai-stand-in';
 import { anAnalysis } from '../test/support/analyses';
 import { songFile } from '../test/support/audio-files';
@@ -47,18 +48,22 @@ for (const [kind, name, title] of [
 
 test('names from a card and the AI’s words stay text', async ({ page, ai }) => {
   await openApp(page, [anAnalysis({ title: 'Opener' })], '/pedal');
-  const card = cardFiles([{ name: '<b>Été/2026?#', songs: [{ name: MARKUP }] }]);
+  const folder = '<b>Été/2026?#';
+  const card = cardFiles([{ name: folder, songs: [{ name: MARKUP }] }]);
   await pickWith(page, 'Import my card', writeCard(card, test.info().outputPath('card')));
-  await expect(shown(page, 'folder-row')).toContainText(['<b>Été/2026?#']);
+  await expect(shown(page, 'folder-row')).toContainText([folder]);
   await openWithKey(page, 'Opener');
   await shown(page, 'pattern-row').click();
   await expect(page.getByRole('heading', { name: MARKUP })).toBeVisible();
 
-  const patternId = decodeURIComponent(page.url().split('/').at(-1));
+  const patternId = patternKey(folder, MARKUP);
   ai.next(message({ genre: MARKUP, ranking: [{ patternId, reason: MARKUP }], tips: [MARKUP] }));
   await button(page, 'Back').click();
   await button(page, 'Analyze with AI').click();
   await expect(shown(page, 'ai-genre')).toHaveText(MARKUP);
   await expect(shown(page, 'ai-tip')).toHaveText(MARKUP);
   await expect(page.locator('#root img, #root b')).toHaveCount(0);
+  await page.goForward();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: MARKUP })).toBeVisible();
 });

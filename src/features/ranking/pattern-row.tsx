@@ -9,6 +9,7 @@ import type { RankItem } from '@/features/patterns/rank-patterns';
 
 import { describeReasons } from './describe-reasons';
 import { MidiBadge } from './midi-badge';
+import { patternSegment } from './pattern-segment';
 
 const PODIUM = 3;
 const REASONS_IN_A_LINE = 5;
@@ -31,7 +32,10 @@ export function PatternRow({ songId, rank, item, aiReason }: PatternRowProps) {
     <Touchable
       testID={byAi ? 'ai-pattern-row' : 'pattern-row'}
       onPress={() =>
-        router.navigate({ pathname: '/song/[id]/[patternId]', params: { id: songId, patternId: pattern.id } })
+        router.navigate({
+          pathname: '/song/[id]/[patternId]',
+          params: { id: songId, patternId: patternSegment(pattern.id) },
+        })
       }>
       <XStack gap={space.sm} paddingVertical={12}>
         <Copy

@@ -14,16 +14,17 @@ import { RockQuestion } from '@/features/pedal/rock-question';
 import { describeReasons } from './describe-reasons';
 import { OverlayPicture } from './overlay-picture';
 import { PatternFacts } from './pattern-facts';
+import { patternSegment } from './pattern-segment';
 import { AddressCard, TempoCard } from './pedal-numbers';
 import { useRanking } from './use-ranking';
 
-export function PatternScreen({ song, patternId }: { song: Analysis; patternId: string }) {
+export function PatternScreen({ song, segment }: { song: Analysis; segment: string }) {
   const { t } = useTranslation();
   const { rhythm, ranking } = useRanking(song);
-  const index = ranking.findIndex(({ pattern }) => pattern.id === patternId);
+  const index = ranking.findIndex(({ pattern }) => patternSegment(pattern.id) === segment);
   if (index < 0) return <MissingScreen what="pattern" />;
   const { pattern, score, reasons, pedalBpm } = ranking[index];
-  const aiReason = song.aiResult?.ranking.find((choice) => choice.patternId === patternId)?.reason;
+  const aiReason = song.aiResult?.ranking.find((choice) => choice.patternId === pattern.id)?.reason;
 
   return (
     <Page glow>

@@ -8,5 +8,5 @@ import { useStore } from '@/hooks/use-store';
 export default function PatternRoute() {
   const { id, patternId } = useLocalSearchParams<{ id: string; patternId: string }>();
   const song = useStore(historyStore).analyses.get(id);
-  return song ? <PatternScreen song={song} patternId={patternId} /> : <MissingScreen what="song" />;
+  return song ? <PatternScreen song={song} segment={patternId} /> : <MissingScreen what="song" />;
 }
