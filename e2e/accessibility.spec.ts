@@ -120,12 +120,22 @@ test('Settings, About and a dead link pass axe', async ({ page }) => {
   await button(page, 'Test').click();
   await button(page, 'Restore from backup').click();
   await expect(page.getByRole('alert')).toHaveCount(2);
-  await expect(page.getByRole('main').getByText('Backup paused')).toBeVisible();
+  await expect(shownText(page, 'Backup paused')).toBeVisible();
   await expectAccessible(page, 'Settings with errors');
   await openTab(page, 'Songs');
   await expectAccessible(page, 'Songs, after Settings');
   for (const path of ['/about', '/nowhere']) {
     await openApp(page, [], path);
     await expectAccessible(page, path);
+  }
+});
+
+test('the keyboard reaches only the tab that shows', async ({ page }) => {
+  await openApp(page, [doubted]);
+  await openTab(page, 'Settings');
+  await page.getByRole('tab', { name: 'Settings' }).focus();
+  for (let presses = 0; presses < 6; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
   }
 });

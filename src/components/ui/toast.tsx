@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { colors, corner, floatShadow, size, space } from '@/constants/theme';
@@ -18,6 +19,8 @@ interface ToastProps {
 
 export function Toast({ icon, message, lines, actionLabel, onAction }: ToastProps) {
   useAnnouncement(message);
+  // An open keyboard would hide it.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Animated.View role="alert" entering={FadeInDown.duration(160)} style={styles.toast}>
       {icon && <Icon name={icon} tone="danger" />}

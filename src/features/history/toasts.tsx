@@ -1,7 +1,5 @@
 import { useSegments } from 'expo-router';
-import { useEffect, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { DOCK_ROOM } from '@/components/ui/dock';
 import { Floating } from '@/components/ui/floating';
@@ -11,12 +9,6 @@ import { failedWriteStore, watchWrite } from '@/lib/failed-write';
 
 import { undoDelete } from './deletion';
 import { historyStore } from './history-store';
-
-/** Closes the keyboard, which would hide it. */
-function UncoveredToast(props: ComponentProps<typeof Toast>) {
-  useEffect(() => Keyboard.dismiss(), []);
-  return <Toast {...props} />;
-}
 
 /** An undo for each song that is about to be purged, and word of a change that was not stored. */
 export function Toasts() {
@@ -30,7 +22,7 @@ export function Toasts() {
       {[...analyses.values()]
         .filter(({ deleted }) => deleted)
         .map(({ id, title }) => (
-          <UncoveredToast
+          <Toast
             key={id}
             lines={1}
             message={t('songs.deleted', { title })}
@@ -39,7 +31,7 @@ export function Toasts() {
           />
         ))}
       {writeFailed && (
-        <UncoveredToast
+        <Toast
           icon="warning-outline"
           message={t('common.notSaved')}
           actionLabel={t('common.ok')}
