@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { Dock, DockShade } from '@/components/ui/dock';
 import { Floating } from '@/components/ui/floating';
@@ -8,7 +8,7 @@ import { AnalyzePill } from '@/features/analysis/analyze-pill';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 
 // Off by default in a browser, where the keyboard would then reach the tabs that do not show.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const TABS = [
   { route: 'index', title: 'songs.title', icon: 'musical-notes' },
