@@ -3,23 +3,24 @@ import { MAX_SECONDS, MIN_SECONDS } from '@/features/audio/limits';
 import { createPacer } from '@/lib/pacer';
 import { AudioError, type AudioDecoder, type SongFile } from '@/features/audio/types';
 import { analyzeRhythm } from '@/features/rhythm/analyze-rhythm';
-import type { MonoAudio, RhythmOutcome, RhythmStage } from '@/features/rhythm/types';
+import type { MonoAudio, RhythmOutcome } from '@/features/rhythm/types';
 
-import type { AnalysisOptions, AnalysisOutcome, AnalysisProblem } from './types';
+import type { AnalysisOptions, AnalysisOutcome, AnalysisProblem, AnalysisStage } from './types';
 
 const refuse = (problem: AnalysisProblem): AnalysisOutcome => ({ ok: false, problem });
 
 async function listen(audio: MonoAudio, { signal, onStage }: AnalysisOptions): Promise<RhythmOutcome> {
   const pace = createPacer(signal);
   const work = analyzeRhythm(audio);
-  let stage: RhythmStage = 'tempo';
+  let stage: AnalysisStage = 'tempo';
   onStage?.(stage);
   for (;;) {
     await pace();
     const step = work.next();
     if (step.done) return step.value;
-    if (step.value !== stage) onStage?.(step.value);
-    stage = step.value;
+    const next = step.value === 'groove' ? 'groove' : 'tempo';
+    if (next !== stage) onStage?.(next);
+    stage = next;
   }
 }
 

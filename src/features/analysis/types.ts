@@ -1,7 +1,7 @@
 import type { AudioProblem } from '@/features/audio/types';
-import type { Rhythm, RhythmStage } from '@/features/rhythm/types';
+import type { Rhythm } from '@/features/rhythm/types';
 
-export type AnalysisStage = 'decoding' | RhythmStage | 'matching';
+export type AnalysisStage = 'decoding' | 'tempo' | 'groove' | 'matching';
 
 export const ANALYSIS_STAGES: readonly AnalysisStage[] = ['decoding', 'tempo', 'groove', 'matching'];
 

@@ -2,11 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { File, FileMode } from 'expo-file-system';
 import { decodeAudioData } from 'react-native-audio-api';
 
+import { ANALYSIS_RATE } from '@/features/rhythm/timebase';
+
 import type { ByteSource } from './byte-source';
 import { copiesFolder, discardCopy } from './cached-copies.native';
 import { readClip, type Clip } from './clip';
 import { channelsOf, createDecoder } from './create-decoder';
-import { ANALYSIS_RATE } from './limits';
 import { AudioError } from './types';
 
 async function writeClip(file: File, clip: Clip, source: ByteSource): Promise<void> {

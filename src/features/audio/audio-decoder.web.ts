@@ -1,8 +1,9 @@
+import { ANALYSIS_RATE } from '@/features/rhythm/timebase';
+
 import type { ByteSource } from './byte-source';
 import { byteCount, readClip, type Clip } from './clip';
 import { channelsOf, createDecoder } from './create-decoder';
 import { decodeInScript } from './decode-in-script';
-import { ANALYSIS_RATE } from './limits';
 import { AudioError } from './types';
 
 async function decodeInBrowser(clip: Clip, source: ByteSource) {

@@ -1,8 +1,9 @@
+import { ANALYSIS_RATE } from '@/features/rhythm/timebase';
+
 import type { ByteSource } from './byte-source';
 import { readClip, type Clip } from './clip';
 import type { ChannelAudio } from './create-decoder';
 import { createHalver } from './halver';
-import { ANALYSIS_RATE } from './limits';
 
 interface Piece {
   readonly channelData: readonly Float32Array[];

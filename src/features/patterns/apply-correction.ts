@@ -1,3 +1,4 @@
+import { MAX_BPM, MIN_BPM, SIXTEENTH_HATS } from '@/features/rhythm/rules';
 import type { Feel, Groove, Rhythm, SongTimeSig, SwingUnit } from '@/features/rhythm/types';
 
 import { songBar } from './bar';
@@ -6,13 +7,9 @@ import { beatBpm, beatsPerBeat, foldTempo, PEDAL_MIN_BPM } from './pedal-tempo';
 import { nearestOctave, recountBar } from './recount-bar';
 import { readTimeSig } from './time-signature';
 
-export const SIXTEENTH_HATS_PER_QUARTER = 3;
-
 const CERTAIN = 100;
-const SLOWEST_TAPPED_BPM = 60;
-const FASTEST_TAPPED_BPM = 200;
 const HATS_PER_QUARTER = { eighth: 2, sixteenth: 4 };
-const SWING_RATIO = { straight: 0.5, swing: 0.67 };
+const USUAL_RATIO = { straight: 0.5, swing: 0.67 };
 
 // One decimal more than is shown, so that Half and then Double return to the same tempo.
 const toHundredths = (value: number) => Math.round(value * 100) / 100;
@@ -23,7 +20,7 @@ function withSwing(rhythm: Rhythm, swingUnit: SwingUnit | null): Rhythm {
     ...rhythm,
     feel,
     swingUnit,
-    swingRatio: feel === rhythm.feel ? rhythm.swingRatio : SWING_RATIO[feel],
+    swingRatio: feel === rhythm.feel ? rhythm.swingRatio : USUAL_RATIO[feel],
   };
 }
 
@@ -46,7 +43,7 @@ function carryAccents(before: Rhythm, after: Rhythm): Rhythm {
 function withBeat(rhythm: Rhythm, timeSig: SongTimeSig, beat: number): Rhythm {
   const { family, quartersPerBeat } = readTimeSig(timeSig);
   const wasInQuarters = rhythm.bpm > beatBpm(rhythm);
-  const dotted = family === 'compound' && !(wasInQuarters && beat < SLOWEST_TAPPED_BPM);
+  const dotted = family === 'compound' && !(wasInQuarters && beat < MIN_BPM);
   const bpm = toHundredths(dotted ? beat : beat * quartersPerBeat);
   const scaled = (value: number) => toHundredths((value * bpm) / rhythm.bpm);
   const { alternativeBpm, tempoDrift } = rhythm;
@@ -64,7 +61,7 @@ function withBeat(rhythm: Rhythm, timeSig: SongTimeSig, beat: number): Rhythm {
 function withTimeSig(rhythm: Rhythm, timeSig: SongTimeSig): Rhythm {
   const from = readTimeSig(rhythm.timeSig).family;
   const to = readTimeSig(timeSig).family;
-  const beat = foldTempo(beatBpm(rhythm) * beatsPerBeat(from, to), PEDAL_MIN_BPM + 0.5, FASTEST_TAPPED_BPM);
+  const beat = foldTempo(beatBpm(rhythm) * beatsPerBeat(from, to), PEDAL_MIN_BPM + 0.5, MAX_BPM);
   const recounted = { ...withBeat(rhythm, timeSig, beat), meterConfidence: CERTAIN };
   // Triplets are written as straight eighths in 12/8, and as a shuffle in 4/4.
   if (from === 'compound' && to === 'duple') return withSwing(recounted, 'eighth');
@@ -79,7 +76,7 @@ function withTempo(rhythm: Rhythm, beat: number): Rhythm {
   const hatsPerQuarter = rhythm.features.hatsPerQuarter / speed;
   return {
     ...retimed,
-    groove: hatsPerQuarter >= SIXTEENTH_HATS_PER_QUARTER ? 'sixteenth' : 'eighth',
+    groove: hatsPerQuarter >= SIXTEENTH_HATS ? 'sixteenth' : 'eighth',
     swingUnit: rhythm.swingUnit && (speed < 1 ? 'sixteenth' : 'eighth'),
     features: { ...rhythm.features, hatsPerQuarter },
   };

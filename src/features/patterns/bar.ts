@@ -1,3 +1,4 @@
+import { sixteenthPlaces } from '@/features/rhythm/rules';
 import type { Rhythm, SwingUnit } from '@/features/rhythm/types';
 
 import { readTimeSig } from './time-signature';
@@ -5,11 +6,7 @@ import type { Bar } from './types';
 
 export const LOUDEST_DIGIT = 9;
 
-const SIXTEENTHS_IN_QUARTER = {
-  straight: [0, 1 / 4, 1 / 2, 3 / 4],
-  eighth: [0, 1 / 3, 2 / 3, 5 / 6],
-  sixteenth: [0, 1 / 3, 1 / 2, 5 / 6],
-};
+const CATALOG_SWING_RATIO = 2 / 3;
 
 export interface BarHit {
   /** From 0, the downbeat, to just under 1. */
@@ -32,7 +29,7 @@ export function songBar({ timeSig, swingUnit, features }: Rhythm): Bar {
 /** When each digit of a bar sounds, as a share of the bar. */
 export function digitPositions(timeSig: string, swingUnit: SwingUnit | null): number[] {
   const { sixteenths, family } = readTimeSig(timeSig);
-  const inQuarter = SIXTEENTHS_IN_QUARTER[family === 'compound' ? 'straight' : (swingUnit ?? 'straight')];
+  const inQuarter = sixteenthPlaces(family === 'compound' ? null : swingUnit, CATALOG_SWING_RATIO);
   return Array.from(
     { length: sixteenths },
     (_, digit) => ((Math.floor(digit / 4) + inQuarter[digit % 4]) * 4) / sixteenths,

@@ -1,3 +1,4 @@
+import { clamp } from '@/features/rhythm/numbers';
 import type { Rhythm, SongTimeSig } from '@/features/rhythm/types';
 
 import { accentFit } from './accent-fit';
@@ -18,6 +19,7 @@ const GROOVE_USE = 0.12;
 /** Most beats share a backbeat and score above 0.8, so the top of the scale is stretched. */
 const FIT_CONTRAST = 3;
 const MOST_LISTED_SONGS = 250;
+const TRUST_WITHOUT_SNARE = 0.6;
 
 /** What a drummer plays when the song gives no lead. */
 const PLAIN_BARS: Record<SongTimeSig, readonly [kick: string, snare: string]> = {
@@ -48,18 +50,19 @@ export interface Matches {
   readonly accents: number | null;
 }
 
-const clampToUnit = (value: number) => Math.min(1, Math.max(0, value));
-
 export function profileSong(rhythm: Rhythm): SongProfile {
   const heard = toFigure(songBar(rhythm));
   const [kickAccents, snareAccents] = PLAIN_BARS[rhythm.timeSig];
   const timeSig = rhythm.timeSig === '12/8' ? '6/8' : rhythm.timeSig;
   const hasHits = heard.kick.hits.length + heard.snare.hits.length > 0;
+  // Outside the beats known by name, a missing snare is more often buried in the mix than absent.
+  const snareIsBuried = heard.name === null && !/[5-9]/.test(rhythm.features.snareAccents);
+  const presence = clamp((rhythm.features.drumPresence - 0.2) / 0.5, 0, 1);
   return {
     rhythm,
     heard,
     plain: toFigure({ timeSig, swingUnit: null, kickAccents, snareAccents }),
-    trust: hasHits ? clampToUnit((rhythm.features.drumPresence - 0.2) / 0.5) : 0,
+    trust: hasHits ? presence * (snareIsBuried ? TRUST_WITHOUT_SNARE : 1) : 0,
   };
 }
 
@@ -80,7 +83,7 @@ function feelMatch({ feel, swingUnit }: Rhythm, pattern: KnownPattern, kinship: 
 }
 
 function tempoFit(pedalBpm: number, { bpmMin, bpmMax }: KnownPattern): number {
-  return clampToUnit(1 - Math.max(bpmMin - pedalBpm, pedalBpm - bpmMax) / TEMPO_FALLOFF_BPM);
+  return clamp(1 - Math.max(bpmMin - pedalBpm, pedalBpm - bpmMax) / TEMPO_FALLOFF_BPM, 0, 1);
 }
 
 function accentsMatch({ heard, plain, trust }: SongProfile, pattern: KnownPattern): number {

@@ -1,7 +1,8 @@
 import type { Passage } from './choose-pulse';
 import { placeHits } from './grid';
 import { chordChangeAt } from './harmony';
-import { indexOfMax, mean } from './numbers';
+import { indexOfMax, zeros } from './numbers';
+import { sixteenthPlaces } from './rules';
 import { framesPerBeat } from './timebase';
 import type { Rhythm, RhythmFeatures, SongTimeSig } from './types';
 
@@ -9,18 +10,44 @@ const BEATS_PER_BAR: Record<SongTimeSig, number> = { '4/4': 4, '3/4': 3, '6/8': 
 /** A drum heard in fewer bars than this is a fill, or a mistake. */
 const RAREST_ACCENT = 0.15;
 
+const CHANGE_WEIGHT = 2;
+const TRUST_IN_TRACKER = 0.3;
+
 type Grid = Pick<Rhythm, 'timeSig' | 'swingUnit' | 'swingRatio'>;
 
 /** Where a beat's sixteenths fall within it. */
 function slotsOf({ timeSig, swingUnit, swingRatio }: Grid): number[] {
   if (timeSig.endsWith('/8')) return [0, 1, 2, 3, 4, 5].map((slot) => slot / 6);
-  if (swingUnit === 'eighth') return [0, swingRatio / 2, swingRatio, (1 + swingRatio) / 2];
-  return swingUnit ? [0, swingRatio / 2, 0.5, (1 + swingRatio) / 2] : [0, 0.25, 0.5, 0.75];
+  return sixteenthPlaces(swingUnit, swingRatio);
 }
 
 function toDigits(shares: readonly number[]): string {
   const full = Math.max(0.5, ...shares);
   return shares.map((share) => (share < RAREST_ACCENT ? 0 : Math.round((9 * share) / full))).join('');
+}
+
+/** Chords change and the kick falls on the downbeat, and the snare answers on the beats beside it. */
+function findDownbeat(
+  bar: Record<'kick' | 'snare' | 'changes', number[]>,
+  slotsPerBeat: number,
+  swingUnit: Grid['swingUnit'],
+): number {
+  const { kick, snare, changes } = bar;
+  const largestChange = Math.max(...changes) + 0.02;
+  // Even notes may have led the tracker off the beat. Uneven ones cannot be mistaken for each other.
+  const step = swingUnit ? { eighth: 4, sixteenth: 2 }[swingUnit] : 1;
+  const scores = kick.map((_, slot) => {
+    if (slot % step !== 0) return -Infinity;
+    const beatsAway = (beats: number) => snare[(slot + kick.length + beats * slotsPerBeat) % kick.length];
+    const trust = slot % slotsPerBeat === 0 ? TRUST_IN_TRACKER : 0;
+    return (
+      (CHANGE_WEIGHT * changes[slot]) / largestChange +
+      kick[slot] +
+      0.4 * (beatsAway(-1) + beatsAway(1) - snare[slot]) +
+      trust
+    );
+  });
+  return indexOfMax(scores);
 }
 
 /** One bar of kick and snare, averaged over a passage and turned to start on the likeliest downbeat. */
@@ -33,23 +60,24 @@ export function measureAccents(
   const slots = slotsOf(grid);
   const length = beatsPerBar * slots.length;
   const bars = Math.max(1, (beats.length - 1) / beatsPerBar);
-  const kick: number[] = Array(length).fill(0);
-  const snare: number[] = Array(length).fill(0);
-  for (const hit of placeHits(passage)) {
-    const nearest = indexOfMax([...slots, 1].map((slot) => -Math.abs(slot - (hit.position % 1))));
-    const slot = (Math.floor(hit.position) * slots.length + nearest) % length;
+  const kick = zeros(length);
+  const snare = zeros(length);
+  for (const { hit, position } of placeHits(passage.hits, beats)) {
+    const nearest = indexOfMax([...slots, 1].map((slot) => -Math.abs(slot - (position % 1))));
+    const slot = (Math.floor(position) * slots.length + nearest) % length;
     kick[slot] += hit.kick / bars;
     snare[slot] += hit.snare / bars;
   }
 
-  const changes = beats.map((beat) => chordChangeAt(passage.chroma, beat, 2 * framesPerBeat(bpm)));
-  const downbeatScores = Array.from({ length: beatsPerBar }, (_, first) => {
-    const at = (drum: number[], beat: number) => drum[((first + beat) % beatsPerBar) * slots.length];
-    const chordChange =
-      mean(changes.filter((_, beat) => beat % beatsPerBar === first)) / (mean(changes) + 0.05);
-    return chordChange + at(kick, 0) - at(snare, 0) + 0.5 * (at(snare, 1) + at(snare, beatsPerBar - 1));
-  });
-  const start = indexOfMax(downbeatScores) * slots.length;
+  const slotFrames = beats
+    .slice(1)
+    .flatMap((next, beat) => slots.map((slot) => beats[beat] + slot * (next - beats[beat])));
+  const changes = zeros(length);
+  slotFrames.forEach(
+    (frame, slot) =>
+      (changes[slot % length] += chordChangeAt(passage.chroma, frame, framesPerBeat(bpm)) / bars),
+  );
+  const start = findDownbeat({ kick, snare, changes }, slots.length, grid.swingUnit);
   const fromDownbeat = (shares: number[]) => toDigits([...shares.slice(start), ...shares.slice(0, start)]);
   return { kickAccents: fromDownbeat(kick), snareAccents: fromDownbeat(snare) };
 }

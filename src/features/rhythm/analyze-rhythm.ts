@@ -6,20 +6,16 @@ import { summarize } from './summarize';
 import type { MonoAudio, RhythmOutcome, Sliced } from './types';
 import fittedWeights from './weights.json';
 
-/** Noise and free time stay under this. */
-const FAINTEST_PULSE = 0.06;
-
 /** Finds a song's tempo, meter, groove and feel. Other weights are for cross-validation. */
 export function* analyzeRhythm(song: MonoAudio, weights: Weights = fittedWeights): Sliced<RhythmOutcome> {
   const excerpts = chooseExcerpts(song);
   if (excerpts.length === 0) return { ok: false, problem: 'silent' };
   const voters: Voter[] = [];
   for (const excerpt of excerpts) {
-    yield 'tempo';
+    yield 'spectrum';
     const heard = yield* hearExcerpt(yield* measureSpectrum(excerpt), weights);
     // The loud parts with a clear pulse are the ones that a drummer plays in.
-    if (heard.clarity > FAINTEST_PULSE)
-      voters.push({ ...heard, weight: Math.sqrt(heard.clarity) * excerpt.rms });
+    if (heard) voters.push({ ...heard, weight: Math.sqrt(heard.clarity) * excerpt.rms });
   }
   const rhythm = yield* summarize(voters);
   return rhythm ? { ok: true, rhythm } : { ok: false, problem: 'noPulse' };

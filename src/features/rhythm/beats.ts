@@ -1,15 +1,18 @@
 import type { CurveName, Curves } from './curves';
-import { indexOfMax, peakPosition } from './numbers';
+import { indexOfMax, peakPosition, rms, zeros } from './numbers';
 
 const TIGHTNESS = 300;
+/** A curve weaker than this, such as an absent drum's, is not turned up to match the others. */
+const FAINT_CURVE = 0.14;
 const SHORTEST_BEAT = 0.88;
 const LONGEST_BEAT = 1.14;
 /** Bass, kick and snare mark the beat; hi-hats mark the offbeat as often. */
 const BEAT_WEIGHTS: readonly (readonly [CurveName, number])[] = [
   ['all', 1],
   ['bass', 0.3],
-  ['kick', 0.4],
-  ['snare', 0.4],
+  ['kick', 0.3],
+  ['snare', 0.5],
+  ['chords', 0.3],
 ];
 
 /** How likely each frame is to be on a beat, in about standard deviations. */
@@ -17,21 +20,21 @@ export function beatStrength(curves: Curves): Float32Array {
   const strength = new Float32Array(curves.all.length);
   for (const [name, weight] of BEAT_WEIGHTS) {
     const curve = curves[name];
-    let squares = 0;
-    for (let i = 0; i < curve.length; i++) squares += curve[i] * curve[i];
-    const gain = weight / Math.sqrt(squares / curve.length + 0.02);
+    const gain = weight / Math.hypot(rms(curve), FAINT_CURVE);
     for (let i = 0; i < curve.length; i++) strength[i] += gain * curve[i];
   }
   return strength;
 }
 
-/** Beat tracking by dynamic programming (Ellis 2007). Gives the beats in frames, with a fraction. */
-export function trackBeats(strength: Float32Array, period: number): number[] {
-  const shortest = Math.floor(SHORTEST_BEAT * period);
-  const longest = Math.ceil(LONGEST_BEAT * period);
-  const penalties = Array.from({ length: longest + 1 }, (_, gap) => TIGHTNESS * Math.log(gap / period) ** 2);
-  const scores = new Float32Array(strength.length);
-  const gaps = new Int16Array(strength.length);
+/** Fills in, for each frame, the score of the best run of beats that ends there, and its last gap. */
+function scoreRuns(
+  strength: Float32Array,
+  penalties: Float32Array,
+  shortest: number,
+  scores: Float32Array,
+  gaps: Int16Array,
+) {
+  const longest = penalties.length - 1;
   for (let frame = 0; frame < strength.length; frame++) {
     let best = frame < longest ? 0 : -Infinity;
     let bestGap = 0;
@@ -45,6 +48,18 @@ export function trackBeats(strength: Float32Array, period: number): number[] {
     scores[frame] = best + strength[frame];
     gaps[frame] = bestGap;
   }
+}
+
+/** Beat tracking by dynamic programming (Ellis 2007). Gives the beats in frames, with a fraction. */
+export function trackBeats(strength: Float32Array, period: number): number[] {
+  const longest = Math.ceil(LONGEST_BEAT * period);
+  const penalties = Float32Array.from(
+    { length: longest + 1 },
+    (_, gap) => TIGHTNESS * Math.log(gap / period) ** 2,
+  );
+  const scores = new Float32Array(strength.length);
+  const gaps = new Int16Array(strength.length);
+  scoreRuns(strength, penalties, Math.floor(SHORTEST_BEAT * period), scores, gaps);
   const beats: number[] = [];
   for (let frame = indexOfMax(scores, scores.length - longest); ; frame -= gaps[frame]) {
     beats.push(peakPosition(strength, frame));
@@ -54,7 +69,7 @@ export function trackBeats(strength: Float32Array, period: number): number[] {
 
 /** A curve's mean over a beat, in equal steps. The first is centred on the beat. */
 export function foldOntoBeat(curve: Float32Array, beats: readonly number[], steps: number): number[] {
-  const profile: number[] = Array(steps + 1).fill(0);
+  const profile = zeros(steps + 1);
   for (let beat = 1; beat < beats.length; beat++) {
     const start = beats[beat - 1];
     const end = beats[beat];

@@ -2,9 +2,8 @@ import type { HeardExcerpt, Reading } from './hear-excerpt';
 import { isCompound } from './meter';
 import { indexOfMax, sum } from './numbers';
 import { isSameTempo } from './pulse-candidates';
+import { MIN_BPM } from './rules';
 
-export const MIN_BPM = 60;
-export const MAX_BPM = 200;
 /** A song played at 60 may measure a hair under it. */
 export const SLOWEST_BEAT_BPM = MIN_BPM - 0.5;
 const PREFERRED = { low: 80, high: 160, margin: 0.1 };

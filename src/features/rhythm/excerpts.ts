@@ -1,9 +1,13 @@
-import { indexOfMax, sum } from './numbers';
+import { clamp, indexOfMax, sum } from './numbers';
 import type { MonoAudio } from './types';
 
-const EXCERPT_SEC = 31;
-/** Up to this many excerpts cover a song whole. A longer song gets one a minute. */
-const EXCERPTS_END_TO_END = 3;
+const EXCERPT_SEC = 20;
+/** A song too short for two excerpts gets a longer one. */
+const ONLY_EXCERPT_SEC = 32;
+/** A song gets this many if it has room, and a long one gets one a minute. */
+const USUAL_EXCERPTS = 3;
+/** Where a part is evenly loud, its middle stands for it best. */
+const CENTRE_PULL = 0.5;
 const PROBES_PER_SEC = 256;
 /** About -80 dB: dither, and nothing else. */
 const SILENT_RMS = 1e-4;
@@ -21,7 +25,7 @@ function powerBySecond({ samples, sampleRate }: MonoAudio): Float64Array {
     for (let probe = 0; probe < PROBES_PER_SEC; probe++) {
       // Uneven steps, so that no steady click can fall between the probes every time.
       const sample =
-        samples[Math.floor((second + ((probe * 0.618034 + second * 0.414214) % 1)) * sampleRate)];
+        samples[Math.floor((second + ((probe * 0.618034 + second * 0.414214) % 1)) * sampleRate)] || 0;
       total += sample;
       squares += sample * sample;
     }
@@ -34,15 +38,18 @@ function powerBySecond({ samples, sampleRate }: MonoAudio): Float64Array {
 export function chooseExcerpts(song: MonoAudio): Excerpt[] {
   const powers = powerBySecond(song);
   const count = Math.max(
-    Math.min(EXCERPTS_END_TO_END, Math.ceil(powers.length / EXCERPT_SEC)),
+    clamp(Math.floor(powers.length / EXCERPT_SEC), 1, USUAL_EXCERPTS),
     Math.round(powers.length / 60),
   );
   const partSec = Math.floor(powers.length / count);
-  const lengthSec = Math.min(EXCERPT_SEC, partSec);
+  const lengthSec = Math.min(count === 1 ? ONLY_EXCERPT_SEC : EXCERPT_SEC, partSec);
   return Array.from({ length: count }, (_, part) => {
     const starts = Array.from({ length: partSec - lengthSec + 1 }, (_, offset) => part * partSec + offset);
     const energies = starts.map((start) => sum(powers, start, start + lengthSec));
-    const loudest = indexOfMax(energies);
+    const offCentre = (offset: number) => Math.abs((offset + 0.5) / starts.length - 0.5);
+    const loudest = indexOfMax(
+      energies.map((energy, offset) => energy * (1 - CENTRE_PULL * offCentre(offset))),
+    );
     const from = Math.round(starts[loudest] * song.sampleRate);
     const samples = song.samples.subarray(from, from + Math.round(lengthSec * song.sampleRate));
     return { audio: { samples, sampleRate: song.sampleRate }, rms: Math.sqrt(energies[loudest] / lengthSec) };

@@ -1,5 +1,6 @@
 import { percent } from './numbers';
-import { chanceOfSixteenths, SIXTEENTH_HATS, type Style } from './pulse-model';
+import { chanceOfSixteenths, type Style } from './pulse-model';
+import { SIXTEENTH_HATS } from './rules';
 import type { Rhythm } from './types';
 
 export function decideGroove({

@@ -31,7 +31,7 @@ export function* measureChroma(band: Subband, frames: number): Sliced<Float32Arr
   const binsAround = shortTimeFft(band, FFT_SIZE);
   const binHz = ANALYSIS_RATE / band.stride / FFT_SIZE;
   for (let step = 0; step < steps; step++) {
-    if (step % STEPS_PER_SLICE === 0) yield 'tempo';
+    if (step % STEPS_PER_SLICE === 0) yield 'harmony';
     const centre = (step + 0.5) * FRAMES_PER_CHROMA * SAMPLES_PER_FRAME;
     foldPartials(binsAround(centre), binHz, chroma, step * PITCH_CLASSES);
   }

@@ -1,13 +1,19 @@
 import { trackBeats } from './beats';
 import type { Hit } from './drum-hits';
-import { listen } from './listen';
+import { listen, type Listening } from './listen';
 import type { Network } from './network';
-import { softmax } from './numbers';
+import { rms, softmax } from './numbers';
 import { describePulse } from './pulse-features';
 import { judgePulse, type Style } from './pulse-model';
 import type { Spectrum } from './spectrum';
-import { framesPerBeat } from './timebase';
+import { framesPerBeat, FRAMES_PER_SEC } from './timebase';
 import type { Sliced } from './types';
+
+/** A held tone or chord ripples under this. */
+const FAINTEST_ONSETS = 0.6;
+/** Noise stays under the first, and unmeasured playing under the second. */
+const CHANCE_PULSE = 0.26;
+const CERTAIN_PULSE = 0.8;
 
 export interface Weights {
   readonly drums: Network;
@@ -32,11 +38,22 @@ export interface HeardExcerpt {
   readonly chroma: Float32Array;
 }
 
-export function* hearExcerpt(spectrum: Spectrum, weights: Weights): Sliced<HeardExcerpt> {
+/** How sure it is, from 0 to 1, that there is a pulse at all. */
+function pulseEvidence({ curves, bestSalience }: Listening): number {
+  if (rms(curves.all) < FAINTEST_ONSETS) return 0;
+  // Chance correlations shrink with the square root of the length.
+  const aboveChance = bestSalience * Math.sqrt(curves.all.length / FRAMES_PER_SEC);
+  return aboveChance < CHANCE_PULSE ? 0 : Math.min(1, aboveChance / CERTAIN_PULSE);
+}
+
+/** Gives null for an excerpt with no pulse. */
+export function* hearExcerpt(spectrum: Spectrum, weights: Weights): Sliced<HeardExcerpt | null> {
   const listening = yield* listen(spectrum, weights.drums);
+  const evidence = pulseEvidence(listening);
+  if (evidence === 0) return null;
   const judged = [];
   for (const candidate of listening.candidates) {
-    yield 'tempo';
+    yield 'beats';
     const beats = trackBeats(listening.beatStrength, framesPerBeat(candidate.bpm));
     judged.push({
       bpm: candidate.bpm,
@@ -46,7 +63,12 @@ export function* hearExcerpt(spectrum: Spectrum, weights: Weights): Sliced<Heard
   }
   const chances = softmax(judged.map(({ score }) => score));
   return {
-    readings: judged.map(({ bpm, beats, style }, i) => ({ bpm, beats, style, chance: chances[i] })),
+    readings: judged.map(({ bpm, beats, style }, i) => ({
+      bpm,
+      beats,
+      style,
+      chance: evidence * chances[i],
+    })),
     clarity: listening.bestSalience,
     hits: listening.hits,
     envelope: listening.curves.all,

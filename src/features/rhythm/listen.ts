@@ -22,10 +22,10 @@ export interface Listening {
 
 export function* listen(spectrum: Spectrum, drumNetwork: Network): Sliced<Listening> {
   const hits = yield* findHits(spectrum, drumNetwork);
-  yield 'tempo';
+  yield 'periodicity';
   const curves = drawCurves(spectrum, hits);
   const correlations = yield* correlate(curves);
-  yield 'tempo';
+  yield 'periodicity';
   const candidates = findPulseCandidates(correlations[0]);
   return {
     hits,

@@ -1,21 +1,37 @@
-import { indexOfMax, percent } from './numbers';
+import type { Voter } from './choose-pulse';
+import { indexOfMax, percent, sum } from './numbers';
 import type { Style } from './pulse-model';
-import { SONG_TIME_SIGS, type Rhythm } from './types';
+import { SONG_TIME_SIGS, type Meter, type Rhythm } from './types';
 
-type MeterAnswer = Pick<Rhythm, 'meter' | 'timeSig' | 'meterConfidence' | 'alternativeTimeSig'>;
+type MeterAnswer = Pick<Rhythm, 'meter' | 'timeSig' | 'alternativeTimeSig'>;
 
 export function decideMeter({ timeSigs }: Style): MeterAnswer {
   const [fourFour, threeFour, sixEight, twelveEight] = timeSigs;
   // 6/8 and 12/8 differ only in where the bar line is drawn, so they stand together against 3/4.
   const ternarySig = sixEight + twelveEight > threeFour ? SONG_TIME_SIGS[indexOfMax(timeSigs, 2)] : '3/4';
   return fourFour >= 0.5
-    ? { meter: 'binary', timeSig: '4/4', meterConfidence: percent(fourFour), alternativeTimeSig: ternarySig }
+    ? { meter: 'binary', timeSig: '4/4', alternativeTimeSig: ternarySig }
     : {
         meter: 'ternary',
         timeSig: ternarySig,
-        meterConfidence: percent(1 - fourFour),
         alternativeTimeSig: '4/4',
       };
 }
 
 export const isCompound = (style: Style): boolean => decideMeter(style).timeSig.endsWith('/8');
+
+/**
+ * Asks every excerpt at its own tempo, since a section in another meter often has another tempo too. The
+ * excerpts that hear the other meter count against the answer twice: it is wrong for part of the song.
+ */
+export function meterConfidence(meter: Meter, excerpts: readonly Voter[]): number {
+  const chances = excerpts.map(({ readings }) => {
+    const binary =
+      sum(readings.map(({ chance, style }) => chance * style.timeSigs[0])) /
+      sum(readings.map(({ chance }) => chance));
+    return meter === 'binary' ? binary : 1 - binary;
+  });
+  const weighted = (values: number[]) =>
+    sum(values.map((value, i) => value * excerpts[i].weight)) / sum(excerpts.map(({ weight }) => weight));
+  return percent(weighted(chances) * weighted(chances.map((chance) => Math.min(1, 2 * chance))));
+}

@@ -8,6 +8,12 @@ export function sum(values: Numbers, from = 0, to = values.length): number {
 
 export const mean = (values: Numbers): number => sum(values) / (values.length || 1);
 
+export function rms(values: Numbers): number {
+  let squares = 0;
+  for (let i = 0; i < values.length; i++) squares += values[i] * values[i];
+  return Math.sqrt(squares / values.length);
+}
+
 export const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));
 
@@ -49,3 +55,6 @@ export function quantile(values: readonly number[], share: number, weights = val
 }
 
 export const percent = (chance: number): number => Math.round(100 * clamp(chance, 0, 1));
+
+/** Zeros in a plain array, which Hermes reads faster than a typed one. The half makes V8 store doubles from the start. */
+export const zeros = (length: number): number[] => Array<number>(length).fill(0.5).fill(0);

@@ -20,7 +20,7 @@ export function mixBands(bands: readonly Float32Array[], from = 0, to = BAND_COU
 
 /** The peaks of the onset envelope, in frames with a fraction. */
 export function findOnsets(envelope: Float32Array): number[] {
-  const threshold = 0.9 * mean(envelope);
+  const threshold = 0.5 * mean(envelope);
   const onsets: number[] = [];
   const end = envelope.length - 2 - ENVELOPE_FRAMES[ENVELOPE_FRAMES.length - 1];
   for (let frame = FRAMES_BEFORE + 1; frame < end; frame++) {
@@ -37,13 +37,14 @@ export function findOnsets(envelope: Float32Array): number[] {
 /** Gives the sound of an onset as numbers: each band's attack and decay, against its usual level. */
 export function describeOnsets({ levels, rises }: Spectrum): (onset: number) => number[] {
   const usualLevels = levels.map(mean);
+  const usualRises = rises.map(mean);
   return (onset) => {
     const frame = Math.round(onset);
     const features: number[] = [];
     for (let band = 0; band < BAND_COUNT; band++) {
       const level = levels[band];
       const usual = usualLevels[band];
-      features.push(usual, rises[band][frame], level[frame - FRAMES_BEFORE] - usual);
+      features.push(usual, usualRises[band], rises[band][frame], level[frame - FRAMES_BEFORE] - usual);
       for (let i = 0; i < ENVELOPE_FRAMES.length; i++)
         features.push(level[frame + ENVELOPE_FRAMES[i]] - usual);
     }

@@ -1,7 +1,7 @@
 import FFT from 'fft.js';
 
 import { CURVE_NAMES, type CurveName, type Curves } from './curves';
-import { mean } from './numbers';
+import { mean, zeros } from './numbers';
 import type { Sliced } from './types';
 
 /** Holds an excerpt and, without wrapping round, lags of eight slow beats. */
@@ -26,26 +26,26 @@ interface Transformed {
 
 function transform(fft: FFT, curve: Float32Array): Transformed {
   const average = mean(curve);
-  const padded: number[] = Array(FFT_SIZE).fill(0);
+  const padded = zeros(FFT_SIZE);
   let squares = 0;
   for (let i = 0; i < curve.length; i++) {
     const value = curve[i] - average;
     padded[i] = value;
     squares += value * value;
   }
-  const bins: number[] = fft.createComplexArray();
+  const bins = zeros(2 * FFT_SIZE);
   fft.realTransform(bins, padded);
   return { bins, variance: squares / curve.length + VARIANCE_FLOOR };
 }
 
 function correlatePair(fft: FFT, a: Transformed, b: Transformed, frames: number): Float32Array {
-  const shared: number[] = Array(FFT_SIZE).fill(0);
+  const shared = zeros(FFT_SIZE);
   for (let bin = 1; bin <= FFT_SIZE / 2; bin++) {
     shared[bin] = shared[FFT_SIZE - bin] =
       a.bins[2 * bin] * b.bins[2 * bin] + a.bins[2 * bin + 1] * b.bins[2 * bin + 1];
   }
   // The real part of a cross spectrum is even, so the forward transform inverts it.
-  const lags: number[] = fft.createComplexArray();
+  const lags = zeros(2 * FFT_SIZE);
   fft.realTransform(lags, shared);
   const scale = 1 / (FFT_SIZE * Math.sqrt(a.variance * b.variance));
   const correlation = new Float32Array(LAG_COUNT);
@@ -63,7 +63,7 @@ export function* correlate(curves: Curves): Sliced<Correlations> {
   const spectrumOf = (name: CurveName) => (transformed[name] ??= transform(fft, curves[name]));
   const correlations: Float32Array[] = [];
   for (const [a, b] of PAIRS) {
-    yield 'tempo';
+    yield 'periodicity';
     correlations.push(correlatePair(fft, spectrumOf(a), spectrumOf(b), curves.all.length));
   }
   return correlations;

@@ -1,6 +1,7 @@
 import { foldOntoBeat } from './beats';
 import { CURVE_NAMES, type CurveName } from './curves';
-import { DRUMS } from './drum-hits';
+import { DRUMS, type Hit } from './drum-hits';
+import { foldHits, placeHits } from './grid';
 import { chordChangeAt } from './harmony';
 import type { Listening } from './listen';
 import { mean, sum, valueAt } from './numbers';
@@ -10,6 +11,7 @@ import { framesPerBeat, FRAMES_PER_SEC } from './timebase';
 const LAGS_IN_BEATS = [1 / 6, 1 / 4, 1 / 3, 0.4, 1 / 2, 2 / 3, 3 / 4, 1, 4 / 3, 3 / 2, 2, 3, 4, 6, 8];
 const FOLDED_CURVES: readonly CurveName[] = ['all', 'bass', 'middle', 'treble', 'kick', 'snare', 'hat'];
 const STEPS_PER_BEAT = 12;
+const STEPS_PER_PAIR = 12;
 const ACCENT_CURVES: readonly CurveName[] = ['all', 'bass', 'treble', 'kick', 'snare'];
 const BAR_LAGS = [1, 2, 3, 4, 6, 8];
 const TEMPO_LANDMARKS = [45, 55, 67, 82, 100, 122, 148, 180];
@@ -78,5 +80,19 @@ export function describePulse(
     const changes = beats.map((beat) => chordChangeAt(chroma, beat, span * period));
     features.push(mean(changes), ...recurrence(changes));
   }
+  const placed = placeHits(hits, beats);
+  for (const weigh of [
+    (hit: Hit) => hit.strength,
+    (hit: Hit) => hit.hat,
+    (hit: Hit) => hit.kick + hit.snare,
+  ]) {
+    // Finer steps, where even a few ghost notes show whether the sixteenths swing.
+    const pair = foldHits(placed, 1 / 2, STEPS_PER_PAIR, weigh);
+    const total = sum(pair) + 1;
+    features.push(...pair.map((weight) => Math.log(0.004 + weight / total)));
+  }
+  const acrossBeat = foldHits(placed, 1, 2 * STEPS_PER_PAIR, (hit) => hit.strength);
+  const total = sum(acrossBeat) + 1;
+  features.push(...acrossBeat.map((weight) => Math.sqrt(weight / total)));
   return features;
 }

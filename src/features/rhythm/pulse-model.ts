@@ -1,9 +1,10 @@
 import { predict, type Network } from './network';
 import { mean, sigmoid, softmax } from './numbers';
+import { SIXTEENTH_HATS } from './rules';
 import { SONG_TIME_SIGS, SWING_UNITS } from './types';
 
 export const SWINGS = ['straight', ...SWING_UNITS] as const;
-export const SIXTEENTH_HATS = 3;
+const HATS_STEEPNESS = 3;
 
 /** Where each answer starts among a pulse network's outputs. */
 export const OUTPUT = { score: 0, timeSig: 1, swing: 5, hats: 8, drums: 9, count: 10 };
@@ -25,7 +26,6 @@ export function readStyle(outputs: readonly number[]): Style {
   };
 }
 
-export const HATS_STEEPNESS = 3;
 export const chanceOfSixteenths = (hatsPerQuarter: number): number =>
   sigmoid(HATS_STEEPNESS * (hatsPerQuarter - SIXTEENTH_HATS));
 

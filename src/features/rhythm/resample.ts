@@ -8,7 +8,7 @@ const OUTPUTS_PER_SLICE = 32768;
 /** A short Lanczos filter for each sub-sample phase: onsets need no studio-grade stop band. */
 function designFilters(step: number): Float64Array[] {
   const stretch = Math.max(1, step);
-  const half = Math.round(2 * stretch);
+  const half = Math.round(1.5 * stretch);
   const sinc = (x: number) => (x === 0 ? 1 : Math.sin(Math.PI * x) / (Math.PI * x));
   return Array.from({ length: PHASES }, (_, phase) => {
     const taps = Float64Array.from({ length: 2 * half }, (_, tap) => {
@@ -49,7 +49,7 @@ export function* resample({ samples, sampleRate }: MonoAudio): Sliced<Float32Arr
   const output = new Float32Array(Math.floor((samples.length - filters[0].length) / step));
   for (let from = 0; from < output.length; from += OUTPUTS_PER_SLICE) {
     filterRange(samples, output, step, filters, from);
-    yield 'tempo';
+    yield 'spectrum';
   }
   return output;
 }

@@ -1,6 +1,7 @@
 import FFT from 'fft.js';
 
 import type { Subband } from './filter-bank';
+import { zeros } from './numbers';
 
 /** Gives the band's spectrum around a buffer position, as re, im pairs that the next call overwrites. */
 export function shortTimeFft(
@@ -9,8 +10,8 @@ export function shortTimeFft(
 ): (centre: number) => number[] {
   const fft = new FFT(size);
   const hann = Array.from({ length: size }, (_, i) => (2 - 2 * Math.cos((2 * Math.PI * i) / size)) / size);
-  const frame = hann.slice();
-  const spectrum = hann.concat(hann);
+  const frame = zeros(size);
+  const spectrum = zeros(2 * size);
   return (centre) => {
     const span = size * stride;
     let position =

@@ -55,18 +55,23 @@ function measureBins(
     const to = BAND_EDGES[band + 1];
     let energy = 0;
     let rise = 0;
+    let growth = 1;
     for (let bin = from; bin < to; bin++) {
       const re = bins[2 * bin];
       const im = bins[2 * bin + 1];
       const binPower = re * re + im * im;
       const lifted = 1 + binPower * binScale;
       const before = history[bin];
-      if (lifted > before) rise += Math.log(lifted / before);
+      // Multiplying first spares a logarithm for each bin.
+      if (lifted > before && (growth *= lifted / before) > 1e200) {
+        rise += Math.log(growth);
+        growth = 1;
+      }
       history[bin] = lifted;
       energy += binPower;
     }
     out.levels[band][frame] = Math.log(1 + energy / (BAND_FLOOR * power));
-    out.rises[band][frame] = frame < 2 ? 0 : rise / (to - from);
+    out.rises[band][frame] = frame < 2 ? 0 : (rise + Math.log(growth)) / (to - from);
   }
 }
 
@@ -78,10 +83,10 @@ export function* measureSpectrum({ audio, rms }: Excerpt): Sliced<Spectrum> {
   const power = rms * rms;
 
   const [below5k, above5k] = splitBand({ buffer, offset: 0, stride: 1 });
-  yield 'tempo';
+  yield 'spectrum';
   const [body, presence] = splitBand(below5k);
   for (const [octave, band] of [presence, above5k].entries()) {
-    yield 'tempo';
+    yield 'spectrum';
     splitBand(band)
       .reverse()
       .forEach((half, i) => {
@@ -93,7 +98,7 @@ export function* measureSpectrum({ audio, rms }: Excerpt): Sliced<Spectrum> {
   const binsAround = shortTimeFft(body, FFT_SIZE);
   const histories = [new Float32Array(FFT_SIZE / 2).fill(1), new Float32Array(FFT_SIZE / 2).fill(1)];
   for (let frame = 0; frame < frames; frame++) {
-    if (frame % FRAMES_PER_SLICE === 0) yield 'tempo';
+    if (frame % FRAMES_PER_SLICE === 0) yield 'spectrum';
     measureBins(binsAround(frame * SAMPLES_PER_FRAME), power, histories[frame % 2], frame, out);
   }
   return { ...out, chroma: yield* measureChroma(splitBand(body)[0], frames) };

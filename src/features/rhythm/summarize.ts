@@ -2,7 +2,7 @@ import { measureAccents } from './accents';
 import { choosePulse, type Passage, type Voter } from './choose-pulse';
 import { decideFeel } from './feel';
 import { decideGroove } from './groove';
-import { decideMeter, isCompound } from './meter';
+import { decideMeter, isCompound, meterConfidence } from './meter';
 import { indexOfMax, mean, roundTo, sum } from './numbers';
 import type { Style } from './pulse-model';
 import { measureTempo } from './tempo';
@@ -40,6 +40,7 @@ export function* summarize(excerpts: readonly Voter[]): Sliced<Rhythm | null> {
   return {
     ...tempo,
     ...meter,
+    meterConfidence: meterConfidence(meter.meter, excerpts),
     ...feel,
     ...decideGroove(style),
     features: {

@@ -1,6 +1,7 @@
-import { MAX_BPM, MIN_BPM, SLOWEST_BEAT_BPM, type Passage, type Pulse } from './choose-pulse';
+import { SLOWEST_BEAT_BPM, type Passage, type Pulse } from './choose-pulse';
 import { clamp, mean, percent, quantile, roundTo, sum } from './numbers';
 import { strengthAround } from './pulse-features';
+import { MAX_BPM, MIN_BPM } from './rules';
 import { bpmOfPeriod } from './timebase';
 import type { Rhythm } from './types';
 

@@ -59,11 +59,11 @@ export interface Rhythm {
   readonly features: RhythmFeatures;
 }
 
-export type RhythmStage = 'tempo' | 'groove';
+export type RhythmStep = 'spectrum' | 'harmony' | 'drums' | 'periodicity' | 'beats' | 'groove';
 
 export type RhythmOutcome =
   | { readonly ok: true; readonly rhythm: Rhythm }
   | { readonly ok: false; readonly problem: 'silent' | 'noPulse' };
 
-/** Work that yields its stage after each short slice, so that the caller can draw or stop. */
-export type Sliced<Result> = Generator<RhythmStage, Result, void>;
+/** Work that names its step before each short slice, so that the caller can draw or stop. */
+export type Sliced<Result> = Generator<RhythmStep, Result, void>;

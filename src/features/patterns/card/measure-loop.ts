@@ -1,3 +1,4 @@
+import { SWING_RATIO } from '@/features/rhythm/rules';
 import type { SwingUnit } from '@/features/rhythm/types';
 
 import { digitPositions, toAccents } from '../bar';
@@ -13,7 +14,6 @@ const HATS = [42, 46, 51, 53, 59];
 /** Under this many hat hits a quarter, another drum keeps the time. */
 const FEWEST_HATS = 0.9;
 /** An offbeat this late in its pair swings, as in a song. */
-const SWING_FROM = 0.58;
 /** In quarter notes. */
 const SAME_STROKE = 1 / 16;
 
@@ -41,10 +41,10 @@ function countWithin(times: readonly number[], span: number, from: number, to: n
 function measureSwing(hits: readonly LoopHit[], quarters: number): SwingUnit | null {
   const times = strokeTimes(hits);
   const isHabit = (late: number, others: number) => late >= quarters / 4 && late >= 1.5 * others;
-  if (isHabit(countWithin(times, 1, SWING_FROM, 0.72), countWithin(times, 1, 0.42, SWING_FROM)))
+  if (isHabit(countWithin(times, 1, SWING_RATIO, 0.72), countWithin(times, 1, 0.42, SWING_RATIO)))
     return 'eighth';
-  const lateSixteenths = countWithin(times, 1 / 2, SWING_FROM, 0.8);
-  return isHabit(lateSixteenths, countWithin(times, 1 / 2, 0.25, SWING_FROM)) ? 'sixteenth' : null;
+  const lateSixteenths = countWithin(times, 1 / 2, SWING_RATIO, 0.8);
+  return isHabit(lateSixteenths, countWithin(times, 1 / 2, 0.25, SWING_RATIO)) ? 'sixteenth' : null;
 }
 
 function measureHats(hits: readonly LoopHit[], quarters: number): number {

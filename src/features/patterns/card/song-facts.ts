@@ -1,4 +1,5 @@
-import { SIXTEENTH_HATS_PER_QUARTER } from '../apply-correction';
+import { SIXTEENTH_HATS } from '@/features/rhythm/rules';
+
 import { findBundledPattern } from '../catalog';
 import { patternFactsSchema } from '../facts-schema';
 import { PEDAL_MAX_BPM, PEDAL_MIN_BPM } from '../pedal-tempo';
@@ -37,7 +38,7 @@ export function songFacts(folder: string, name: string, file: SongFile | null): 
   const isTwelveEight = file.loop.timeSig === '6/8' && name.includes('12/8') && file.loop.bars % 2 === 0;
   const loop = isTwelveEight ? { ...file.loop, timeSig: '12/8', bars: file.loop.bars / 2 } : file.loop;
   const measured = measureLoop(loop);
-  const isSixteenth = measured.hatsPerQuarter >= SIXTEENTH_HATS_PER_QUARTER || /16th/i.test(name);
+  const isSixteenth = measured.hatsPerQuarter >= SIXTEENTH_HATS || /16th/i.test(name);
   // Players often save their own default tempo over a factory song, which does not narrow its use.
   const known = bundled?.timeSig === measured.timeSig ? bundled : undefined;
   return {

@@ -1,0 +1,18 @@
+import { bundleForHermes, runOnHermes } from '../bench/hermes';
+import { playLoop, toLoop } from '../bench/speed/loop';
+import { timeAnalysis } from '../bench/speed/time-analysis';
+import { synthesizeSong } from '../bench/synth/song';
+
+const script = bundleForHermes('bench/speed/hermes-entry.ts');
+
+test.each([
+  ['rock', { bpm: 120 }, 180],
+  ['swung funk', { bpm: 88, hats: '9676', kick: '9008000800590000', swingUnit: 'sixteenth' }, 30],
+  ['a slow blues at 48 kHz', { bpm: 96, timeSig: '6/8', sampleRate: 48000 }, 30],
+])('Hermes gives the rhythm and ranking that Node gives for %s', (_, options, seconds) => {
+  const loop = toLoop(synthesizeSong({ seconds: 30, loosenessSec: 0.006, ...options }));
+  const onHermes = JSON.parse(runOnHermes([script], { loop, seconds }));
+  const inNode = timeAnalysis(playLoop(loop, seconds), Date.now);
+  expect(onHermes.rhythm).toEqual(inNode.rhythm);
+  expect(onHermes.ranking).toEqual(inNode.ranking);
+});
