@@ -1,5 +1,6 @@
-import { mean, peakPosition } from './numbers';
+import { indexOfMax, mean, peakPosition } from './numbers';
 import { BAND_COUNT, type Spectrum } from './spectrum';
+import { FRAMES_PER_SEC } from './timebase';
 
 /** Frames around an onset at which each band's level tells its attack from its decay. */
 const ENVELOPE_FRAMES = [0, 2, 4, 8];
@@ -34,9 +35,17 @@ export function findOnsets(envelope: Float32Array): number[] {
   return onsets;
 }
 
-/** Gives the sound of an onset as numbers: each band's attack and decay, against its usual level. */
+/** The level that a band reaches about once a second: its loud strokes, against which a ghost note is faint. */
+function loudLevel(level: Float32Array): number {
+  const span = Math.round(FRAMES_PER_SEC);
+  const peaks = Array.from({ length: level.length / span }, (_, second) => level[indexOfMax(level, second * span, (second + 1) * span)]);
+  return mean(peaks);
+}
+
+/** Gives the sound of an onset as numbers: each band's attack and decay, against its usual and loud levels. */
 export function describeOnsets({ levels, rises }: Spectrum): (onset: number) => number[] {
   const usualLevels = levels.map(mean);
+  const loudLevels = levels.map(loudLevel);
   const usualRises = rises.map(mean);
   return (onset) => {
     const frame = Math.round(onset);
@@ -44,6 +53,7 @@ export function describeOnsets({ levels, rises }: Spectrum): (onset: number) => 
     for (let band = 0; band < BAND_COUNT; band++) {
       const level = levels[band];
       const usual = usualLevels[band];
+      features.push(Math.exp((Math.max(level[frame], level[frame + 1], level[frame + 2]) - loudLevels[band]) / 2));
       features.push(usual, usualRises[band], rises[band][frame], level[frame - FRAMES_BEFORE] - usual);
       for (let i = 0; i < ENVELOPE_FRAMES.length; i++)
         features.push(level[frame + ENVELOPE_FRAMES[i]] - usual);

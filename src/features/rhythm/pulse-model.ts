@@ -4,7 +4,7 @@ import { SIXTEENTH_HATS } from './rules';
 import { SONG_TIME_SIGS, SWING_UNITS } from './types';
 
 export const SWINGS = ['straight', ...SWING_UNITS] as const;
-const HATS_STEEPNESS = 3;
+const HATS_STEEPNESS = 4;
 
 /** Where each answer starts among a pulse network's outputs. */
 export const OUTPUT = { score: 0, timeSig: 1, swing: 5, hats: 8, drums: 9, count: 10 };
