@@ -1,7 +1,9 @@
 import type { Passage } from './choose-pulse';
+import type { Hit } from './drum-hits';
 import { placeHits } from './grid';
 import { chordChangeAt } from './harmony';
-import { indexOfMax, zeros } from './numbers';
+import { indexOfMax, quantile, zeros } from './numbers';
+import { loudnessAt } from './onsets';
 import { sixteenthPlaces } from './rules';
 import { framesPerBeat } from './timebase';
 import type { Rhythm, RhythmFeatures, SongTimeSig } from './types';
@@ -13,12 +15,29 @@ const RAREST_ACCENT = 0.15;
 const CHANGE_WEIGHT = 2;
 const TRUST_IN_TRACKER = 0.3;
 
+/** Under 120 Hz, and 270 Hz to 5.5 kHz. */
+const DRUM_BANDS = { kick: [0, 2], snare: [4, 11] };
+const FULL_STROKE_QUANTILE = 0.7;
+
 type Grid = Pick<Rhythm, 'timeSig' | 'swingUnit' | 'swingRatio'>;
 
 /** Where a beat's sixteenths fall within it. */
 function slotsOf({ timeSig, swingUnit, swingRatio }: Grid): number[] {
   if (timeSig.endsWith('/8')) return [0, 1, 2, 3, 4, 5].map((slot) => slot / 6);
   return sixteenthPlaces(swingUnit, swingRatio);
+}
+
+/** The chance that a hit is the drum, lessened where it is softer than a full stroke, as a bass note is. */
+function accentOf(drum: keyof typeof DRUM_BANDS, { hits, spectrum }: Passage): (hit: Hit) => number {
+  const [from, to] = DRUM_BANDS[drum];
+  const loudnessOf = (hit: Hit) => loudnessAt(spectrum, hit.frame, from, to);
+  const fullStroke =
+    quantile(
+      hits.map(loudnessOf),
+      FULL_STROKE_QUANTILE,
+      hits.map((hit) => hit[drum] ** 2),
+    ) || 1;
+  return (hit) => hit[drum] * Math.min(1, loudnessOf(hit) / fullStroke);
 }
 
 function toDigits(shares: readonly number[]): string {
@@ -55,18 +74,20 @@ export function measureAccents(
   passage: Passage,
   grid: Grid,
 ): Pick<RhythmFeatures, 'kickAccents' | 'snareAccents'> {
-  const { beats, bpm } = passage.reading;
+  const { spectrum, reading } = passage;
+  const { beats, bpm } = reading;
   const beatsPerBar = BEATS_PER_BAR[grid.timeSig];
   const slots = slotsOf(grid);
   const length = beatsPerBar * slots.length;
   const bars = Math.max(1, (beats.length - 1) / beatsPerBar);
   const kick = zeros(length);
   const snare = zeros(length);
+  const [kickAccent, snareAccent] = [accentOf('kick', passage), accentOf('snare', passage)];
   for (const { hit, position } of placeHits(passage.hits, beats)) {
     const nearest = indexOfMax([...slots, 1].map((slot) => -Math.abs(slot - (position % 1))));
     const slot = (Math.floor(position) * slots.length + nearest) % length;
-    kick[slot] += hit.kick / bars;
-    snare[slot] += hit.snare / bars;
+    kick[slot] += kickAccent(hit) / bars;
+    snare[slot] += snareAccent(hit) / bars;
   }
 
   const slotFrames = beats
@@ -75,7 +96,7 @@ export function measureAccents(
   const changes = zeros(length);
   slotFrames.forEach(
     (frame, slot) =>
-      (changes[slot % length] += chordChangeAt(passage.chroma, frame, framesPerBeat(bpm)) / bars),
+      (changes[slot % length] += chordChangeAt(spectrum.chroma, frame, framesPerBeat(bpm)) / bars),
   );
   const start = findDownbeat({ kick, snare, changes }, slots.length, grid.swingUnit);
   const fromDownbeat = (shares: number[]) => toDigits([...shares.slice(start), ...shares.slice(0, start)]);

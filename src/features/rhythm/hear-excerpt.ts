@@ -35,7 +35,7 @@ export interface HeardExcerpt {
   readonly clarity: number;
   readonly hits: readonly Hit[];
   readonly envelope: Float32Array;
-  readonly chroma: Float32Array;
+  readonly spectrum: Spectrum;
 }
 
 /** How sure it is, from 0 to 1, that there is a pulse at all. */
@@ -72,6 +72,6 @@ export function* hearExcerpt(spectrum: Spectrum, weights: Weights): Sliced<Heard
     clarity: listening.bestSalience,
     hits: listening.hits,
     envelope: listening.curves.all,
-    chroma: spectrum.chroma,
+    spectrum,
   };
 }

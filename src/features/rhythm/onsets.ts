@@ -38,7 +38,10 @@ export function findOnsets(envelope: Float32Array): number[] {
 /** The level that a band reaches about once a second: its loud strokes, against which a ghost note is faint. */
 function loudLevel(level: Float32Array): number {
   const span = Math.round(FRAMES_PER_SEC);
-  const peaks = Array.from({ length: level.length / span }, (_, second) => level[indexOfMax(level, second * span, (second + 1) * span)]);
+  const peaks = Array.from(
+    { length: level.length / span },
+    (_, second) => level[indexOfMax(level, second * span, (second + 1) * span)],
+  );
   return mean(peaks);
 }
 
@@ -53,11 +56,25 @@ export function describeOnsets({ levels, rises }: Spectrum): (onset: number) => 
     for (let band = 0; band < BAND_COUNT; band++) {
       const level = levels[band];
       const usual = usualLevels[band];
-      features.push(Math.exp((Math.max(level[frame], level[frame + 1], level[frame + 2]) - loudLevels[band]) / 2));
+      features.push(
+        Math.exp((Math.max(level[frame], level[frame + 1], level[frame + 2]) - loudLevels[band]) / 2),
+      );
       features.push(usual, usualRises[band], rises[band][frame], level[frame - FRAMES_BEFORE] - usual);
       for (let i = 0; i < ENVELOPE_FRAMES.length; i++)
         features.push(level[frame + ENVELOPE_FRAMES[i]] - usual);
     }
     return features;
   };
+}
+
+/** The amplitude that an onset adds to a range of bands. */
+export function loudnessAt({ levels }: Spectrum, onset: number, from: number, to: number): number {
+  const frame = Math.round(onset);
+  let added = 0;
+  for (let band = from; band < to; band++) {
+    const level = levels[band];
+    const after = Math.max(level[frame], level[frame + 1], level[frame + 2]);
+    added += Math.max(0, Math.exp(after) - Math.exp(level[frame - FRAMES_BEFORE]));
+  }
+  return Math.sqrt(added);
 }
