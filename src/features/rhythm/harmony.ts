@@ -40,8 +40,8 @@ export function* measureChroma(band: Subband, frames: number): Sliced<Float32Arr
 
 /** How far the notes in the `span` frames after a frame differ from those before it, from 0 to 1. */
 export function chordChangeAt(chroma: Float32Array, frame: number, span: number): number {
-  const at = Math.round(frame / FRAMES_PER_CHROMA) * PITCH_CLASSES;
-  const wanted = Math.round(span / FRAMES_PER_CHROMA) * PITCH_CLASSES;
+  const at = ((frame / FRAMES_PER_CHROMA + 0.5) | 0) * PITCH_CLASSES;
+  const wanted = ((span / FRAMES_PER_CHROMA + 0.5) | 0) * PITCH_CLASSES;
   const reach = Math.min(wanted, at, chroma.length - at);
   let shared = 0;
   let beforeNorm = 0;

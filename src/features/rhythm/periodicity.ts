@@ -1,7 +1,7 @@
 import FFT from 'fft.js';
 
 import { CURVE_NAMES, type CurveName, type Curves } from './curves';
-import { mean, zeros } from './numbers';
+import { mean, rms, zeros } from './numbers';
 import type { Sliced } from './types';
 
 /** Holds an excerpt and, without wrapping round, lags of eight slow beats. */
@@ -20,51 +20,61 @@ const PAIRS: readonly (readonly [CurveName, CurveName])[] = [
 export type Correlations = readonly Float32Array[];
 
 interface Transformed {
-  readonly bins: number[];
+  readonly bins: Float32Array;
   readonly variance: number;
 }
 
-function transform(fft: FFT, curve: Float32Array): Transformed {
+/** One FFT and its arrays, which every transform shares. */
+const createWorkspace = () => ({
+  fft: new FFT(FFT_SIZE),
+  input: zeros(FFT_SIZE),
+  output: zeros(2 * FFT_SIZE),
+});
+type Workspace = ReturnType<typeof createWorkspace>;
+let sharedWorkspace: Workspace | undefined;
+
+function transform({ fft, input, output }: Workspace, curve: Float32Array): Transformed {
   const average = mean(curve);
-  const padded = zeros(FFT_SIZE);
-  let squares = 0;
-  for (let i = 0; i < curve.length; i++) {
-    const value = curve[i] - average;
-    padded[i] = value;
-    squares += value * value;
-  }
-  const bins = zeros(2 * FFT_SIZE);
-  fft.realTransform(bins, padded);
-  return { bins, variance: squares / curve.length + VARIANCE_FLOOR };
+  for (let i = 0; i < curve.length; i++) input[i] = curve[i] - average;
+  fft.realTransform(output, input.fill(0, curve.length));
+  return {
+    bins: new Float32Array(output.slice(0, FFT_SIZE + 2)),
+    variance: rms(curve) ** 2 - average ** 2 + VARIANCE_FLOOR,
+  };
 }
 
-function correlatePair(fft: FFT, a: Transformed, b: Transformed, frames: number): Float32Array {
-  const shared = zeros(FFT_SIZE);
+/** The real part of the cross spectrum. It is even, so the forward transform inverts it. */
+function multiplySpectra(a: Float32Array, b: Float32Array, product: number[]) {
+  product[0] = 0;
   for (let bin = 1; bin <= FFT_SIZE / 2; bin++) {
-    shared[bin] = shared[FFT_SIZE - bin] =
-      a.bins[2 * bin] * b.bins[2 * bin] + a.bins[2 * bin + 1] * b.bins[2 * bin + 1];
+    product[bin] = product[FFT_SIZE - bin] = a[2 * bin] * b[2 * bin] + a[2 * bin + 1] * b[2 * bin + 1];
   }
-  // The real part of a cross spectrum is even, so the forward transform inverts it.
-  const lags = zeros(2 * FFT_SIZE);
-  fft.realTransform(lags, shared);
+}
+
+function correlatePair(
+  { fft, input, output }: Workspace,
+  a: Transformed,
+  b: Transformed,
+  frames: number,
+): Float32Array {
+  multiplySpectra(a.bins, b.bins, input);
+  fft.realTransform(output, input);
   const scale = 1 / (FFT_SIZE * Math.sqrt(a.variance * b.variance));
   const correlation = new Float32Array(LAG_COUNT);
   for (let lag = 0; lag < LAG_COUNT; lag++) {
-    correlation[lag] = (lags[2 * lag] * scale) / (lag < frames / 2 ? frames - lag : frames / 2);
+    correlation[lag] = (output[2 * lag] * scale) / (lag < frames / 2 ? frames - lag : frames / 2);
   }
   return correlation;
 }
 
-let sharedFft: FFT | undefined;
-
 export function* correlate(curves: Curves): Sliced<Correlations> {
-  const fft = (sharedFft ??= new FFT(FFT_SIZE));
+  const workspace = (sharedWorkspace ??= createWorkspace());
   const transformed: Partial<Record<CurveName, Transformed>> = {};
-  const spectrumOf = (name: CurveName) => (transformed[name] ??= transform(fft, curves[name]));
+  const spectrumOf = (name: CurveName) => (transformed[name] ??= transform(workspace, curves[name]));
   const correlations: Float32Array[] = [];
   for (const [a, b] of PAIRS) {
     yield 'periodicity';
-    correlations.push(correlatePair(fft, spectrumOf(a), spectrumOf(b), curves.all.length));
+    correlations.push(correlatePair(workspace, spectrumOf(a), spectrumOf(b), curves.all.length));
   }
   return correlations;
 }

@@ -1,7 +1,11 @@
 import FFT from 'fft.js';
 
 import type { Subband } from './filter-bank';
-import { zeros } from './numbers';
+import { clamp, zeros } from './numbers';
+
+function applyWindow(frame: number[], window: number[], buffer: Float32Array, from: number, stride: number) {
+  for (let i = 0, size = frame.length; i < size; i++, from += stride) frame[i] = window[i] * buffer[from];
+}
 
 /** Gives the band's spectrum around a buffer position, as re, im pairs that the next call overwrites. */
 export function shortTimeFft(
@@ -12,11 +16,10 @@ export function shortTimeFft(
   const hann = Array.from({ length: size }, (_, i) => (2 - 2 * Math.cos((2 * Math.PI * i) / size)) / size);
   const frame = zeros(size);
   const spectrum = zeros(2 * size);
+  const span = size * stride;
+  const lastStart = buffer.length - (buffer.length % stride) - span;
   return (centre) => {
-    const span = size * stride;
-    let position =
-      offset + Math.max(0, Math.min(centre - span / 2, buffer.length - (buffer.length % stride) - span));
-    for (let i = 0; i < size; i++, position += stride) frame[i] = hann[i] * buffer[position];
+    applyWindow(frame, hann, buffer, (offset + clamp(centre - span / 2, 0, lastStart)) | 0, stride);
     fft.realTransform(spectrum, frame);
     return spectrum;
   };
