@@ -50,7 +50,7 @@ function measureOffbeat(passages: readonly Passage[], unit: SwingUnit, swingChan
   return peaks[best] > 0 ? best / STEPS : EVEN;
 }
 
-/** The network says which notes to measure and roughly where; the measured ratio decides. */
+/** Measures the eighths and, if they are straight, the sixteenths. The networks say roughly where to look. */
 export function decideFeel(passages: readonly Passage[], style: Style): FeelAnswer {
   const [straight, eighths, sixteenths] = style.swings;
   if (isCompound(style)) {
@@ -61,9 +61,19 @@ export function decideFeel(passages: readonly Passage[], style: Style): FeelAnsw
       feelConfidence: percent(sum(style.timeSigs, 2)),
     };
   }
-  const unit = straight < 0.5 && sixteenths > eighths ? 'sixteenth' : 'eighth';
-  const swingRatio = measureOffbeat(passages, unit, 1 - straight);
-  return swingRatio >= SWING_RATIO
-    ? { feel: 'swing', swingRatio, swingUnit: unit, feelConfidence: percent(Math.max(0.5, 1 - straight)) }
-    : { feel: 'straight', swingRatio, swingUnit: null, feelConfidence: percent(Math.max(0.5, straight)) };
+  const expected = straight < 0.5 && sixteenths > eighths ? 'sixteenth' : 'eighth';
+  const swung = (swingUnit: SwingUnit, swingRatio: number): FeelAnswer | null =>
+    swingRatio < SWING_RATIO
+      ? null
+      : { feel: 'swing', swingRatio, swingUnit, feelConfidence: percent(Math.max(0.5, 1 - straight)) };
+  const eighthRatio = measureOffbeat(passages, 'eighth', expected === 'eighth' ? 1 - straight : eighths);
+  return (
+    swung('eighth', eighthRatio) ??
+    (expected === 'sixteenth' ? swung(expected, measureOffbeat(passages, expected, 1 - straight)) : null) ?? {
+      feel: 'straight',
+      swingRatio: eighthRatio,
+      swingUnit: null,
+      feelConfidence: percent(Math.max(0.5, straight)),
+    }
+  );
 }

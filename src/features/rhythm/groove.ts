@@ -12,6 +12,6 @@ export function decideGroove({
   return {
     groove: isSixteenth ? 'sixteenth' : 'eighth',
     // Without drums there is no hi-hat to be sure of.
-    grooveConfidence: percent((isSixteenth ? chance : 1 - chance) * (0.3 + 0.7 * drumPresence)),
+    grooveConfidence: percent((isSixteenth ? chance : 1 - chance) * (0.3 + 0.7 * drumPresence ** 2)),
   };
 }
