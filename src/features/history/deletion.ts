@@ -2,7 +2,7 @@ import { createQueue } from '@/lib/promises';
 
 import { editAnalysis, purgeAnalysis, type SaveProblem } from './history-store';
 
-export const UNDO_MS = 5000;
+const UNDO_MS = 5000;
 
 const purgeTimers = new Map<string, ReturnType<typeof setTimeout>>();
 const inTurn = createQueue();

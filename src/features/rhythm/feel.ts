@@ -61,19 +61,16 @@ export function decideFeel(passages: readonly Passage[], style: Style): FeelAnsw
       feelConfidence: percent(sum(style.timeSigs, 2)),
     };
   }
-  const expected = straight < 0.5 && sixteenths > eighths ? 'sixteenth' : 'eighth';
-  const swung = (swingUnit: SwingUnit, swingRatio: number): FeelAnswer | null =>
-    swingRatio < SWING_RATIO
-      ? null
-      : { feel: 'swing', swingRatio, swingUnit, feelConfidence: percent(Math.max(0.5, 1 - straight)) };
-  const eighthRatio = measureOffbeat(passages, 'eighth', expected === 'eighth' ? 1 - straight : eighths);
-  return (
-    swung('eighth', eighthRatio) ??
-    (expected === 'sixteenth' ? swung(expected, measureOffbeat(passages, expected, 1 - straight)) : null) ?? {
-      feel: 'straight',
-      swingRatio: eighthRatio,
-      swingUnit: null,
-      feelConfidence: percent(Math.max(0.5, straight)),
-    }
-  );
+  const swing = { feel: 'swing', feelConfidence: percent(Math.max(0.5, 1 - straight)) } as const;
+  const expectsSixteenths = straight < 0.5 && sixteenths > eighths;
+  const eighthRatio = measureOffbeat(passages, 'eighth', expectsSixteenths ? eighths : 1 - straight);
+  if (eighthRatio >= SWING_RATIO) return { ...swing, swingRatio: eighthRatio, swingUnit: 'eighth' };
+  const sixteenthRatio = expectsSixteenths ? measureOffbeat(passages, 'sixteenth', 1 - straight) : EVEN;
+  if (sixteenthRatio >= SWING_RATIO) return { ...swing, swingRatio: sixteenthRatio, swingUnit: 'sixteenth' };
+  return {
+    feel: 'straight',
+    swingRatio: eighthRatio,
+    swingUnit: null,
+    feelConfidence: percent(Math.max(0.5, straight)),
+  };
 }

@@ -11,11 +11,7 @@ export function decideMeter({ timeSigs }: Style): MeterAnswer {
   const ternarySig = sixEight + twelveEight > threeFour ? SONG_TIME_SIGS[indexOfMax(timeSigs, 2)] : '3/4';
   return fourFour >= 0.5
     ? { meter: 'binary', timeSig: '4/4', alternativeTimeSig: ternarySig }
-    : {
-        meter: 'ternary',
-        timeSig: ternarySig,
-        alternativeTimeSig: '4/4',
-      };
+    : { meter: 'ternary', timeSig: ternarySig, alternativeTimeSig: '4/4' };
 }
 
 export const isCompound = (style: Style): boolean => decideMeter(style).timeSig.endsWith('/8');

@@ -4,7 +4,7 @@ import { AI_MODELS } from '@/features/ai/models';
 import { folderNumbersSchema } from '@/features/patterns/folder-numbers';
 import { timeSchema } from '@/lib/stored-data';
 
-export const LANGUAGES = ['en', 'es', 'fr', 'de'] as const;
+const LANGUAGES = ['en', 'es', 'fr', 'de'] as const;
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 export const SORTS = ['date', 'name'] as const;
 
