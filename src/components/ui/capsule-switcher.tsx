@@ -29,7 +29,6 @@ export function CapsuleSwitcher<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={chosen}
-
             onPress={() => chosen || onChange(option.value)}
             style={styles.option}>
             {chosen && (

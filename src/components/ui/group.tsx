@@ -112,7 +112,6 @@ export function ChoiceGroup<Value extends string>({ label, options, value, onCha
             role="radio"
             aria-checked={chosen}
             label={option.label}
-
             onPress={() => onChange(option.value)}>
             <Icon
               name={chosen ? 'checkmark-circle' : 'ellipse-outline'}

@@ -1,6 +1,6 @@
 import type { HeardExcerpt, Reading } from './hear-excerpt';
 import { isCompound } from './meter';
-import { indexOfMax, sum } from './numbers';
+import { indexOfMax, sum, weightedMean } from './numbers';
 import { isSameTempo } from './pulse-candidates';
 import { MIN_BPM } from './rules';
 
@@ -61,15 +61,12 @@ export function preferModerateOctave(best: Option, options: readonly Option[]): 
 /** Lets the excerpts vote on the tempo. */
 export function choosePulse(excerpts: readonly Voter[]): Pulse | null {
   const voters = excerpts.map((excerpt) => ({ ...excerpt, readings: withinRange(excerpt.readings) }));
-  const totalWeight = sum(voters.map(({ weight }) => weight));
   const options = voters
     .flatMap(({ readings }) => readings)
     .sort((a, b) => b.chance - a.chance)
     .map(({ bpm }) => ({
       bpm,
-      chance:
-        sum(voters.map(({ readings, weight }) => weight * (likeliestNear(readings, bpm)?.chance ?? 0))) /
-        totalWeight,
+      chance: weightedMean(voters, ({ readings }) => likeliestNear(readings, bpm)?.chance ?? 0),
     }))
     .sort((a, b) => b.chance - a.chance);
   if (options.length === 0) return null;

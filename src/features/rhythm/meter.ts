@@ -1,5 +1,5 @@
 import type { Voter } from './choose-pulse';
-import { indexOfMax, percent, sum } from './numbers';
+import { indexOfMax, percent, sum, weightedMean } from './numbers';
 import type { Style } from './pulse-model';
 import { SONG_TIME_SIGS, type Meter, type Rhythm } from './types';
 
@@ -27,7 +27,6 @@ export function meterConfidence(meter: Meter, excerpts: readonly Voter[]): numbe
       sum(readings.map(({ chance }) => chance));
     return meter === 'binary' ? binary : 1 - binary;
   });
-  const weighted = (values: number[]) =>
-    sum(values.map((value, i) => value * excerpts[i].weight)) / sum(excerpts.map(({ weight }) => weight));
-  return percent(weighted(chances) * weighted(chances.map((chance) => Math.min(1, 2 * chance))));
+  const agreeing = weightedMean(excerpts, (_, i) => Math.min(1, 2 * chances[i]));
+  return percent(weightedMean(excerpts, (_, i) => chances[i]) * agreeing);
 }

@@ -8,6 +8,16 @@ export function sum(values: Numbers, from = 0, to = values.length): number {
 
 export const mean = (values: Numbers): number => sum(values) / (values.length || 1);
 
+export function weightedMean<Item extends { readonly weight: number }>(
+  items: readonly Item[],
+  valueOf: (item: Item, index: number) => number,
+): number {
+  return (
+    sum(items.map((item, index) => item.weight * valueOf(item, index))) /
+    sum(items.map(({ weight }) => weight))
+  );
+}
+
 export function rms(values: Numbers): number {
   let squares = 0;
   for (let i = 0; i < values.length; i++) squares += values[i] * values[i];
@@ -48,7 +58,7 @@ export function peakPosition(values: Numbers, index: number): number {
 }
 
 /** The value below which a share of the total weight lies. */
-export function quantile(values: readonly number[], share: number, weights = values.map(() => 1)): number {
+export function quantile(values: readonly number[], share: number, weights: readonly number[]): number {
   const order = values.map((_, i) => i).sort((a, b) => values[a] - values[b]);
   let remaining = share * sum(weights);
   return values[order.find((i) => (remaining -= weights[i]) <= 0) ?? order[order.length - 1]];

@@ -71,7 +71,7 @@ export function describePulse(
   }
   for (const name of FOLDED_CURVES) {
     const profile = foldOntoBeat(curves[name], beats, STEPS_PER_BEAT);
-    const unit = name in { kick: 1, snare: 1, hat: 1 } ? 2 : Math.max(...profile) + 0.1;
+    const unit = DRUMS.some((drum) => drum === name) ? 2 : Math.max(...profile) + 0.1;
     features.push(...profile.map((value) => Math.sqrt(value / unit)));
   }
   for (const name of ACCENT_CURVES)

@@ -1,5 +1,5 @@
 import { SLOWEST_BEAT_BPM, type Passage, type Pulse } from './choose-pulse';
-import { clamp, mean, percent, quantile, roundTo, sum } from './numbers';
+import { clamp, mean, percent, quantile, roundTo, sum, weightedMean } from './numbers';
 import { strengthAround } from './pulse-features';
 import { MAX_BPM, MIN_BPM } from './rules';
 import { bpmOfPeriod } from './timebase';
@@ -35,7 +35,7 @@ export function measureTempo({ passages, chance, alternativeRatio }: Pulse, comp
     );
   const median = tempoAt(0.5);
   const usual = stretches.filter(({ bpm }) => Math.abs(bpm / median - 1) < OUTLIER_SPREAD);
-  const beatBpm = sum(usual.map(({ bpm, weight }) => bpm * weight)) / sum(usual.map(({ weight }) => weight));
+  const beatBpm = weightedMean(usual, ({ bpm }) => bpm);
 
   const inQuarters = compound && beatBpm < SLOWEST_BEAT_BPM;
   const shown = (bpm: number) => roundTo(bpm * (inQuarters ? QUARTERS_PER_DOTTED_QUARTER : 1), 1);

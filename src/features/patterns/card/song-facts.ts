@@ -1,3 +1,4 @@
+import { clamp } from '@/features/rhythm/numbers';
 import { SIXTEENTH_HATS } from '@/features/rhythm/rules';
 
 import { findBundledPattern } from '../catalog';
@@ -19,8 +20,7 @@ const ONE_PRESS = /autopilot|one.?press|\bOPB?\b/i;
 const SONG_PACK = /\b(styles?|covers)\b/i;
 const TITLE_AND_ARTIST = /- ?[A-Z]/;
 
-const toPedalStep = (bpm: number) =>
-  Math.min(PEDAL_MAX_BPM, Math.max(PEDAL_MIN_BPM, Math.round(bpm / 5) * 5));
+const toPedalStep = (bpm: number) => clamp(Math.round(bpm / 5) * 5, PEDAL_MIN_BPM, PEDAL_MAX_BPM);
 
 function guessRole(folder: string, name: string, loop: Loop): PatternFacts['role'] {
   if (loop.hits.length === 0 || SOUND_CHECK.test(`${folder}/${name}`)) return 'utility';
