@@ -1,15 +1,23 @@
+import { createAnimations } from '@tamagui/animations-react-native';
 import { createFont, createTamagui } from 'tamagui';
 
-import { colors, fonts } from '@/constants/theme';
+import { colors, corner, fonts, sheetSpring, size, space } from '@/constants/theme';
 
 // Phones load each weight as a family of its own.
 const face = (family: string) => createFont({ family, size: { true: 15 } });
 
 export const tamaguiConfig = createTamagui({
   fonts: { body: face(fonts.medium), semibold: face(fonts.semibold), heavy: face(fonts.heavy) },
-  themes: { dark: { background: colors.page, color: colors.text } },
-  // Tamagui requires these scales. Views take their values from the theme module instead.
-  tokens: { radius: { true: 0 }, size: { true: 0 }, space: { true: 0 }, zIndex: { true: 0 } },
+  animations: createAnimations({ sheet: { type: 'spring', ...sheetSpring } }),
+  themes: { dark: { ...colors, background: colors.page, color: colors.text, borderColor: colors.hairline } },
+  // `true` is the step that Tamagui's own parts take by default.
+  tokens: {
+    color: colors,
+    radius: { ...corner, true: corner.row },
+    size: { ...size, true: size.touch },
+    space: { ...space, true: space.md },
+    zIndex: { true: 0, sheet: 100 },
+  },
   settings: {
     defaultFont: 'body',
     styleCompat: 'react-native',

@@ -2,13 +2,13 @@ import { constants } from 'node:fs';
 import { access, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 
-import { analyzeSong } from '@/features/analysis/analyze-song';
-import type { AnalysisProblem } from '@/features/analysis/types';
-import { audioDecoder } from '@/features/audio/audio-decoder';
-import { MAX_FILE_GB, MIN_SECONDS } from '@/features/audio/limits';
-import { rankPatterns } from '@/features/patterns/rank-patterns';
-import type { Catalog } from '@/features/patterns/types';
-import type { Rhythm } from '@/features/rhythm/types';
+import { analyzeSong } from '@/core/analysis/analyze-song';
+import type { AnalysisProblem } from '@/core/analysis/types';
+import { audioDecoder } from '@/core/audio/audio-decoder';
+import { MAX_FILE_GB, MIN_SECONDS } from '@/core/audio/limits';
+import type { Catalog } from '@/core/catalog/types';
+import type { Rhythm } from '@/core/music/rhythm';
+import { rankPatterns } from '@/core/ranking/rank-patterns';
 
 export interface Report {
   readonly durationSec: number;

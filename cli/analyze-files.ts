@@ -1,4 +1,4 @@
-import type { Catalog } from '@/features/patterns/types';
+import type { Catalog } from '@/core/catalog/types';
 
 import { analyzeFile } from './analyze-file';
 import { formatJson, formatSummary } from './format-report';

@@ -1,8 +1,9 @@
 import { createInstance } from 'i18next';
 
-import type { RankItem } from '@/features/patterns/rank-patterns';
-import { describeReasons } from '@/features/ranking/describe-reasons';
-import translation from '@/locales/en.json';
+import { describeReasons } from '@/components/pattern/describe-reasons';
+import type { RankItem } from '@/core/ranking/rank-patterns';
+import { minutesAndSeconds } from '@/lib/format';
+import { en as translation } from '@/locales/en';
 
 import type { Report } from './analyze-file';
 import { printable } from './printable';
@@ -57,7 +58,6 @@ function patternLines(items: readonly RankItem[]): string[] {
 }
 
 export function formatSummary(file: string, { durationSec, rhythm, ranking }: Report): string {
-  const seconds = Math.round(durationSec);
   const fact = (label: string, value: string, confidence: number) =>
     `  ${label.padEnd(6)}  ${value} (confidence ${confidence})`;
   const unit = rhythm.beatUnit === 'dottedQuarter' ? ' in dotted quarters' : '';
@@ -66,7 +66,7 @@ export function formatSummary(file: string, { durationSec, rhythm, ranking }: Re
     : '';
   const swing = rhythm.swingUnit ? `, ${rhythm.swingUnit}s at ${rhythm.swingRatio.toFixed(2)}` : '';
   return [
-    `${printable(file)} (${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')})`,
+    `${printable(file)} (${minutesAndSeconds(durationSec)})`,
     fact('Tempo', `${rhythm.bpm.toFixed(1)} BPM${unit}${drift}`, rhythm.bpmConfidence),
     fact('Meter', `${rhythm.timeSig}, ${rhythm.meter}`, rhythm.meterConfidence),
     fact('Groove', `${rhythm.groove}-note hi-hat`, rhythm.grooveConfidence),

@@ -2,11 +2,11 @@ import { openAsBlob } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { buildCatalog } from '@/features/patterns/build-catalog';
-import { MAX_CARD_SONGS, readCard } from '@/features/patterns/card/read-card';
-import type { CardDirectory, CardEntry, CardProblem } from '@/features/patterns/card/types';
-import { bundledCatalog } from '@/features/patterns/catalog';
-import type { Catalog } from '@/features/patterns/types';
+import { buildCatalog } from '@/core/catalog/build-catalog';
+import { MAX_CARD_SONGS, readCard } from '@/core/catalog/card/read-card';
+import type { CardDirectory, CardEntry, CardProblem } from '@/core/catalog/card/types';
+import { bundledCatalog } from '@/core/catalog/catalog';
+import type { Catalog } from '@/core/catalog/types';
 
 const CARD_PROBLEMS: Record<CardProblem, string> = {
   notACard: 'This is not a BeatBuddy card or its SONGS folder',

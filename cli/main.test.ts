@@ -1,7 +1,7 @@
 import { copyFileSync, truncateSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 
-import { bundledCatalog } from '@/features/patterns/catalog';
+import { bundledCatalog } from '@/core/catalog/catalog';
 
 import { ffmpegFile, rawFile, ROOT, songFile } from '../test/support/audio-files';
 import { cardOfSize, writeCard } from '../test/support/card';

@@ -1,12 +1,12 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { anAiResult, anAnalysis } from '../test/support/analyses';
-import { rawFile, songFile } from '../test/support/audio-files';
-import { cardFiles, textBytes, writeCard } from '../test/support/card';
 import { keyField, openWithKey, test } from './support/ai';
 import { button, expect, openApp, openTab, pickWith, radio, shown, shownText } from './support/app';
 import { chooseBackupFolder, holdDecoder, setFolderPresent, setStorage } from './support/device';
+import { anAiResult, anAnalysis } from '../test/support/analyses';
+import { rawFile, songFile } from '../test/support/audio-files';
+import { cardFiles, textBytes, writeCard } from '../test/support/card';
 
 // Tall, so that a list draws all its rows and axe sees the colours of each.
 test.use({ viewport: { width: 390, height: 1800 } });

@@ -1,6 +1,3 @@
-import { VALID_KEY } from '../test/support/ai-stand-in';
-import { anAiResult, anAnalysis } from '../test/support/analyses';
-import { songFile } from '../test/support/audio-files';
 import { keyField, openWithKey, saveKey, test } from './support/ai';
 import {
   analyzeFile,
@@ -15,6 +12,9 @@ import {
 } from './support/app';
 import { storedSongs } from './support/device';
 import { wholeRanking } from './support/ranking';
+import { VALID_KEY } from '../test/support/ai-stand-in';
+import { anAiResult, anAnalysis } from '../test/support/analyses';
+import { songFile } from '../test/support/audio-files';
 
 const song = anAnalysis();
 const advised = anAnalysis({ aiStatus: 'done', aiResult: anAiResult({ genre: 'Sea shanty' }) });

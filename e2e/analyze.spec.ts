@@ -1,4 +1,3 @@
-import { ffmpegFile, rawFile, songFile } from '../test/support/audio-files';
 import {
   analyzeFile,
   button,
@@ -12,6 +11,7 @@ import {
   test,
 } from './support/app';
 import { wholeRanking } from './support/ranking';
+import { ffmpegFile, rawFile, songFile } from '../test/support/audio-files';
 
 const EMPTY = 'No songs yet. Analyze your first song.';
 

@@ -1,9 +1,3 @@
-import { VALID_KEY } from '../test/support/ai-stand-in';
-import { anAnalysis } from '../test/support/analyses';
-import { rawFile, songFile } from '../test/support/audio-files';
-import { backupText } from '../test/support/backups';
-import { storedEntries } from '../test/support/browser-storage';
-import { cardFiles, writeCard } from '../test/support/card';
 import { keyField, saveKey, test } from './support/ai';
 import {
   analyzeFile,
@@ -19,6 +13,12 @@ import {
   textsFromTop,
 } from './support/app';
 import { backedUpTitles, backupFiles, chooseBackupFolder, setFolderPresent } from './support/device';
+import { VALID_KEY } from '../test/support/ai-stand-in';
+import { anAnalysis } from '../test/support/analyses';
+import { rawFile, songFile } from '../test/support/audio-files';
+import { backupText } from '../test/support/backups';
+import { storedEntries } from '../test/support/browser-storage';
+import { cardFiles, writeCard } from '../test/support/card';
 
 const opener = anAnalysis({ title: 'Opener' });
 const restoreFile = (page, text: string) =>

@@ -1,14 +1,14 @@
 import type { Locator } from '@playwright/test';
 
+import { keyField, test } from './support/ai';
+import { button, expect, openApp, openSong, openTab, radio, shown, shownText, songRow } from './support/app';
+import { storedSongs } from './support/device';
 import { VALID_KEY } from '../test/support/ai-stand-in';
 import { anAnalysis, manyAnalyses } from '../test/support/analyses';
 import { rawFile } from '../test/support/audio-files';
 import { backupText } from '../test/support/backups';
 import { storedEntries } from '../test/support/browser-storage';
 import { cardFiles, writeCard } from '../test/support/card';
-import { keyField, test } from './support/ai';
-import { button, expect, openApp, openSong, openTab, radio, shown, shownText, songRow } from './support/app';
-import { storedSongs } from './support/device';
 
 /** At a finger's pace, so that the second tap meets whatever the first one brought up. */
 async function tapTwice(control: Locator, position?: { x: number; y: number }) {

@@ -1,8 +1,3 @@
-import { anAnalysis, manyAnalyses } from '../test/support/analyses';
-import { rawFile, songFile } from '../test/support/audio-files';
-import { backupText } from '../test/support/backups';
-import { storedEntries } from '../test/support/browser-storage';
-import { cardFiles, writeCard } from '../test/support/card';
 import { openWithKey, test } from './support/ai';
 import {
   analyzeFile,
@@ -24,6 +19,11 @@ import {
   storedSongs,
   writeBegun,
 } from './support/device';
+import { anAnalysis, manyAnalyses } from '../test/support/analyses';
+import { rawFile, songFile } from '../test/support/audio-files';
+import { backupText } from '../test/support/backups';
+import { storedEntries } from '../test/support/browser-storage';
+import { cardFiles, writeCard } from '../test/support/card';
 
 const opener = anAnalysis({ title: 'Opener' });
 

@@ -1,5 +1,5 @@
-import { anAiResult, anAnalysis } from '../test/support/analyses';
 import { expect, openApp, openTab, radio, shown, shownText, songRow, test } from './support/app';
+import { anAiResult, anAnalysis } from '../test/support/analyses';
 
 test('the chosen language applies at once, to numbers too, and is kept', async ({ page }) => {
   await openApp(page, [anAnalysis({ title: 'Opener' })], '/settings');

@@ -1,6 +1,3 @@
-import { anAnalysis } from '../test/support/analyses';
-import { songFile } from '../test/support/audio-files';
-import { cardFiles, cardOfSize, textBytes, writeCard } from '../test/support/card';
 import {
   analyzeFile,
   button,
@@ -16,6 +13,9 @@ import {
   test,
 } from './support/app';
 import { drawnRows, expectWholeCatalog } from './support/ranking';
+import { anAnalysis } from '../test/support/analyses';
+import { songFile } from '../test/support/audio-files';
+import { cardFiles, cardOfSize, textBytes, writeCard } from '../test/support/card';
 
 const QUESTION = 'Is Rock folder 19 on your pedal?';
 const BUNDLED = '236 patterns · 26 folders';

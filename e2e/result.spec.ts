@@ -1,6 +1,3 @@
-import { bundledCatalog } from '../src/features/patterns/catalog';
-import { anAnalysis, ROCK_RHYTHM } from '../test/support/analyses';
-import { songFile } from '../test/support/audio-files';
 import {
   analyzeFile,
   button,
@@ -15,6 +12,9 @@ import {
   test,
 } from './support/app';
 import { drawnRows, expectWholeCatalog, topRow } from './support/ranking';
+import { bundledCatalog } from '../src/core/catalog/catalog';
+import { anAnalysis, ROCK_RHYTHM } from '../test/support/analyses';
+import { songFile } from '../test/support/audio-files';
 
 const slowSixEight = () =>
   anAnalysis({

@@ -1,5 +1,3 @@
-import { anAnalysis } from '../test/support/analyses';
-import { songFile } from '../test/support/audio-files';
 import {
   analyzeFile,
   button,
@@ -13,6 +11,8 @@ import {
   test,
   textsFromTop,
 } from './support/app';
+import { anAnalysis } from '../test/support/analyses';
+import { songFile } from '../test/support/audio-files';
 
 const threeSongs = () =>
   ['Amber', 'Été indien', 'Zug'].map((title, day) =>

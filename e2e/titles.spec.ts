@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { patternKey } from '../src/features/patterns/pattern-id';
+import { openWithKey, saveKey, test } from './support/ai';
+import { button, expect, openApp, pickWith, shown, shownText } from './support/app';
+import { backedUpTitles, chooseBackupFolder } from './support/device';
+import { patternKey } from '../src/core/catalog/pattern-id';
 import { message } from '../test/support/ai-stand-in';
 import { anAnalysis } from '../test/support/analyses';
 import { songFile } from '../test/support/audio-files';
 import { cardFiles, writeCard } from '../test/support/card';
-import { openWithKey, saveKey, test } from './support/ai';
-import { button, expect, openApp, pickWith, shown, shownText } from './support/app';
-import { backedUpTitles, chooseBackupFolder } from './support/device';
 
 const MARKUP = `<img src=x><b>"It's"</b> &amp; $& {{title}} $t(common.back) %s \\n 🎸👩‍🎤`;
 

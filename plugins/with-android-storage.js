@@ -1,5 +1,6 @@
 const { mkdir, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
+
 const {
   AndroidConfig,
   withAndroidManifest,

@@ -4,11 +4,11 @@ import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
-import { buildCatalog, type ListedFolder } from '@/features/patterns/build-catalog';
-import { patternFactsSchema } from '@/features/patterns/facts-schema';
+import { buildCatalog, type ListedFolder } from '@/core/catalog/build-catalog';
+import { patternFactsSchema } from '@/core/catalog/facts-schema';
 
 const NUMBERS = /^(msb|lsb|pc|bpmMin|bpmMax|defaultBpm|listedSongs|hatsPerQuarter|parts)$/;
-const OUTPUT = path.join(__dirname, '../src/features/patterns/catalog.json');
+const OUTPUT = path.join(__dirname, '../src/core/catalog/catalog.json');
 
 const rowSchema = patternFactsSchema.extend({
   folder: z.string(),

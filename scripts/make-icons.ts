@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 
-import { accentGradient, colors } from '../src/constants/theme';
 import { chromiumPath } from './chromium-path';
+import { accentGradient, colors } from '../src/constants/theme';
 
 /** One bar of a backbeat on a drum head: kicks hang low on 1 and 3, snares stand high on 2 and 4. */
 function mark(scale: number): string {

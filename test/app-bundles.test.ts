@@ -33,7 +33,7 @@ describe.each([
   ['web', 'audio-decoder.web.ts'],
 ])('the %s bundle', (platform, backEnd) => {
   test('holds its own decoder and no other', () => {
-    const decoders = sourcesOf(platform).filter((path) => path.includes('features/audio/audio-decoder'));
+    const decoders = sourcesOf(platform).filter((path) => path.includes('core/audio/audio-decoder'));
     expect(decoders).toEqual([expect.stringContaining(backEnd)]);
   });
 

@@ -12,7 +12,7 @@ beforeAll(async () => {
   page = await browser.newPage();
   await page.setContent('<input type="file">');
   const options = { globalName: 'app', resolveExtensions: ['.web.ts', '.ts', '.js'] };
-  await page.addScriptTag({ content: bundle('src/features/audio/audio-decoder.web.ts', options) });
+  await page.addScriptTag({ content: bundle('src/core/audio/audio-decoder.web.ts', options) });
 });
 
 afterAll(() => browser.close());

@@ -2,7 +2,7 @@ import { ffmpegFile, songFile } from './support/audio-files';
 import { requireOutsideJest } from './support/bundle';
 import { testDecoder } from './support/decoder-contract';
 
-const { audioDecoder } = requireOutsideJest('src/features/audio/audio-decoder.ts');
+const { audioDecoder } = requireOutsideJest('src/core/audio/audio-decoder.ts');
 
 testDecoder((path) => audioDecoder.decode(path));
 

@@ -1,6 +1,6 @@
 import { pathToFileURL } from 'node:url';
 
-import { audioDecoder } from '@/features/audio/audio-decoder.native';
+import { audioDecoder } from '@/core/audio/audio-decoder.native';
 
 import { testDecoder } from './support/decoder-contract';
 import { buildPhoneDecoder, crashes, decodeAudioData } from './support/phone-decoder';

@@ -6,10 +6,6 @@ import { decodeAudioData } from 'react-native-audio-api';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
-import { synthesizeSong } from '../bench/synth/song';
-import { applyCorrection } from '../src/features/patterns/apply-correction';
-import { bundledCatalog } from '../src/features/patterns/catalog';
-import { rankPatterns } from '../src/features/patterns/rank-patterns';
 import { anAiResult, anAnalysis } from './support/analyses';
 import { rawFile, songFile } from './support/audio-files';
 import { backupText, fileWith } from './support/backups';
@@ -25,6 +21,10 @@ import {
   tap,
   textsOf,
 } from './support/screens';
+import { synthesizeSong } from '../bench/synth/song';
+import { bundledCatalog } from '../src/core/catalog/catalog';
+import { applyCorrection } from '../src/core/music/apply-correction';
+import { rankPatterns } from '../src/core/ranking/rank-patterns';
 
 const onAndroid = process.env.EXPO_OS === 'android';
 const opener = anAnalysis({ title: 'Opener', createdAt: '2026-03-02T12:00:00.000Z' });

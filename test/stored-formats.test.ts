@@ -1,12 +1,13 @@
 import { join } from 'node:path';
 
-import { rankPatterns } from '../src/features/patterns/rank-patterns';
-import { applyCorrection } from '../src/features/patterns/apply-correction';
-import { bundledCatalog, findPattern } from '../src/features/patterns/catalog';
 import backup from './fixtures/format-1/backup.json';
 import storedEntries from './fixtures/format-1/storage.json';
 import { startApp, useFakeClock } from './support/app';
+import { patternWithId } from './support/patterns';
 import { newPhone } from './support/phone/device';
+import { bundledCatalog } from '../src/core/catalog/catalog';
+import { applyCorrection } from '../src/core/music/apply-correction';
+import { rankPatterns } from '../src/core/ranking/rank-patterns';
 
 // The first release wrote these fixtures. Never change them: a new format adds a folder of its own.
 
@@ -24,7 +25,7 @@ function expectFormatOneWhole(app) {
   for (const song of songs) {
     expect(rankPatterns(applyCorrection(song, song.correction), bundledCatalog)[0].score).toBeGreaterThan(50);
     for (const { patternId } of song.aiResult?.ranking ?? []) {
-      expect(findPattern(bundledCatalog, patternId)).toBeDefined();
+      expect(patternWithId(bundledCatalog, patternId)).toBeDefined();
     }
   }
 }

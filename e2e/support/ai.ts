@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { startAiStandIn, VALID_KEY } from '../../test/support/ai-stand-in';
 import { test as base, button, expect, openTab, shownText, songRow } from './app';
+import { startAiStandIn, VALID_KEY } from '../../test/support/ai-stand-in';
 
 /** With the provider's address routed to the stand-in on loopback, whether or not the test asks for `ai`. */
 export const test = base.extend<{ ai: Awaited<ReturnType<typeof startAiStandIn>> }>({

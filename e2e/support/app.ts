@@ -1,6 +1,6 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
-import type { Analysis } from '../../src/features/history/analysis-record';
+import type { Analysis } from '../../src/data/songs/song';
 import { seedHistory } from '../../test/support/browser-storage';
 
 export { expect };

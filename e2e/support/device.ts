@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { storedEntries } from '../../test/support/browser-storage';
 import { button, expect, openTab, shownText } from './app';
+import { storedEntries } from '../../test/support/browser-storage';
 
 export const FOLDER = 'Gigs';
 

@@ -1,4 +1,4 @@
-import { MissingScreen } from '@/components/missing-screen';
+import { MissingScreen } from '@/screens/missing-screen';
 
 export default function NotFoundRoute() {
   return <MissingScreen what="page" />;

@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TamaguiProvider } from 'tamagui';
 
 import { colors } from '@/constants/theme';
-import { Toasts } from '@/features/history/toasts';
-import { useAppReady } from '@/hooks/use-app-ready';
+import { Toasts } from '@/screens/toasts';
+import { useAppReady } from '@/screens/use-app-ready';
 
 import { tamaguiConfig } from '../../tamagui.config';
 

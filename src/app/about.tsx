@@ -1,1 +1,1 @@
-export { AboutScreen as default } from '@/features/settings/about-screen';
+export { AboutScreen as default } from '@/screens/about-screen';

@@ -1,1 +1,1 @@
-export { AnalyzeScreen as default } from '@/features/analysis/analyze-screen';
+export { AnalyzeScreen as default } from '@/screens/analyze-screen';

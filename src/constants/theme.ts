@@ -1,6 +1,6 @@
 export const colors = {
   page: '#191E27',
-  card: '#2A2F3B',
+  panel: '#2A2F3B',
   inset: '#232A34',
   hairline: 'rgba(201, 223, 255, 0.15)',
   text: '#F5F5F7',
@@ -8,7 +8,7 @@ export const colors = {
   accent: '#66A3FF',
   accentWash: 'rgba(102, 163, 255, 0.14)',
   accentOutline: 'rgba(102, 163, 255, 0.32)',
-  // The accent itself is under 4.5:1 on its own wash over a card.
+  // The accent itself is under 4.5:1 on its own wash over a panel.
   onWash: '#9CC4FF',
   onAccent: '#0D1521',
   amber: '#F0C065',
@@ -27,7 +27,7 @@ export const accentGradient = ['#77AEFF', '#3D8BFF'] as const;
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 
-export const corner = { tile: 12, row: 16, card: 20, hero: 24, dock: 28, pill: 999 } as const;
+export const corner = { tile: 12, row: 16, panel: 20, hero: 24, dock: 28, pill: 999 } as const;
 
 export const size = { touch: 44, row: 48, field: 46, dock: 60, pill: 48, content: 800 } as const;
 
@@ -38,5 +38,7 @@ export const fonts = {
 } as const;
 
 export const pressSpring = { damping: 20, mass: 0.4, stiffness: 400 } as const;
+
+export const sheetSpring = { damping: 26, mass: 0.8, stiffness: 280 } as const;
 
 export const floatShadow = '0 8px 24px rgba(0, 0, 0, 0.35)';

@@ -1,14 +1,13 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import de from '@/locales/de.json';
-import en from '@/locales/en.json';
-import es from '@/locales/es.json';
-import fr from '@/locales/fr.json';
+import type { Language } from '@/constants/languages';
+import { de } from '@/locales/de';
+import { en } from '@/locales/en';
+import { es } from '@/locales/es';
+import { fr } from '@/locales/fr';
 
-export const translations = { en, es, fr, de };
-
-export type Language = keyof typeof translations;
+export const translations = { en, es, fr, de } satisfies Record<Language, object>;
 
 declare module 'i18next' {
   interface CustomTypeOptions {

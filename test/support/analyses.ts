@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AiResult, Analysis } from '../../src/features/history/analysis-record';
-import type { Rhythm } from '../../src/features/rhythm/types';
+import type { Rhythm } from '../../src/core/music/rhythm';
+import type { AiResult, Analysis } from '../../src/data/songs/song';
 
 export const ROCK_RHYTHM: Rhythm = {
   bpm: 120,

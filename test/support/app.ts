@@ -1,4 +1,4 @@
-import type { BackupStore } from '../../src/features/backup/backup-store';
+import type { BackupStore } from '../../src/data/backup/backup-store';
 
 interface Surroundings {
   /** Replaces the platform's backup places. Node has none of its own. */
@@ -25,20 +25,20 @@ export async function startApp({ backupStores, aiUrl = 'no-stand-in:' }: Surroun
   jest.doMock('../../src/features/ai/provider-url', () => ({ PROVIDER_URL: aiUrl }));
   if (backupStores || !process.env.EXPO_OS) {
     const drives = { open: async () => backupStores ?? [], pickFolder: null };
-    jest.doMock('../../src/features/backup/drives', () => ({ drives }), { virtual: true });
+    jest.doMock('../../src/data/backup/drives', () => ({ drives }), { virtual: true });
   }
 
   const app = {
-    ...jest.requireActual('../../src/lib/start-up'),
-    ...jest.requireActual('../../src/features/history/history-store'),
-    ...jest.requireActual('../../src/features/history/deletion'),
-    ...jest.requireActual('../../src/features/history/new-analysis'),
-    ...jest.requireActual('../../src/features/settings/settings-store'),
+    ...jest.requireActual('../../src/screens/start-up'),
+    ...jest.requireActual('../../src/data/songs/song-store'),
+    ...jest.requireActual('../../src/data/songs/deletion'),
+    ...jest.requireActual('../../src/data/songs/new-song'),
+    ...jest.requireActual('../../src/data/settings/settings-store'),
     ...jest.requireActual('../../src/features/ai/ai-key'),
     ...jest.requireActual('../../src/features/ai/ai-run'),
-    ...jest.requireActual('../../src/features/backup/backup'),
-    ...jest.requireActual('../../src/features/pedal/card-store'),
-    ...jest.requireActual('../../src/features/pedal/catalog-store'),
+    ...jest.requireActual('../../src/data/backup/backup'),
+    ...jest.requireActual('../../src/data/pedal/card-store'),
+    ...jest.requireActual('../../src/data/pedal/catalog-store'),
     ...jest.requireActual('../../src/features/pedal/import-card'),
     song: (id: string) => app.historyStore.get().analyses.get(id),
     titles: () => [...app.historyStore.get().analyses.values()].map(({ title }) => title).sort(),

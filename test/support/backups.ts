@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Analysis } from '../../src/features/history/analysis-record';
 import { tempFolder } from './phone/device';
+import type { Analysis } from '../../src/data/songs/song';
 
 export const OLD_PHONES_FILE = 'beatbuddy-patterns-2026-03-02T10-00-00-000Z-0a1b2c3d.json';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Analysis } from '../../src/features/history/analysis-record';
+import type { Analysis } from '../../src/data/songs/song';
 
 /** Stores `written` in the app's IndexedDB, and returns all that it then holds. */
 const visitStorage = (page: Page, written: [string, string][]) =>

@@ -1,6 +1,6 @@
-import { digitPositions } from '@/features/patterns/bar';
-import { readTimeSig } from '@/features/patterns/time-signature';
-import type { PatternFacts } from '@/features/patterns/types';
+import type { PatternFacts } from '@/core/catalog/types';
+import { digitPositions } from '@/core/music/bar';
+import { readTimeSig } from '@/core/music/time-signature';
 
 export interface SongFileOptions extends Partial<PatternFacts> {
   readonly bars?: number;

@@ -1,8 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { CardDirectory, CardEntry } from '@/features/patterns/card/types';
-import { bundledCatalog, bundledPatterns } from '@/features/patterns/catalog';
+import type { CardDirectory, CardEntry } from '@/core/catalog/card/types';
+import { bundledCatalog, bundledPatterns } from '@/core/catalog/catalog';
 
 import { songFileBytes } from './card-song';
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import * as fc from 'fast-check';
 
-import { MAX_FILE_GB } from '@/features/audio/limits';
+import { MAX_FILE_GB } from '@/core/audio/limits';
 
 import { ffmpegFile } from './audio-files';
 import { damagedCopy, fuzzRuns, KINDS } from './damage';

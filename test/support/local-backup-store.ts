@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import type { BackupStore } from '../../src/features/backup/backup-store';
+import type { BackupStore } from '../../src/data/backup/backup-store';
 
 export const localBackupStore = (folder: string): BackupStore => ({
   place: { kind: 'folder', folderName: basename(folder) },

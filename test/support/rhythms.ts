@@ -1,13 +1,7 @@
 import * as fc from 'fast-check';
 
-import { readTimeSig } from '@/features/patterns/time-signature';
-import {
-  GROOVES,
-  SONG_TIME_SIGS,
-  SWING_UNITS,
-  type Rhythm,
-  type RhythmFeatures,
-} from '@/features/rhythm/types';
+import { GROOVES, SONG_TIME_SIGS, SWING_UNITS, type Rhythm, type RhythmFeatures } from '@/core/music/rhythm';
+import { readTimeSig } from '@/core/music/time-signature';
 
 /** A plain rock song at 120, clearly heard, unless told otherwise. */
 export function aRhythm(overrides: Partial<Rhythm> = {}, features: Partial<RhythmFeatures> = {}): Rhythm {

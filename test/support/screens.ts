@@ -2,13 +2,13 @@ import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-route
 import { AppState, DeviceEventEmitter, StyleSheet } from 'react-native';
 import styleAttributes from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 
-import { backUpNow } from '@/features/backup/backup-scheduler';
-import { forgetShelves } from '@/features/backup/shelves';
-import type { Analysis } from '@/features/history/analysis-record';
-import { DEFAULT_SETTINGS } from '@/features/settings/settings';
-import { changeSettings } from '@/features/settings/settings-store';
+import { backUpNow } from '@/data/backup/backup-scheduler';
+import { forgetShelves } from '@/data/backup/open-places';
+import { DEFAULT_SETTINGS } from '@/data/settings/settings';
+import { changeSettings } from '@/data/settings/settings-store';
+import type { Analysis } from '@/data/songs/song';
 import { failedWriteStore } from '@/lib/failed-write';
-import { loadStores } from '@/lib/start-up';
+import { loadStores } from '@/screens/start-up';
 
 import { newPhone, phone } from './phone/device';
 

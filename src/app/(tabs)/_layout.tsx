@@ -4,7 +4,7 @@ import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { Dock, DockShade } from '@/components/ui/dock';
 import { Floating } from '@/components/ui/floating';
-import { AnalyzePill } from '@/features/analysis/analyze-pill';
+import { AnalyzePill } from '@/features/analyze/analyze-pill';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 
 // Off by default in a browser, where the keyboard would then reach the tabs that do not show.

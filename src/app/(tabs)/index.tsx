@@ -1,1 +1,1 @@
-export { SongsScreen as default } from '@/features/history/songs-screen';
+export { SongsScreen as default } from '@/screens/songs-screen';

@@ -1,1 +1,1 @@
-export { PedalScreen as default } from '@/features/pedal/pedal-screen';
+export { PedalScreen as default } from '@/screens/pedal-screen';

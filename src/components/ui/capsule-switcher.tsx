@@ -3,7 +3,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { colors, corner, space } from '@/constants/theme';
 
-import type { ChoiceProps } from './choice';
+import { radioGroupProps, radioProps, type ChoiceProps } from './choice';
 import { Copy } from './copy';
 import { Touchable } from './touchable';
 
@@ -15,8 +15,7 @@ export function CapsuleSwitcher<Value extends string>({
 }: ChoiceProps<Value>) {
   return (
     <XStack
-      role="radiogroup"
-      aria-label={label}
+      {...radioGroupProps(label)}
       flexGrow={1}
       flexWrap="wrap"
       maxWidth="100%"
@@ -27,9 +26,7 @@ export function CapsuleSwitcher<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => chosen || onChange(option.value)}
+            {...radioProps(chosen, () => onChange(option.value))}
             style={styles.option}>
             {chosen && (
               <YStack

@@ -3,7 +3,7 @@ import { XStack } from 'tamagui';
 
 import { colors, corner, space } from '@/constants/theme';
 
-import type { ChoiceProps } from './choice';
+import { radioGroupProps, radioProps, type ChoiceProps } from './choice';
 import { Copy } from './copy';
 import { Touchable } from './touchable';
 
@@ -17,8 +17,7 @@ export function ChipRow<Value extends string | null>({
   return (
     <FlatList
       horizontal
-      role="radiogroup"
-      aria-label={label}
+      {...radioGroupProps(label)}
       indicatorStyle="white"
       keyboardShouldPersistTaps="handled"
       data={options}
@@ -29,12 +28,12 @@ export function ChipRow<Value extends string | null>({
       renderItem={({ item }) => {
         const chosen = item.value === value;
         return (
-          <Touchable role="radio" aria-checked={chosen} onPress={() => onChange(item.value)}>
+          <Touchable {...radioProps(chosen, () => onChange(item.value))}>
             <XStack
               paddingHorizontal={space.md}
               paddingVertical={space.sm}
               borderRadius={corner.pill}
-              backgroundColor={chosen ? colors.accent : colors.card}>
+              backgroundColor={chosen ? colors.accent : colors.panel}>
               <Copy kind="label" tone={chosen ? 'onAccent' : 'text'} numberOfLines={1} maxWidth={200}>
                 {item.label}
               </Copy>

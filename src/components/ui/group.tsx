@@ -4,7 +4,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { colors, corner, size, space } from '@/constants/theme';
 
-import type { ChoiceProps } from './choice';
+import { radioGroupProps, radioProps, type ChoiceProps } from './choice';
 import { Copy, Heading } from './copy';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
@@ -17,10 +17,9 @@ export function GroupHeading({ children }: { children: string }) {
 export function Group({ choiceLabel, children }: { choiceLabel?: string; children: ReactNode }) {
   return (
     <YStack
-      role={choiceLabel ? 'radiogroup' : undefined}
-      aria-label={choiceLabel}
-      borderRadius={corner.card}
-      backgroundColor={colors.card}>
+      {...(choiceLabel && radioGroupProps(choiceLabel))}
+      borderRadius={corner.panel}
+      backgroundColor={colors.panel}>
       {Children.toArray(children).map((row, index) => (
         <YStack key={index}>
           {index > 0 && <RowDivider />}
@@ -109,10 +108,9 @@ export function ChoiceGroup<Value extends string>({ label, options, value, onCha
         return (
           <ActionRow
             key={option.value}
-            role="radio"
-            aria-checked={chosen}
+
             label={option.label}
-            onPress={() => onChange(option.value)}>
+            {...radioProps(chosen, () => onChange(option.value))}>
             <Icon
               name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
               size={22}

@@ -25,8 +25,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       paddingLeft={space.md}
       borderRadius={corner.pill}
       borderWidth={1}
-      borderColor={focused ? colors.accent : colors.card}
-      backgroundColor={colors.card}>
+      borderColor={focused ? colors.accent : colors.panel}
+      backgroundColor={colors.panel}>
       <Icon name="search" size={18} tone="quiet" />
       <BareInput
         role="searchbox"

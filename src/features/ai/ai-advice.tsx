@@ -2,14 +2,13 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { PatternRow } from '@/components/pattern/pattern-row';
 import { Copy, Heading } from '@/components/ui/copy';
 import { RowDivider } from '@/components/ui/group';
 import { space } from '@/constants/theme';
-import type { Analysis } from '@/features/history/analysis-record';
-import type { RankItem } from '@/features/patterns/rank-patterns';
-import { PatternRow } from '@/features/ranking/pattern-row';
-
-import { AI_MODELS } from './models';
+import type { RankItem } from '@/core/ranking/rank-patterns';
+import { AI_MODELS } from '@/data/settings/ai-models';
+import type { Analysis } from '@/data/songs/song';
 
 interface AiAdviceProps {
   songId: string;

@@ -1,7 +1,8 @@
+import { bundledCatalog } from '@/core/catalog/catalog';
+
+import { buildPayload } from './ai-payload';
 import { message } from '../../../test/support/ai-stand-in';
 import { anAnalysis } from '../../../test/support/analyses';
-import { bundledCatalog } from '../patterns/catalog';
-import { buildPayload } from './ai-payload';
 
 const reply = { genre: 'Chanson française', ranking: [], tips: [] };
 const mockBody = JSON.stringify(message(reply).body);

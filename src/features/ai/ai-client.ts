@@ -1,14 +1,14 @@
 import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 
-import type { Language } from '@/features/settings/settings';
+import type { Language } from '@/constants/languages';
+import { AI_MODELS } from '@/data/settings/ai-models';
 import { wait } from '@/lib/promises';
 
 import type { AiPayload } from './ai-payload';
 import type { AiCallProblem } from './ai-problem';
 import { systemPrompt } from './ai-prompt';
 import { readReply, REPLY_FORMAT, type AiReply } from './ai-reply';
-import { AI_MODELS } from './models';
 import { PROVIDER_URL } from './provider-url';
 
 const TIMEOUT_MS = 30_000;

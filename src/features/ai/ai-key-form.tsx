@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
-import { Card } from '@/components/ui/card';
 import { Copy } from '@/components/ui/copy';
 import { Notice } from '@/components/ui/notice';
+import { Panel } from '@/components/ui/panel';
 import { PillButton } from '@/components/ui/pill-button';
 import { TextField } from '@/components/ui/text-field';
 import { space } from '@/constants/theme';
@@ -42,7 +42,7 @@ export function AiKeyForm() {
   };
 
   return (
-    <Card gap={12}>
+    <Panel gap={12}>
       <TextField
         secureTextEntry
         autoCapitalize="none"
@@ -84,6 +84,6 @@ export function AiKeyForm() {
       <Copy kind="note" tone="quiet">
         {t('aiKey.billing')} {t('aiKey.keptIn')}
       </Copy>
-    </Card>
+    </Panel>
   );
 }

@@ -1,7 +1,7 @@
 import { WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
 
-import { newPhone, phone } from '../../../test/support/phone/device';
 import { hasAiKeyStore, readAiKey, removeAiKey, saveAiKey } from './ai-key';
+import { newPhone, phone } from '../../../test/support/phone/device';
 
 beforeEach(async () => {
   newPhone();

@@ -1,7 +1,7 @@
-import type { Analysis } from '@/features/history/analysis-record';
-import { applyCorrection } from '@/features/patterns/apply-correction';
-import { rankPatterns, type RankItem } from '@/features/patterns/rank-patterns';
-import type { Catalog } from '@/features/patterns/types';
+import type { Catalog } from '@/core/catalog/types';
+import { applyCorrection } from '@/core/music/apply-correction';
+import { rankPatterns, type RankItem } from '@/core/ranking/rank-patterns';
+import type { Analysis } from '@/data/songs/song';
 
 export const CANDIDATE_COUNT = 20;
 

@@ -1,4 +1,4 @@
-import type { Language } from '@/features/settings/settings';
+import type { Language } from '@/constants/languages';
 
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Spanish', fr: 'French', de: 'German' };
 

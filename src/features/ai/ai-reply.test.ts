@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { message } from '../../../test/support/ai-stand-in';
 import { readReply, usableReply } from './ai-reply';
+import { message } from '../../../test/support/ai-stand-in';
 
 const IDS = Array.from({ length: 30 }, (_, index) => `rock--rock-${index}`);
 const pick = (patternId) => ({ patternId, reason: 'Fits.' });

@@ -1,12 +1,13 @@
 import { inspect } from 'node:util';
 
+import { bundledCatalog } from '@/core/catalog/catalog';
+import { rankPatterns } from '@/core/ranking/rank-patterns';
+
 import { message, startAiStandIn, VALID_KEY } from '../../../test/support/ai-stand-in';
 import { anAnalysis } from '../../../test/support/analyses';
 import { pass, startApp, useFakeClock } from '../../../test/support/app';
 import { localBackupStore, textsIn } from '../../../test/support/local-backup-store';
 import { newPhone, phone, tempFolder } from '../../../test/support/phone/device';
-import { bundledCatalog } from '../patterns/catalog';
-import { rankPatterns } from '../patterns/rank-patterns';
 
 const song = anAnalysis({ sourceFileName: 'private take.mp3' });
 let ai, app, folder;

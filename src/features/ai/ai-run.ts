@@ -1,8 +1,8 @@
-import type { Analysis } from '@/features/history/analysis-record';
-import { editAnalysis, historyStore } from '@/features/history/history-store';
-import { catalogStore } from '@/features/pedal/catalog-store';
-import type { Language } from '@/features/settings/settings';
-import { settingsStore } from '@/features/settings/settings-store';
+import type { Language } from '@/constants/languages';
+import { catalogStore } from '@/data/pedal/catalog-store';
+import { settingsStore } from '@/data/settings/settings-store';
+import type { Analysis } from '@/data/songs/song';
+import { editAnalysis, historyStore } from '@/data/songs/song-store';
 import { createStore } from '@/lib/store';
 
 import { createAiClient } from './ai-client';

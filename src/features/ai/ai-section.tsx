@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
-import { Card } from '@/components/ui/card';
 import { Copy, Heading } from '@/components/ui/copy';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
+import { Panel } from '@/components/ui/panel';
 import { PillButton } from '@/components/ui/pill-button';
 import { space } from '@/constants/theme';
-import type { Analysis } from '@/features/history/analysis-record';
-import type { RankItem } from '@/features/patterns/rank-patterns';
-import { useLanguage } from '@/hooks/use-language';
+import type { RankItem } from '@/core/ranking/rank-patterns';
+import { useLanguage } from '@/data/settings/use-language';
+import type { Analysis } from '@/data/songs/song';
 import { useStore } from '@/hooks/use-store';
 
 import { AiAdvice } from './ai-advice';
@@ -35,7 +35,7 @@ export function AiSection({ song, ranking }: { song: Analysis; ranking: readonly
   };
 
   return (
-    <Card testID={`ai-${status}`} gap={12}>
+    <Panel testID={`ai-${status}`} gap={12}>
       <XStack alignItems="center" gap={space.sm}>
         <Icon name="sparkles" tone="amber" />
         <Heading flex={1}>{t('ai.title')}</Heading>
@@ -65,6 +65,6 @@ export function AiSection({ song, ranking }: { song: Analysis; ranking: readonly
         </Notice>
       )}
       {song.aiResult && <AiAdvice songId={song.id} result={song.aiResult} ranking={ranking} />}
-    </Card>
+    </Panel>
   );
 }

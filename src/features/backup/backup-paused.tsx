@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import { PillButton } from '@/components/ui/pill-button';
-import { settingsStore } from '@/features/settings/settings-store';
+import { backupStatusStore, retryBackup } from '@/data/backup/backup';
+import { settingsStore } from '@/data/settings/settings-store';
 import { useStore } from '@/hooks/use-store';
-
-import { backupStatusStore, retryBackup } from './backup';
 
 export function BackupPaused() {
   const { t } = useTranslation();

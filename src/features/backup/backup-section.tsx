@@ -5,18 +5,18 @@ import { ActivityIndicator } from 'react-native';
 import { ActionRow, Group, Row, SwitchRow } from '@/components/ui/group';
 import { Notice, type NoticeProps } from '@/components/ui/notice';
 import { colors } from '@/constants/theme';
-import { changeSettings, settingsStore } from '@/features/settings/settings-store';
-import { useBusy } from '@/hooks/use-busy';
-import { useStore } from '@/hooks/use-store';
-import { watchWrite } from '@/lib/failed-write';
-
 import {
   backupStatusStore,
   canPickBackupFolder,
   pickBackupFolder,
   restoreFromBackup,
   restoreFromFile,
-} from './backup';
+} from '@/data/backup/backup';
+import { changeSettings, settingsStore } from '@/data/settings/settings-store';
+import { useBusy } from '@/hooks/use-busy';
+import { useStore } from '@/hooks/use-store';
+import { watchWrite } from '@/lib/failed-write';
+
 import { BackupPaused } from './backup-paused';
 
 const RESTORES = [

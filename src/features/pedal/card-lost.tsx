@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
+import { cardLostStore } from '@/data/pedal/card-store';
 import { useStore } from '@/hooks/use-store';
-
-import { cardLostStore } from './card-store';
 
 export function CardLost() {
   const { t } = useTranslation();

@@ -1,20 +1,20 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
 import { Copy, Heading } from '@/components/ui/copy';
 import { Dialog } from '@/components/ui/dialog';
 import { Notice, type NoticeProps } from '@/components/ui/notice';
+import { Panel } from '@/components/ui/panel';
 import { PillButton } from '@/components/ui/pill-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { MAX_CARD_FOLDERS, MAX_CARD_SONGS } from '@/features/patterns/card/read-card';
+import { MAX_CARD_FOLDERS, MAX_CARD_SONGS } from '@/core/catalog/card/read-card';
+import { cardLostStore, cardStore, removeCard } from '@/data/pedal/card-store';
+import { catalogStore } from '@/data/pedal/catalog-store';
 import { useBusy } from '@/hooks/use-busy';
 import { useStore } from '@/hooks/use-store';
 import { failedWriteStore } from '@/lib/failed-write';
 
 import { CardLost } from './card-lost';
-import { cardLostStore, cardStore, removeCard } from './card-store';
-import { catalogStore } from './catalog-store';
 import { importCard } from './import-card';
 
 export function CardSection() {
@@ -53,7 +53,7 @@ export function CardSection() {
 
   return (
     <>
-      <Card>
+      <Panel>
         <Heading>{t(`card.sources.${source}`)}</Heading>
         <Copy testID="catalog-size" kind="strong" tone="accent">
           {t('pedal.patterns', { count: patterns.length })} · {t('pedal.folders', { count: folders.length })}
@@ -84,7 +84,7 @@ export function CardSection() {
             )}
           </>
         )}
-      </Card>
+      </Panel>
       <CardLost />
       {outcome && <Notice {...outcome} />}
       {!!card?.unreadCount && (

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/dialog';
 import { TextField } from '@/components/ui/text-field';
-import { folderNumberSchema, MAX_FOLDER_NUMBER } from '@/features/patterns/folder-numbers';
-import type { CatalogFolder } from '@/features/patterns/types';
-
-import { setFolderNumber } from './catalog-store';
+import { folderNumberSchema, MAX_FOLDER_NUMBER } from '@/core/catalog/folder-numbers';
+import type { CatalogFolder } from '@/core/catalog/types';
+import { setFolderNumber } from '@/data/pedal/catalog-store';
 
 export function FolderNumberDialog({ folder, onClose }: { folder: CatalogFolder; onClose: () => void }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { Copy } from '@/components/ui/copy';
 import { ActionRow, RowDivider } from '@/components/ui/group';
 import { Icon } from '@/components/ui/icon';
 import { colors, corner, space } from '@/constants/theme';
-import { midiAddress } from '@/features/patterns/midi';
-import type { CatalogFolder } from '@/features/patterns/types';
+import { midiAddress } from '@/core/catalog/midi';
+import type { CatalogFolder } from '@/core/catalog/types';
 
 interface FolderRowProps {
   folder: CatalogFolder;
@@ -19,8 +19,8 @@ interface FolderRowProps {
 export function FolderRow({ folder, setByPlayer, first, last, onPress }: FolderRowProps) {
   const { t } = useTranslation();
   const { msb, lsb } = midiAddress({ folderNumber: folder.number, songNumber: 1 });
-  const top = first ? corner.card : 0;
-  const bottom = last ? corner.card : 0;
+  const top = first ? corner.panel : 0;
+  const bottom = last ? corner.panel : 0;
 
   return (
     <YStack
@@ -28,7 +28,7 @@ export function FolderRow({ folder, setByPlayer, first, last, onPress }: FolderR
       borderTopRightRadius={top}
       borderBottomLeftRadius={bottom}
       borderBottomRightRadius={bottom}
-      backgroundColor={colors.card}>
+      backgroundColor={colors.panel}>
       {!first && <RowDivider />}
       <ActionRow
         testID="folder-row"

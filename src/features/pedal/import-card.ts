@@ -1,9 +1,9 @@
-import { readCard } from '@/features/patterns/card/read-card';
-import type { CardFailure, CardProblem, CardReadOptions } from '@/features/patterns/card/types';
+import { readCard } from '@/core/catalog/card/read-card';
+import type { CardFailure, CardProblem, CardReadOptions } from '@/core/catalog/card/types';
+import { saveCard } from '@/data/pedal/card-store';
+import type { ImportedCard } from '@/data/pedal/stored-card';
 
-import { saveCard } from './card-store';
 import { pickCardFolder } from './pick-card-folder';
-import type { ImportedCard } from './stored-card';
 
 export type ImportProblem = CardProblem | 'notSaved';
 

@@ -8,9 +8,9 @@ import { newPhone, phone, tempFolder } from '../../../test/support/phone/device'
 async function start() {
   jest.resetModules();
   const app = {
-    ...jest.requireActual('@/features/settings/settings-store'),
-    ...jest.requireActual('./card-store'),
-    ...jest.requireActual('./catalog-store'),
+    ...jest.requireActual('@/data/settings/settings-store'),
+    ...jest.requireActual('@/data/pedal/card-store'),
+    ...jest.requireActual('@/data/pedal/catalog-store'),
     ...jest.requireActual('./import-card'),
   };
   await Promise.all([app.loadSettings(), app.loadCard()]);

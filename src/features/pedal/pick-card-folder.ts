@@ -1,6 +1,6 @@
 import { Directory } from 'expo-file-system';
 
-import type { CardDirectory } from '@/features/patterns/card/types';
+import type { CardDirectory } from '@/core/catalog/card/types';
 
 const ANDROID_STORAGE = 'content://com.android.externalstorage.documents/';
 const CANCEL_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];

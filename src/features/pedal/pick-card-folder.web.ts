@@ -1,4 +1,4 @@
-import type { CardDirectory, CardEntry } from '@/features/patterns/card/types';
+import type { CardDirectory, CardEntry } from '@/core/catalog/card/types';
 
 /** The browser gives a flat list of files, each with its path from the picked folder's own name down. */
 function toCardDirectory(files: readonly File[], depth: number): CardDirectory {

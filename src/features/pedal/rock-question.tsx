@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import { PillButton } from '@/components/ui/pill-button';
-import { changeSettings, settingsStore } from '@/features/settings/settings-store';
+import { catalogStore } from '@/data/pedal/catalog-store';
+import { changeSettings, settingsStore } from '@/data/settings/settings-store';
 import { useStore } from '@/hooks/use-store';
 import { watchWrite } from '@/lib/failed-write';
 
-import { catalogStore } from './catalog-store';
 import { FolderNumberDialog } from './folder-number-dialog';
 
 const ROCK = 'rock';

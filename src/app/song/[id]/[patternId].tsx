@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { MissingScreen } from '@/components/missing-screen';
-import { historyStore } from '@/features/history/history-store';
-import { PatternScreen } from '@/features/ranking/pattern-screen';
+import { historyStore } from '@/data/songs/song-store';
 import { useStore } from '@/hooks/use-store';
+import { MissingScreen } from '@/screens/missing-screen';
+import { PatternScreen } from '@/screens/pattern-screen';
 
 export default function PatternRoute() {
   const { id, patternId } = useLocalSearchParams<{ id: string; patternId: string }>();

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { MissingScreen } from '@/components/missing-screen';
-import { ResultScreen } from '@/features/analysis/result-screen';
-import { historyStore } from '@/features/history/history-store';
+import { historyStore } from '@/data/songs/song-store';
 import { useStore } from '@/hooks/use-store';
+import { MissingScreen } from '@/screens/missing-screen';
+import { ResultScreen } from '@/screens/result-screen';
 
 export default function ResultRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

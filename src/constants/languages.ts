@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'es', 'fr', 'de'] as const;
+
+export type Language = (typeof LANGUAGES)[number];

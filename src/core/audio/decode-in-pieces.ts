@@ -1,0 +1,64 @@
+import type { ByteSource } from './byte-source';
+import { readClip, type Clip } from './clip';
+import type { ChannelAudio } from './create-decoder';
+import { createHalver } from './halver';
+import { ANALYSIS_RATE } from './mono-audio';
+
+interface Piece {
+  readonly channelData: readonly Float32Array[];
+  readonly sampleRate: number;
+}
+
+/** The shape that the `@audio/decode-*` packages share. */
+export interface PieceDecoder {
+  decode(bytes: Uint8Array): Piece | Piece[];
+  flush?(): Piece;
+  free?(): void;
+}
+
+/** Small, because this much of a lossless file's silence already decodes to a minute of sound. */
+const PIECE_BYTES = 16 * 1024;
+
+/** Gathers one channel at a rate that is halved the given number of times. */
+function createTrack(halvings: number, capacity: number) {
+  const halvers = Array.from({ length: halvings }, createHalver);
+  const samples = new Float32Array(capacity);
+  let length = 0;
+  return {
+    add(piece: Float32Array) {
+      const kept = halvers.reduce((input, halve) => halve(input), piece).subarray(0, capacity - length);
+      samples.set(kept, length);
+      length += kept.length;
+    },
+    samples: () => samples.subarray(0, length),
+  };
+}
+
+/** Runs a JavaScript or WebAssembly decoder, and halves its rate as far down as 22,050 Hz. */
+export async function decodeInPieces(
+  decoder: PieceDecoder,
+  clip: Clip,
+  source: ByteSource,
+  maxSeconds: number,
+): Promise<ChannelAudio> {
+  let tracks: ReturnType<typeof createTrack>[] = [];
+  let sampleRate = 0;
+  function keep(piece: Piece | undefined) {
+    if (!piece?.channelData[0]?.length) return;
+    if (tracks.length === 0) {
+      const halvings = Math.max(0, Math.floor(Math.log2(piece.sampleRate / ANALYSIS_RATE)));
+      sampleRate = piece.sampleRate / 2 ** halvings;
+      const capacity = Math.ceil(Math.min(clip.durationSec, maxSeconds) * sampleRate);
+      tracks = piece.channelData.map(() => createTrack(halvings, capacity));
+    }
+    tracks.forEach((track, index) => track.add(piece.channelData[index] ?? piece.channelData[0]));
+  }
+
+  try {
+    await readClip(clip, source, (bytes) => [decoder.decode(bytes)].flat().forEach(keep), PIECE_BYTES);
+    keep(decoder.flush?.());
+  } finally {
+    decoder.free?.();
+  }
+  return { channels: tracks.map((track) => track.samples()), sampleRate };
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { BEAT_UNITS, FEELS, GROOVES, METERS, SONG_TIME_SIGS, SWING_UNITS, type Rhythm } from './rhythm';
+
+// Wider than what the engine finds, so that tuning the engine never makes a saved song unreadable.
+const tempo = z.number().min(1).max(1000);
+const confidence = z.int().min(0).max(100);
+const accents = z.string().regex(/^\d{0,64}$/);
+
+export const rhythmSchema = z.object({
+  bpm: tempo,
+  beatUnit: z.enum(BEAT_UNITS),
+  bpmConfidence: confidence,
+  alternativeBpm: tempo.nullable(),
+  tempoDrift: z.object({ minBpm: tempo, maxBpm: tempo }).nullable(),
+  meter: z.enum(METERS),
+  timeSig: z.enum(SONG_TIME_SIGS),
+  meterConfidence: confidence,
+  alternativeTimeSig: z.enum(SONG_TIME_SIGS),
+  groove: z.enum(GROOVES),
+  grooveConfidence: confidence,
+  feel: z.enum(FEELS),
+  swingRatio: z.number(),
+  swingUnit: z.enum(SWING_UNITS).nullable(),
+  feelConfidence: confidence,
+  features: z.object({
+    onsetStrength: z.object({ mean: z.number(), peak: z.number() }),
+    hatsPerQuarter: z.number(),
+    drumPresence: z.number(),
+    kickAccents: accents,
+    snareAccents: accents,
+  }),
+}) satisfies z.ZodType<Rhythm>;

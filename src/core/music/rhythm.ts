@@ -1,0 +1,55 @@
+export const GROOVES = ['eighth', 'sixteenth'] as const;
+export const FEELS = ['straight', 'swing'] as const;
+export const METERS = ['binary', 'ternary'] as const;
+export const SWING_UNITS = ['eighth', 'sixteenth'] as const;
+export const SONG_TIME_SIGS = ['4/4', '3/4', '6/8', '12/8'] as const;
+export const BEAT_UNITS = ['quarter', 'dottedQuarter'] as const;
+
+export type Groove = (typeof GROOVES)[number];
+export type Feel = (typeof FEELS)[number];
+export type Meter = (typeof METERS)[number];
+export type SwingUnit = (typeof SWING_UNITS)[number];
+export type SongTimeSig = (typeof SONG_TIME_SIGS)[number];
+export type BeatUnit = (typeof BEAT_UNITS)[number];
+
+export interface RhythmFeatures {
+  readonly onsetStrength: { readonly mean: number; readonly peak: number };
+  /** Hi-hat hits a quarter note, which is the beat as the pedal counts it. */
+  readonly hatsPerQuarter: number;
+  /** From 0 (no drums, so the accents say little) to 1 (a clear kit). */
+  readonly drumPresence: number;
+  /**
+   * One bar as the catalog writes it: a digit 0 to 9 for each sixteenth. Under eighth swing a beat's
+   * digits stand at 0, 1/3, 2/3 and 5/6 of it, and under sixteenth swing at 0, 1/3, 1/2 and 5/6.
+   * The downbeat is a guess, so the bar may be turned by whole beats.
+   */
+  readonly kickAccents: string;
+  readonly snareAccents: string;
+}
+
+/** What was heard in a song. Confidences are whole numbers from 0 to 100. */
+export interface Rhythm {
+  /** The beat one would tap, counted in `beatUnit`, from 60 to 200 with one decimal. */
+  readonly bpm: number;
+  /** The dotted quarter in 6/8 and 12/8, unless that is under 60 BPM. */
+  readonly beatUnit: BeatUnit;
+  readonly bpmConfidence: number;
+  /** The next most likely tempo, in the same unit. */
+  readonly alternativeBpm: number | null;
+  /** The slowest and fastest stretch, when the tempo moves. */
+  readonly tempoDrift: { readonly minBpm: number; readonly maxBpm: number } | null;
+  readonly meter: Meter;
+  readonly timeSig: SongTimeSig;
+  readonly meterConfidence: number;
+  /** The next most likely time signature of the other meter. */
+  readonly alternativeTimeSig: SongTimeSig;
+  readonly groove: Groove;
+  readonly grooveConfidence: number;
+  readonly feel: Feel;
+  /** The offbeat's place in its pair: 0.5 is even, 0.67 a triplet. */
+  readonly swingRatio: number;
+  /** Which notes swing; null when straight. */
+  readonly swingUnit: SwingUnit | null;
+  readonly feelConfidence: number;
+  readonly features: RhythmFeatures;
+}

@@ -1,0 +1,77 @@
+import type { Rhythm, SwingUnit } from '@/core/music/rhythm';
+import { SWING_RATIO } from '@/core/music/rules';
+import { indexOfMax, percent, sum, zeros } from '@/lib/numbers';
+
+import { isCompound } from './meter';
+import type { ExcerptAtTempo } from '../pulse/choose-pulse';
+import { placeHits } from '../pulse/grid';
+import type { RhythmEstimate } from '../pulse/pulse-model';
+
+const EVEN = 0.5;
+const STEPS = 100;
+const BLUR_STEPS = 3;
+/** Where the offbeat is looked for. Near 0.75 lies the last straight sixteenth, which is no swing. */
+const SEARCH = { straight: [44, 62], swing: [52, 77] };
+/** An offbeat weaker than this share of the beat is noise. */
+const FAINTEST_OFFBEAT = 0.03;
+
+type FeelAnswer = Pick<Rhythm, 'feel' | 'swingRatio' | 'swingUnit' | 'feelConfidence'>;
+
+/** How much starts at each hundredth of a pair of eighths or sixteenths. */
+function onsetsAcrossPair(passages: readonly ExcerptAtTempo[], unit: SwingUnit): number[] {
+  const density = zeros(STEPS);
+  const pairsPerBeat = unit === 'eighth' ? 1 : 2;
+  for (const passage of passages) {
+    for (const { position, hit } of placeHits(passage.hits, passage.reading.beats)) {
+      const strength = passage.weight * hit.strength * (1 + hit.hat);
+      const at = position * pairsPerBeat * STEPS;
+      for (let step = Math.ceil(at - BLUR_STEPS); step < at + BLUR_STEPS; step++) {
+        density[(step + STEPS) % STEPS] += strength * (1 - ((step - at) / BLUR_STEPS) ** 2);
+      }
+    }
+  }
+  return density;
+}
+
+function measureOffbeat(passages: readonly ExcerptAtTempo[], unit: SwingUnit, swingChance: number): number {
+  const measured = onsetsAcrossPair(passages, unit);
+  const expectsSwing = swingChance > 0.5;
+  // Where the tracker took a swung offbeat for the beat, the pair is mirrored.
+  const density = expectsSwing
+    ? measured.map((value, step) => Math.max(value, measured[(STEPS - step) % STEPS]))
+    : measured;
+  const [from, to] = expectsSwing ? SEARCH.swing : SEARCH.straight;
+  const peaks = density.map((value, step) => {
+    const isPeak =
+      value >= density[step - 1] && value >= density[step + 1] && value > FAINTEST_OFFBEAT * density[0];
+    // Between several peaks, the one that the network expects has the edge.
+    return isPeak ? value * (0.05 + (step / STEPS >= SWING_RATIO ? swingChance : 1 - swingChance)) : 0;
+  });
+  const best = indexOfMax(peaks, from, to + 1);
+  return peaks[best] > 0 ? best / STEPS : EVEN;
+}
+
+/** Measures the eighths and, if they are straight, the sixteenths. The networks say roughly where to look. */
+export function decideFeel(passages: readonly ExcerptAtTempo[], style: RhythmEstimate): FeelAnswer {
+  const [straight, eighths, sixteenths] = style.swings;
+  if (isCompound(style)) {
+    return {
+      feel: 'straight',
+      swingRatio: EVEN,
+      swingUnit: null,
+      feelConfidence: percent(sum(style.timeSigs, 2)),
+    };
+  }
+  const swing = { feel: 'swing', feelConfidence: percent(Math.max(0.5, 1 - straight)) } as const;
+  const expectsSixteenths = straight < 0.5 && sixteenths > eighths;
+  const eighthRatio = measureOffbeat(passages, 'eighth', expectsSixteenths ? eighths : 1 - straight);
+  if (eighthRatio >= SWING_RATIO) return { ...swing, swingRatio: eighthRatio, swingUnit: 'eighth' };
+  const sixteenthRatio = expectsSixteenths ? measureOffbeat(passages, 'sixteenth', 1 - straight) : EVEN;
+  if (sixteenthRatio >= SWING_RATIO) return { ...swing, swingRatio: sixteenthRatio, swingUnit: 'sixteenth' };
+  return {
+    feel: 'straight',
+    swingRatio: eighthRatio,
+    swingUnit: null,
+    feelConfidence: percent(Math.max(0.5, straight)),
+  };
+}

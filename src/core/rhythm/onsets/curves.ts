@@ -1,0 +1,66 @@
+import { valueAt } from '@/lib/numbers';
+
+import type { Drum, Hit } from './drum-hits';
+import { mixBands } from './onsets';
+import { chordChangeAt, FRAMES_PER_CHROMA } from '../signal/harmony';
+import type { Spectrum } from '../signal/spectrum';
+
+export const CURVE_NAMES = ['all', 'bass', 'middle', 'treble', 'kick', 'snare', 'hat', 'chords'] as const;
+export type CurveName = (typeof CURVE_NAMES)[number];
+
+/** How strongly something starts in each frame. `all` is the onset envelope. */
+export type Curves = Readonly<Record<CurveName, Float32Array>>;
+
+const BACKGROUND_FRAMES = 16;
+const CHORD_SPAN_FRAMES = 32;
+
+/** Keeps what stands above the average around it. */
+function withoutBackground(curve: Float32Array): Float32Array {
+  const peaks = new Float32Array(curve.length);
+  const width = 2 * BACKGROUND_FRAMES + 1;
+  let total = 0;
+  for (let ahead = 0; ahead < curve.length; ahead++) {
+    total += curve[ahead];
+    if (ahead < width) continue;
+    total -= curve[ahead - width];
+    const height = curve[ahead - BACKGROUND_FRAMES] - total / width;
+    if (height > 0) peaks[ahead - BACKGROUND_FRAMES] = height;
+  }
+  return peaks;
+}
+
+function drumCurve(hits: readonly Hit[], drum: Drum, frames: number): Float32Array {
+  const curve = new Float32Array(frames);
+  for (const hit of hits) {
+    const before = Math.floor(hit.frame);
+    const late = hit.frame - before;
+    curve[before - 1] += (hit[drum] * (1 - late)) / 2;
+    curve[before] += hit[drum] * (1 - late / 2);
+    curve[before + 1] += (hit[drum] * (1 + late)) / 2;
+    curve[before + 2] += (hit[drum] * late) / 2;
+  }
+  return curve;
+}
+
+function chordCurve(chroma: Float32Array, frames: number): Float32Array {
+  const changes = Array.from({ length: frames / FRAMES_PER_CHROMA }, (_, step) =>
+    chordChangeAt(chroma, step * FRAMES_PER_CHROMA, CHORD_SPAN_FRAMES),
+  );
+  const curve = new Float32Array(frames);
+  for (let frame = 0; frame < frames; frame++) curve[frame] = valueAt(changes, frame / FRAMES_PER_CHROMA);
+  return curve;
+}
+
+export function drawCurves({ rises, chroma }: Spectrum, hits: readonly Hit[]): Curves {
+  const frames = rises[0].length;
+  return {
+    all: withoutBackground(mixBands(rises)),
+    bass: withoutBackground(mixBands(rises, 0, 3)),
+    middle: withoutBackground(mixBands(rises, 3, 9)),
+    treble: withoutBackground(mixBands(rises, 9)),
+    kick: drumCurve(hits, 'kick', frames),
+    snare: drumCurve(hits, 'snare', frames),
+    hat: drumCurve(hits, 'hat', frames),
+    chords: chordCurve(chroma, frames),
+  };
+}

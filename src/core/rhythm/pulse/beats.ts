@@ -1,0 +1,90 @@
+import { indexOfMax, peakPosition, rms, zeros } from '@/lib/numbers';
+
+import type { CurveName, Curves } from '../onsets/curves';
+
+const TIGHTNESS = 300;
+/** A curve weaker than this, such as an absent drum's, is not turned up to match the others. */
+const FAINT_CURVE = 0.14;
+const SHORTEST_BEAT = 0.88;
+const LONGEST_BEAT = 1.14;
+/** Bass, kick and snare mark the beat; hi-hats mark the offbeat as often. */
+const BEAT_WEIGHTS: readonly (readonly [CurveName, number])[] = [
+  ['all', 1],
+  ['bass', 0.3],
+  ['kick', 0.3],
+  ['snare', 0.5],
+  ['chords', 0.3],
+];
+
+/** How likely each frame is to be on a beat, in about standard deviations. */
+export function beatStrength(curves: Curves): Float32Array {
+  const strength = new Float32Array(curves.all.length);
+  for (const [name, weight] of BEAT_WEIGHTS) {
+    const curve = curves[name];
+    const gain = weight / Math.hypot(rms(curve), FAINT_CURVE);
+    for (let i = 0; i < curve.length; i++) strength[i] += gain * curve[i];
+  }
+  return strength;
+}
+
+/** Fills in, for each frame, the score of the best run of beats that ends there, and its last gap. */
+function scoreRuns(
+  strength: Float32Array,
+  penalties: Float32Array,
+  shortest: number,
+  scores: Float32Array,
+  gaps: Int16Array,
+) {
+  const longest = penalties.length - 1;
+  for (let frame = 0; frame < strength.length; frame++) {
+    let best = frame < longest ? 0 : -Infinity;
+    let bestGap = 0;
+    for (let gap = shortest, end = frame < longest ? frame : longest; gap <= end; gap++) {
+      const score = scores[frame - gap] - penalties[gap];
+      if (score > best) {
+        best = score;
+        bestGap = gap;
+      }
+    }
+    scores[frame] = best + strength[frame];
+    gaps[frame] = bestGap;
+  }
+}
+
+/** Beat tracking by dynamic programming (Ellis 2007). Gives the beats in frames, with a fraction. */
+export function trackBeats(strength: Float32Array, period: number): number[] {
+  const longest = Math.ceil(LONGEST_BEAT * period);
+  const penalties = Float32Array.from(
+    { length: longest + 1 },
+    (_, gap) => TIGHTNESS * Math.log(gap / period) ** 2,
+  );
+  const scores = new Float32Array(strength.length);
+  const gaps = new Int16Array(strength.length);
+  scoreRuns(strength, penalties, Math.floor(SHORTEST_BEAT * period), scores, gaps);
+  const beats: number[] = [];
+  for (let frame = indexOfMax(scores, scores.length - longest); ; frame -= gaps[frame]) {
+    beats.push(peakPosition(strength, frame));
+    if (gaps[frame] === 0) return beats.reverse();
+  }
+}
+
+/** A curve's mean over a beat, in equal steps. The first is centred on the beat. */
+export function foldOntoBeat(curve: Float32Array, beats: readonly number[], steps: number): number[] {
+  const profile = zeros(steps + 1);
+  for (let beat = 1; beat < beats.length; beat++) {
+    const start = beats[beat - 1];
+    const end = beats[beat];
+    const stepsPerFrame = steps / (end - start);
+    for (let frame = Math.ceil(start); frame < end; frame++) {
+      const value = curve[frame];
+      if (value === 0) continue;
+      const position = (frame - start) * stepsPerFrame;
+      const step = position | 0;
+      const late = (position - step) * value;
+      profile[step] += value - late;
+      profile[step + 1] += late;
+    }
+  }
+  profile[0] += profile.pop() ?? 0;
+  return profile.map((total) => total / Math.max(1, beats.length - 1));
+}

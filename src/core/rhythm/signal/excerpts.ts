@@ -1,0 +1,57 @@
+import type { MonoAudio } from '@/core/audio/mono-audio';
+import { clamp, indexOfMax, sum } from '@/lib/numbers';
+
+const EXCERPT_SEC = 20;
+/** A song too short for two excerpts gets a longer one. */
+const ONLY_EXCERPT_SEC = 32;
+/** A song gets this many if it has room, and a long one gets one a minute. */
+const USUAL_EXCERPTS = 3;
+/** Where a part is evenly loud, its middle stands for it best. */
+const CENTRE_PULL = 0.5;
+const PROBES_PER_SEC = 256;
+/** About -80 dB: dither, and nothing else. */
+const SILENT_RMS = 1e-4;
+
+export interface Excerpt {
+  readonly audio: MonoAudio;
+  readonly rms: number;
+}
+
+function powerBySecond({ samples, sampleRate }: MonoAudio): Float64Array {
+  const powers = new Float64Array(Math.floor(samples.length / sampleRate));
+  for (let second = 0; second < powers.length; second++) {
+    let total = 0;
+    let squares = 0;
+    for (let probe = 0; probe < PROBES_PER_SEC; probe++) {
+      // Uneven steps, so that no steady click can fall between the probes every time.
+      const sample =
+        samples[Math.floor((second + ((probe * 0.618034 + second * 0.414214) % 1)) * sampleRate)] || 0;
+      total += sample;
+      squares += sample * sample;
+    }
+    powers[second] = Math.max(0, squares / PROBES_PER_SEC - (total / PROBES_PER_SEC) ** 2);
+  }
+  return powers;
+}
+
+/** Splits the song into equal parts and takes the loudest stretch of each. Silence gives none. */
+export function chooseExcerpts(song: MonoAudio): Excerpt[] {
+  const powers = powerBySecond(song);
+  const count = Math.max(
+    clamp(Math.floor(powers.length / EXCERPT_SEC), 1, USUAL_EXCERPTS),
+    Math.round(powers.length / 60),
+  );
+  const partSec = Math.floor(powers.length / count);
+  const lengthSec = Math.min(count === 1 ? ONLY_EXCERPT_SEC : EXCERPT_SEC, partSec);
+  return Array.from({ length: count }, (_, part) => {
+    const starts = Array.from({ length: partSec - lengthSec + 1 }, (_, offset) => part * partSec + offset);
+    const energies = starts.map((start) => sum(powers, start, start + lengthSec));
+    const offCentre = (offset: number) => Math.abs((offset + 0.5) / starts.length - 0.5);
+    const loudest = indexOfMax(
+      energies.map((energy, offset) => energy * (1 - CENTRE_PULL * offCentre(offset))),
+    );
+    const from = Math.round(starts[loudest] * song.sampleRate);
+    const samples = song.samples.subarray(from, from + Math.round(lengthSec * song.sampleRate));
+    return { audio: { samples, sampleRate: song.sampleRate }, rms: Math.sqrt(energies[loudest] / lengthSec) };
+  }).filter(({ rms }) => rms > SILENT_RMS);
+}

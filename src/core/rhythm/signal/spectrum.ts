@@ -1,0 +1,105 @@
+import type { Excerpt } from './excerpts';
+import { splitBand, type Subband } from './filter-bank';
+import { measureChroma } from './harmony';
+import { resample } from './resample';
+import { shortTimeFft } from './short-time-fft';
+import { SAMPLES_PER_FRAME } from './timebase';
+import type { Sliced } from '../types';
+
+const FFT_SIZE = 256;
+/** In bins of 21.5 Hz: 30, 75, 120, 180, 270, 400, 630, 1,000, 1,650 and 2,750 Hz. */
+const BAND_EDGES = [2, 4, 6, 9, 13, 19, 30, 48, 78, 128];
+const FFT_BANDS = BAND_EDGES.length - 1;
+/** Four more, from the filter bank alone: up to 4.1, 5.5, 8.3 and 11 kHz. */
+export const BAND_COUNT = FFT_BANDS + 4;
+/** Powers this far under the excerpt's own count as silence, so that its level does not matter. */
+const BIN_FLOOR = 3e-5;
+const BAND_FLOOR = 1e-6;
+const FRAMES_PER_SLICE = 128;
+
+export interface Spectrum {
+  /** For each band and frame, the log power above the floor. */
+  readonly levels: readonly Float32Array[];
+  /** For each band and frame, how much the log power of its partials rose over two frames. */
+  readonly rises: readonly Float32Array[];
+  readonly chroma: Float32Array;
+}
+
+function measureTreble(band: Subband, power: number, levels: Float32Array, rises: Float32Array) {
+  const { buffer, offset, stride } = band;
+  const scale = stride / (2 * SAMPLES_PER_FRAME * BAND_FLOOR * power);
+  let previous = 0;
+  for (let frame = 0, i = offset; frame < levels.length; frame++) {
+    let energy = 0;
+    for (const end = (frame + 1) * SAMPLES_PER_FRAME; i < end; i += stride) {
+      const sample = buffer[i];
+      energy += sample * sample;
+    }
+    // One frame early, to line up with the longer window of the FFT bands.
+    if (frame > 0) levels[frame - 1] = Math.log(1 + (energy + previous) * scale);
+    if (frame > 2) rises[frame - 1] = Math.max(0, levels[frame - 1] - levels[frame - 3]);
+    previous = energy;
+  }
+}
+
+function measureBins(
+  bins: number[],
+  power: number,
+  history: Float32Array,
+  frame: number,
+  out: Omit<Spectrum, 'chroma'>,
+) {
+  const binScale = 1 / (BIN_FLOOR * power);
+  for (let band = 0; band < FFT_BANDS; band++) {
+    const from = BAND_EDGES[band];
+    const to = BAND_EDGES[band + 1];
+    let energy = 0;
+    let rise = 0;
+    let growth = 1;
+    for (let bin = from; bin < to; bin++) {
+      const re = bins[2 * bin];
+      const im = bins[2 * bin + 1];
+      const binPower = re * re + im * im;
+      const lifted = 1 + binPower * binScale;
+      const before = history[bin];
+      // Multiplying first spares a logarithm for each bin.
+      if (lifted > before && (growth *= lifted / before) > 1e200) {
+        rise += Math.log(growth);
+        growth = 1;
+      }
+      history[bin] = lifted;
+      energy += binPower;
+    }
+    out.levels[band][frame] = Math.log(1 + energy / (BAND_FLOOR * power));
+    out.rises[band][frame] = frame < 2 ? 0 : (rise + Math.log(growth)) / (to - from);
+  }
+}
+
+export function* measureSpectrum({ audio, rms }: Excerpt): Sliced<Spectrum> {
+  const buffer = yield* resample(audio);
+  const frames = Math.floor(buffer.length / SAMPLES_PER_FRAME);
+  const curves = () => Array.from({ length: BAND_COUNT }, () => new Float32Array(frames));
+  const out = { levels: curves(), rises: curves() };
+  const power = rms * rms;
+
+  const [below5k, above5k] = splitBand({ buffer, offset: 0, stride: 1 });
+  yield 'spectrum';
+  const [body, presence] = splitBand(below5k);
+  for (const [octave, band] of [presence, above5k].entries()) {
+    yield 'spectrum';
+    splitBand(band)
+      .reverse()
+      .forEach((half, i) => {
+        const index = FFT_BANDS + 2 * octave + i;
+        measureTreble(half, power, out.levels[index], out.rises[index]);
+      });
+  }
+
+  const binsAround = shortTimeFft(body, FFT_SIZE);
+  const histories = [new Float32Array(FFT_SIZE / 2).fill(1), new Float32Array(FFT_SIZE / 2).fill(1)];
+  for (let frame = 0; frame < frames; frame++) {
+    if (frame % FRAMES_PER_SLICE === 0) yield 'spectrum';
+    measureBins(binsAround(frame * SAMPLES_PER_FRAME), power, histories[frame % 2], frame, out);
+  }
+  return { ...out, chroma: yield* measureChroma(splitBand(body)[0], frames) };
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+
+import { analyzeSong } from '@/core/analysis/analyze-song';
+import type { AnalysisProblem, AnalysisStage } from '@/core/analysis/types';
+import { audioDecoder } from '@/core/audio/audio-decoder';
+import type { SongFile } from '@/core/audio/types';
+import { newAnalysis } from '@/data/songs/new-song';
+import type { Analysis } from '@/data/songs/song';
+import { saveAnalysis } from '@/data/songs/song-store';
+import { discardCopy } from '@/lib/cached-copies';
+import { plainLine } from '@/lib/plain-text';
+import { createStore } from '@/lib/store';
+
+import { pickSong } from './pick-song';
+
+export type AnalysisRun =
+  | { readonly fileName: string; readonly stage: AnalysisStage }
+  | { readonly fileName: string; readonly problem: Exclude<AnalysisProblem, 'cancelled'> }
+  | { readonly fileName: string; readonly problem: 'notSaved'; readonly unsaved: Analysis };
+
+/** What the Analyze screen shows. */
+export const runStore = createStore<AnalysisRun | null>(null);
+
+export const pickingStore = createStore(false);
+
+let controller = new AbortController();
+
+export async function saveAndOpen(analysis: Analysis): Promise<void> {
+  const { signal } = controller;
+  const fileName = analysis.sourceFileName;
+  runStore.set({ fileName, stage: 'matching' });
+  const problem = await saveAnalysis(analysis);
+  if (signal.aborted) return;
+  if (problem) runStore.set({ fileName, problem, unsaved: analysis });
+  else router.replace({ pathname: '/song/[id]', params: { id: analysis.id } });
+}
+
+async function analyze(file: SongFile): Promise<void> {
+  const { signal } = controller;
+  const fileName = plainLine(file.name);
+  const outcome = await analyzeSong(audioDecoder, file, {
+    signal,
+    onStage: (stage) => runStore.set({ fileName, stage }),
+  }).catch(() => ({ ok: false, problem: 'unreadable' }) as const);
+  discardCopy(file.uri);
+  if (signal.aborted) return;
+  if (outcome.ok) await saveAndOpen(newAnalysis({ fileName, ...outcome }));
+  else if (outcome.problem !== 'cancelled') runStore.set({ fileName, problem: outcome.problem });
+}
+
+/** From the picker to the saved song's Result. Closing the picker changes nothing. */
+export async function pickAndAnalyze(): Promise<void> {
+  const run = runStore.get();
+  if (pickingStore.get() || (run && 'stage' in run)) return;
+  pickingStore.set(true);
+  const file = await pickSong().catch(() => 'unreadable' as const);
+  pickingStore.set(false);
+  if (file === null) return;
+
+  controller = new AbortController();
+  runStore.set(
+    file === 'unreadable'
+      ? { fileName: '', problem: file }
+      : { fileName: plainLine(file.name), stage: 'decoding' },
+  );
+  router.navigate('/analyze');
+  if (file !== 'unreadable') await analyze(file);
+}
+
+export function stopRun(): void {
+  controller.abort();
+}

@@ -1,4 +1,0 @@
-import { SONG_EXTENSIONS } from './file-name';
-
-// A browser's idea of audio leaves out the formats that it cannot play.
-export const PICKER_TYPES = ['audio/*', ...SONG_EXTENSIONS.map((extension) => `.${extension}`)];

@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, StyleSheet } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { Heading } from '@/components/ui/copy';
+import { Icon } from '@/components/ui/icon';
+import { BareInput, FieldError } from '@/components/ui/text-field';
+import { corner, fonts, space } from '@/constants/theme';
+import type { Analysis } from '@/data/songs/song';
+import { renameAnalysis } from '@/data/songs/song-store';
+import { MAX_TITLE_LENGTH, titleProblem } from '@/data/songs/title';
+import { watchWrite } from '@/lib/failed-write';
+import { plainLine } from '@/lib/plain-text';
+
+const ABOVE_AND_BELOW = 9;
+const INSETS = { paddingTop: ABOVE_AND_BELOW, paddingLeft: space.xs, paddingRight: space.lg };
+const LONG_TITLE = 36;
+
+/** Saves when the player leaves the field, the screen or the app. */
+export function TitleField({ song }: { song: Analysis }) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<string | null>(null);
+  const text = draft ?? song.title;
+  const type = text.length > LONG_TITLE ? { fontSize: 16, lineHeight: 21 } : { fontSize: 19, lineHeight: 26 };
+  const problem = draft === null ? null : titleProblem(plainLine(draft));
+
+  const save = async () => {
+    if (draft === null || problem) return;
+    if (await watchWrite(renameAnalysis(song.id, draft)))
+      setDraft((latest) => (latest === draft ? null : latest));
+  };
+  const saveOnLeaving = useEffectEvent(save);
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () => void saveOnLeaving());
+    return () => {
+      listener.remove();
+      void saveOnLeaving();
+    };
+  }, []);
+
+  return (
+    <YStack flex={1}>
+      <YStack justifyContent="center">
+        {/* Unseen: it gives the field the height of its text, which a browser's text area does not take by itself. */}
+        <YStack opacity={0} paddingBottom={ABOVE_AND_BELOW} {...INSETS}>
+          <Heading level={1} kind="heading" fontVariant={[]} numberOfLines={3} {...type}>
+            {text.trim() ? text : song.title}
+          </Heading>
+        </YStack>
+        <YStack position="absolute" right={space.xs}>
+          <Icon name="create-outline" size={18} tone="quiet" />
+        </YStack>
+        <BareInput
+          multiline
+          blurOnSubmit
+          enterKeyHint="done"
+          aria-label={t('result.titleLabel')}
+          value={text}
+          onChangeText={setDraft}
+          onBlur={() => void save()}
+          style={[styles.input, type]}
+        />
+      </YStack>
+      <FieldError message={problem && t(`result.${problem}`, { max: MAX_TITLE_LENGTH })} />
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: ABOVE_AND_BELOW,
+    ...INSETS,
+    paddingBottom: 0,
+    textAlignVertical: 'top',
+    borderRadius: corner.tile,
+    fontFamily: fonts.heavy,
+  },
+});

@@ -1,0 +1,1 @@
+export const patternWithId = (catalog, id) => catalog.patterns.find((pattern) => pattern.id === id);
