@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import type { DrumLoop, DrumPart } from '@/core/music/drum-part';
 import { GROOVES, SONG_TIME_SIGS, SWING_UNITS, type Rhythm, type RhythmFeatures } from '@/core/music/rhythm';
 import { readTimeSig } from '@/core/music/time-signature';
 
@@ -46,6 +47,59 @@ export const aWaltz = (bpm: number) =>
   aRhythm(
     { bpm, meter: 'ternary', timeSig: '3/4', alternativeTimeSig: '4/4' },
     { kickAccents: '900000000000', snareAccents: '000090009000' },
+  );
+
+/** One bar of a plain rock beat, unless told otherwise. */
+export const aLoop = (overrides: Partial<DrumLoop> = {}): DrumLoop => ({
+  bars: 1,
+  stepsPerQuarter: 4,
+  kick: '9000000090000000',
+  snare: '0000900000009000',
+  hat: '9090909090909090',
+  timekeeper: 'hat',
+  snareVoice: 'snare',
+  ...overrides,
+});
+
+const A_CHORUS = aLoop({
+  bars: 2,
+  kick: '90000090900000009000009090900000',
+  snare: '0000900000009000'.repeat(2),
+  hat: '9090909090909090'.repeat(2),
+  timekeeper: 'ride',
+});
+
+/** Eight seconds of rest, then the loops in turn for 32 s each, twice over. */
+export function aDrumPart(loops: readonly DrumLoop[] = [aLoop(), A_CHORUS]): DrumPart {
+  const played = [...loops, ...loops].map((_, turn) => ({
+    fromSec: 8 + 32 * turn,
+    toSec: 40 + 32 * turn,
+    loop: turn % loops.length,
+  }));
+  return {
+    loops,
+    sections: [{ fromSec: 0, toSec: 8, loop: null }, ...played],
+    accompaniment: null,
+    drive: 0.7,
+  };
+}
+
+/** A rock song with an intro, verses and choruses. */
+export const aSongWithSections = (overrides: Partial<Rhythm> = {}) =>
+  aRhythm({ drumPart: aDrumPart(), ...overrides });
+
+export const aSongWithoutDrums = (overrides: Partial<Rhythm> = {}, drive = 0.2) =>
+  aRhythm(
+    {
+      drumPart: {
+        loops: [],
+        sections: [{ fromSec: 0, toSec: 180, loop: null }],
+        accompaniment: { bars: 1, stepsPerQuarter: 4, bass: '9000003080000000', strum: '7000905000608050' },
+        drive,
+      },
+      ...overrides,
+    },
+    { drumPresence: 0.05 },
   );
 
 const accentsOf = (length: number) =>

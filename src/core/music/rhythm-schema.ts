@@ -1,11 +1,33 @@
 import { z } from 'zod';
 
+import { SNARE_VOICES, TIMEKEEPERS } from './drum-part';
 import { BEAT_UNITS, FEELS, GROOVES, METERS, SONG_TIME_SIGS, SWING_UNITS, type Rhythm } from './rhythm';
 
 // Wider than what the engine finds, so that tuning the engine never makes a saved song unreadable.
 const tempo = z.number().min(1).max(1000);
 const confidence = z.int().min(0).max(100);
 const accents = z.string().regex(/^\d{0,64}$/);
+
+const row = z.string().regex(/^\d{1,128}$/);
+const seconds = z.number().min(0);
+const stepGrid = z.object({ bars: z.literal([1, 2]), stepsPerQuarter: z.literal([3, 4, 6]) });
+
+const drumPartSchema = z
+  .object({
+    loops: z.array(
+      stepGrid.extend({
+        kick: row,
+        snare: row,
+        hat: row,
+        timekeeper: z.enum(TIMEKEEPERS),
+        snareVoice: z.enum(SNARE_VOICES),
+      }),
+    ),
+    sections: z.array(z.object({ fromSec: seconds, toSec: seconds, loop: z.int().min(0).nullable() })),
+    accompaniment: stepGrid.extend({ bass: row, strum: row }).nullable(),
+    drive: z.number().min(0).max(1),
+  })
+  .refine(({ loops, sections }) => sections.every(({ loop }) => loop === null || loop < loops.length));
 
 export const rhythmSchema = z.object({
   bpm: tempo,
@@ -30,4 +52,5 @@ export const rhythmSchema = z.object({
     kickAccents: accents,
     snareAccents: accents,
   }),
+  drumPart: drumPartSchema.optional(),
 }) satisfies z.ZodType<Rhythm>;

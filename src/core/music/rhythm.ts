@@ -1,3 +1,8 @@
+import type { DrumPart } from './drum-part';
+
+/** Rises when analyzing a song again would give a better answer. */
+export const ENGINE_VERSION = 2;
+
 export const GROOVES = ['eighth', 'sixteenth'] as const;
 export const FEELS = ['straight', 'swing'] as const;
 export const METERS = ['binary', 'ternary'] as const;
@@ -52,4 +57,14 @@ export interface Rhythm {
   readonly swingUnit: SwingUnit | null;
   readonly feelConfidence: number;
   readonly features: RhythmFeatures;
+  /** Missing from a tapped song, and from one that the first engine analyzed. */
+  readonly drumPart?: DrumPart;
+}
+
+/** Where the beats fall in the recording, in seconds. Too long for a song's record, so it is not stored there. */
+export interface BeatTimes {
+  /** Every beat that one would tap: dotted quarters in 6/8 and 12/8, eighths in 7/8, otherwise quarters. */
+  readonly beats: readonly number[];
+  /** The beats that begin a bar. A bar may be cut short where the song adds or drops beats. */
+  readonly barStarts: readonly number[];
 }

@@ -20,5 +20,5 @@ export function* analyzeRhythm(song: MonoAudio, weights: Weights = fittedWeights
     if (heard) voters.push({ ...heard, weight: Math.sqrt(heard.clarity) * excerpt.rms });
   }
   const rhythm = yield* summarize(voters);
-  return rhythm ? { ok: true, rhythm } : { ok: false, problem: 'noPulse' };
+  return rhythm ? { ok: true, rhythm, times: { beats: [], barStarts: [] } } : { ok: false, problem: 'noPulse' };
 }
