@@ -14,16 +14,20 @@ const stepGrid = z.object({ bars: z.literal([1, 2]), stepsPerQuarter: z.literal(
 
 const drumPartSchema = z
   .object({
-    loops: z.array(
-      stepGrid.extend({
-        kick: row,
-        snare: row,
-        hat: row,
-        timekeeper: z.enum(TIMEKEEPERS),
-        snareVoice: z.enum(SNARE_VOICES),
-      }),
-    ),
-    sections: z.array(z.object({ fromSec: seconds, toSec: seconds, loop: z.int().min(0).nullable() })),
+    loops: z
+      .array(
+        stepGrid.extend({
+          kick: row,
+          snare: row,
+          hat: row,
+          timekeeper: z.enum(TIMEKEEPERS),
+          snareVoice: z.enum(SNARE_VOICES),
+        }),
+      )
+      .readonly(),
+    sections: z
+      .array(z.object({ fromSec: seconds, toSec: seconds, loop: z.int().min(0).nullable() }))
+      .readonly(),
     accompaniment: stepGrid.extend({ bass: row, strum: row }).nullable(),
     drive: z.number().min(0).max(1),
   })
