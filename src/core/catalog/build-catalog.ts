@@ -9,6 +9,7 @@ export interface ListedFolder {
 
 /** Gives folders and songs, listed in pedal order, their ids and addresses. */
 export function buildCatalog(source: Catalog['source'], listed: readonly ListedFolder[]): Catalog {
+  const addressCertainty = source === 'card' ? 'sure' : 'unconfirmed';
   const makeFolderId = createIdMaker();
   const makePatternId = createIdMaker();
   const folders: CatalogFolder[] = [];
@@ -16,7 +17,13 @@ export function buildCatalog(source: Catalog['source'], listed: readonly ListedF
   for (const { name: folder, songs } of listed) {
     const folderId = makeFolderId(nameKey(folder));
     const folderNumber = folders.length + 1;
-    folders.push({ id: folderId, name: folder, number: folderNumber, songCount: songs.length });
+    folders.push({
+      id: folderId,
+      name: folder,
+      number: folderNumber,
+      addressCertainty,
+      songCount: songs.length,
+    });
     songs.forEach(({ name, facts }, index) =>
       patterns.push({
         ...(facts ?? { role: 'unread' }),
@@ -24,6 +31,7 @@ export function buildCatalog(source: Catalog['source'], listed: readonly ListedF
         name,
         folder,
         folderId,
+        addressCertainty,
         ...midiAddress({ folderNumber, songNumber: index + 1 }),
       }),
     );

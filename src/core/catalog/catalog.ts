@@ -4,7 +4,10 @@ import { patternKey } from './pattern-id';
 import type { Catalog, CatalogFolder, KnownPattern } from './types';
 
 // scripts/make-catalog.ts checks every row before it writes the file.
-export const bundledPatterns = rows as readonly KnownPattern[];
+export const bundledPatterns = rows.map((row) => ({
+  ...row,
+  addressCertainty: 'unconfirmed',
+})) as readonly KnownPattern[];
 
 const folders: CatalogFolder[] = bundledPatterns
   .filter(({ pc }) => pc === 0)
@@ -12,6 +15,7 @@ const folders: CatalogFolder[] = bundledPatterns
     id: first.folderId,
     name: first.folder,
     number: pedalPosition(first).folderNumber,
+    addressCertainty: first.addressCertainty,
     songCount: bundledPatterns.filter(({ folderId }) => folderId === first.folderId).length,
   }));
 

@@ -28,7 +28,14 @@ export interface PatternFacts extends Bar {
   readonly hasOutro: boolean | null;
 }
 
+/**
+ * Sure: read from a card, or confirmed by the player. Unconfirmed: the likeliest address, to be shown with a mark.
+ * Unknown: another folder has this one's number, so no address may be shown or sent.
+ */
+export type AddressCertainty = 'sure' | 'unconfirmed' | 'unknown';
+
 interface PatternPlace extends MidiAddress {
+  readonly addressCertainty: AddressCertainty;
   /** Follows from the folder and name alone, so it holds across catalogs. */
   readonly id: string;
   readonly name: string;
@@ -50,6 +57,7 @@ export interface CatalogFolder {
   readonly name: string;
   /** As the pedal's screen counts, from 1. */
   readonly number: number;
+  readonly addressCertainty: AddressCertainty;
   readonly songCount: number;
 }
 

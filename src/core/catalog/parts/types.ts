@@ -1,0 +1,54 @@
+import type { SwingUnit } from '@/core/music/rhythm';
+
+/** Holds sixteenths (every 3rd step), triplets (every 4th) and swung sixteenths (steps 4 and 10). */
+export const STEPS_PER_QUARTER = 12;
+
+/** What each voice does in a beat: bass, backbeat, keeping the time, or colour. */
+export const VOICE_LINES = {
+  kick: 'kick',
+  snare: 'snare',
+  rim: 'snare',
+  brush: 'snare',
+  clap: 'snare',
+  closedHat: 'time',
+  openHat: 'time',
+  pedalHat: 'time',
+  ride: 'time',
+  rideBell: 'time',
+  shaker: 'time',
+  tambourine: 'time',
+  crash: 'other',
+  highTom: 'other',
+  midTom: 'other',
+  lowTom: 'other',
+  highHandDrum: 'other',
+  lowHandDrum: 'other',
+  cowbell: 'other',
+  clave: 'other',
+  scraper: 'other',
+} as const;
+
+export type Voice = keyof typeof VOICE_LINES;
+
+export interface PatternHit {
+  /** From the loop's first downbeat. Swing is in the steps already. */
+  readonly step: number;
+  readonly voice: Voice;
+  /** MIDI's, 1 to 127. A kick or snare under 45 is a ghost note. */
+  readonly velocity: number;
+}
+
+/** The main loop of one of a pattern's parts. */
+export interface PatternPart {
+  /** As the pedal counts, from 1. */
+  readonly number: number;
+  readonly timeSig: string;
+  /** The fewest after which the loop repeats: mostly 1 or 2, and at most 4. */
+  readonly bars: number;
+  readonly stepsPerBar: number;
+  readonly swingUnit: SwingUnit | null;
+  /** Strokes a quarter note of whatever keeps the time. */
+  readonly hatsPerQuarter: number;
+  /** In order of time. */
+  readonly hits: readonly PatternHit[];
+}
