@@ -1,7 +1,7 @@
 import { mean } from '@/lib/numbers';
 
 import { beatStrength } from './beats';
-import type { Network } from '../network';
+import type { NetworkWeights } from '../network';
 import { correlate, type Correlations } from './periodicity';
 import { findPulseCandidates, type PulseCandidate } from './pulse-candidates';
 import { CURVE_NAMES, drawCurves, type CurveName, type Curves } from '../onsets/curves';
@@ -21,7 +21,7 @@ export interface ExcerptCues {
   readonly bestSalience: number;
 }
 
-export function* listen(spectrum: Spectrum, drumNetwork: Network): Sliced<ExcerptCues> {
+export function* listen(spectrum: Spectrum, drumNetwork: NetworkWeights): Sliced<ExcerptCues> {
   const hits = yield* findHits(spectrum, drumNetwork);
   yield 'periodicity';
   const curves = drawCurves(spectrum, hits);

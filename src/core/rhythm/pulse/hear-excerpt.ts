@@ -1,7 +1,7 @@
 import { rms, softmax } from '@/lib/numbers';
 
 import { listen, type ExcerptCues } from './excerpt-cues';
-import type { Network } from '../network';
+import type { NetworkWeights } from '../network';
 import { trackBeats } from './beats';
 import { describePulse } from './pulse-features';
 import { judgePulse, type RhythmEstimate } from './pulse-model';
@@ -17,8 +17,8 @@ const CHANCE_PULSE = 0.26;
 const CERTAIN_PULSE = 0.8;
 
 export interface Weights {
-  readonly drums: Network;
-  readonly pulses: readonly Network[];
+  readonly drums: NetworkWeights;
+  readonly pulses: readonly NetworkWeights[];
 }
 
 /** One way to tap along to an excerpt. */

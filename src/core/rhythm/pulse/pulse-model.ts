@@ -2,7 +2,7 @@ import { SONG_TIME_SIGS, SWING_UNITS } from '@/core/music/rhythm';
 import { SIXTEENTH_HATS } from '@/core/music/rules';
 import { mean, sigmoid, softmax } from '@/lib/numbers';
 
-import { predict, type Network } from '../network';
+import { loadNetwork, type NetworkWeights } from '../network';
 
 export const SWINGS = ['straight', ...SWING_UNITS] as const;
 const HATS_STEEPNESS = 4;
@@ -32,10 +32,10 @@ export const chanceOfSixteenths = (hatsPerQuarter: number): number =>
 
 /** Asks every network and averages their outputs. */
 export function judgePulse(
-  networks: readonly Network[],
+  networks: readonly NetworkWeights[],
   features: readonly number[],
 ): { score: number; style: RhythmEstimate } {
-  const answers = networks.map((network) => predict(network, features));
+  const answers = networks.map((network) => loadNetwork(network, { all: 366 }, { all: 10 })(features));
   const outputs = answers[0].map((_, i) => mean(answers.map((answer) => answer[i])));
   return { score: outputs[OUTPUT.score], style: readEstimate(outputs) };
 }
