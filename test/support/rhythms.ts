@@ -125,7 +125,7 @@ export const anyRhythm = fc.constantFrom(...SONG_TIME_SIGS).chain((timeSig) => {
           bpm: tenths / 10,
           beatUnit: compound && !(inQuarters && tenths < 900) ? 'dottedQuarter' : 'quarter',
           timeSig,
-          meter: family === 'duple' ? 'binary' : 'ternary',
+          meter: family === 'duple' || family === 'odd' ? 'binary' : 'ternary',
           groove,
           swingUnit,
           feel: swingUnit ? 'swing' : 'straight',

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
 import { SNARE_VOICES, TIMEKEEPERS } from './drum-part';
-import { BEAT_UNITS, FEELS, GROOVES, METERS, SONG_TIME_SIGS, SWING_UNITS, type Rhythm } from './rhythm';
+import {
+  BEAT_UNITS,
+  DRIFT_DIRECTIONS,
+  FEELS,
+  GROOVES,
+  METERS,
+  SONG_TIME_SIGS,
+  SWING_UNITS,
+  type Rhythm,
+} from './rhythm';
 
 // Wider than what the engine finds, so that tuning the engine never makes a saved song unreadable.
 const tempo = z.number().min(1).max(1000);
@@ -38,7 +47,12 @@ export const rhythmSchema = z.object({
   beatUnit: z.enum(BEAT_UNITS),
   bpmConfidence: confidence,
   alternativeBpm: tempo.nullable(),
-  tempoDrift: z.object({ minBpm: tempo, maxBpm: tempo }).nullable(),
+  alternative: z
+    .object({ bpm: tempo, beatUnit: z.enum(BEAT_UNITS), timeSig: z.enum(SONG_TIME_SIGS) })
+    .nullish(),
+  tempoDrift: z
+    .object({ minBpm: tempo, maxBpm: tempo, direction: z.enum(DRIFT_DIRECTIONS).optional() })
+    .nullable(),
   meter: z.enum(METERS),
   timeSig: z.enum(SONG_TIME_SIGS),
   meterConfidence: confidence,

@@ -7,7 +7,8 @@ export const GROOVES = ['eighth', 'sixteenth'] as const;
 export const FEELS = ['straight', 'swing'] as const;
 export const METERS = ['binary', 'ternary'] as const;
 export const SWING_UNITS = ['eighth', 'sixteenth'] as const;
-export const SONG_TIME_SIGS = ['4/4', '3/4', '6/8', '12/8'] as const;
+export const SONG_TIME_SIGS = ['4/4', '3/4', '6/8', '12/8', '5/4', '7/4', '7/8'] as const;
+export const DRIFT_DIRECTIONS = ['faster', 'slower', 'varies'] as const;
 export const BEAT_UNITS = ['quarter', 'dottedQuarter'] as const;
 
 export type Groove = (typeof GROOVES)[number];
@@ -16,6 +17,7 @@ export type Meter = (typeof METERS)[number];
 export type SwingUnit = (typeof SWING_UNITS)[number];
 export type SongTimeSig = (typeof SONG_TIME_SIGS)[number];
 export type BeatUnit = (typeof BEAT_UNITS)[number];
+export type DriftDirection = (typeof DRIFT_DIRECTIONS)[number];
 
 export interface RhythmFeatures {
   readonly onsetStrength: { readonly mean: number; readonly peak: number };
@@ -41,8 +43,14 @@ export interface Rhythm {
   readonly bpmConfidence: number;
   /** The next most likely tempo, in the same unit. */
   readonly alternativeBpm: number | null;
+  /** That tempo with its own meter. Missing from songs that the first engine analyzed. */
+  readonly alternative?: Pick<Rhythm, 'bpm' | 'beatUnit' | 'timeSig'> | null;
   /** The slowest and fastest stretch, when the tempo moves. */
-  readonly tempoDrift: { readonly minBpm: number; readonly maxBpm: number } | null;
+  readonly tempoDrift: {
+    readonly minBpm: number;
+    readonly maxBpm: number;
+    readonly direction?: DriftDirection;
+  } | null;
   readonly meter: Meter;
   readonly timeSig: SongTimeSig;
   readonly meterConfidence: number;

@@ -1,5 +1,6 @@
-import type { Rhythm, RhythmFeatures, SongTimeSig } from '@/core/music/rhythm';
+import type { Rhythm, RhythmFeatures } from '@/core/music/rhythm';
 import { sixteenthPlaces } from '@/core/music/rules';
+import { readTimeSig } from '@/core/music/time-signature';
 import { indexOfMax, quantile, zeros } from '@/lib/numbers';
 
 import type { Hit } from '../onsets/drum-hits';
@@ -9,7 +10,6 @@ import { placeHits } from '../pulse/grid';
 import { chordChangeAt } from '../signal/harmony';
 import { framesPerBeat } from '../signal/timebase';
 
-const BEATS_PER_BAR: Record<SongTimeSig, number> = { '4/4': 4, '3/4': 3, '6/8': 2, '12/8': 4 };
 /** A drum heard in fewer bars than this is a fill, or a mistake. */
 const RAREST_ACCENT = 0.15;
 
@@ -24,7 +24,7 @@ type Grid = Pick<Rhythm, 'timeSig' | 'swingUnit' | 'swingRatio'>;
 
 /** Where a beat's sixteenths fall within it. */
 function slotsOf({ timeSig, swingUnit, swingRatio }: Grid): number[] {
-  if (timeSig.endsWith('/8')) return [0, 1, 2, 3, 4, 5].map((slot) => slot / 6);
+  if (readTimeSig(timeSig).family === 'compound') return [0, 1, 2, 3, 4, 5].map((slot) => slot / 6);
   return sixteenthPlaces(swingUnit, swingRatio);
 }
 
@@ -77,7 +77,7 @@ export function measureAccents(
 ): Pick<RhythmFeatures, 'kickAccents' | 'snareAccents'> {
   const { spectrum, reading } = passage;
   const { beats, bpm } = reading;
-  const beatsPerBar = BEATS_PER_BAR[grid.timeSig];
+  const beatsPerBar = Math.round(readTimeSig(grid.timeSig).beats);
   const slots = slotsOf(grid);
   const length = beatsPerBar * slots.length;
   const bars = Math.max(1, (beats.length - 1) / beatsPerBar);

@@ -9,8 +9,8 @@ const USUAL_EXCERPTS = 3;
 /** Where a part is evenly loud, its middle stands for it best. */
 const CENTRE_PULL = 0.5;
 const PROBES_PER_SEC = 256;
-/** About -80 dB: dither, and nothing else. */
-const SILENT_RMS = 1e-4;
+/** -100 dB, under the last bit of a 16-bit file. A float file may hold music far below that file's range. */
+const SILENT_RMS = 1e-5;
 
 export interface Excerpt {
   readonly audio: MonoAudio;
