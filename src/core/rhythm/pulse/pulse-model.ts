@@ -1,4 +1,4 @@
-import { SONG_TIME_SIGS, SWING_UNITS } from '@/core/music/rhythm';
+import { SWING_UNITS } from '@/core/music/rhythm';
 import { SIXTEENTH_HATS } from '@/core/music/rules';
 import { mean, sigmoid, softmax } from '@/lib/numbers';
 
@@ -20,7 +20,7 @@ export interface RhythmEstimate {
 
 export function readEstimate(outputs: readonly number[]): RhythmEstimate {
   return {
-    timeSigs: softmax(outputs.slice(OUTPUT.timeSig, OUTPUT.timeSig + SONG_TIME_SIGS.length)),
+    timeSigs: softmax(outputs.slice(OUTPUT.timeSig, OUTPUT.swing)),
     swings: softmax(outputs.slice(OUTPUT.swing, OUTPUT.swing + SWINGS.length)),
     hatsPerQuarter: SIXTEENTH_HATS + outputs[OUTPUT.hats],
     drumPresence: sigmoid(outputs[OUTPUT.drums]),
