@@ -1,12 +1,12 @@
 import type { KnownPattern } from '@/core/catalog/types';
-import { songBar } from '@/core/music/bar';
-import type { Rhythm, SongTimeSig } from '@/core/music/rhythm';
+import type { SongTimeSig } from '@/core/music/rhythm';
 import { readTimeSig } from '@/core/music/time-signature';
 import { clamp } from '@/lib/numbers';
 
 import { accentFit } from './accent-fit';
 import { figureOf, toFigure, type Figure } from './figure';
 import { weighName } from './named-beats';
+import type { SongDescription } from './types';
 
 const METER_MATCH = { sameMeter: 1, tripletKin: 0.85, waltzKin: 0.6, otherMeter: 0 };
 const OTHER_SWING = 0.35;
@@ -22,7 +22,7 @@ const MOST_LISTED_SONGS = 250;
 const TRUST_WITHOUT_SNARE = 0.6;
 
 /** What a drummer plays when the song gives no lead. */
-const PLAIN_BARS: Record<SongTimeSig, readonly [kick: string, snare: string]> = {
+const PLAIN_BARS: Partial<Record<SongTimeSig, readonly [kick: string, snare: string]>> = {
   '4/4': ['9000000090000000', '0000900000009000'],
   '3/4': ['900000000000', '000090009000'],
   '6/8': ['900000000000', '000000900000'],
@@ -33,7 +33,7 @@ export type MeterKinship = keyof typeof METER_MATCH;
 
 /** What the ranking needs of a song, worked out once for all patterns. */
 export interface SongProfile {
-  readonly rhythm: Rhythm;
+  readonly rhythm: SongDescription;
   readonly heard: Figure;
   readonly plain: Figure;
   /** From 0 to 1: how far the heard kick and snare count, against a plain beat. */
@@ -50,14 +50,15 @@ export interface Matches {
   readonly accents: number | null;
 }
 
-export function profileSong(rhythm: Rhythm): SongProfile {
-  const heard = toFigure(songBar(rhythm));
-  const [kickAccents, snareAccents] = PLAIN_BARS[rhythm.timeSig];
+export function profileSong(rhythm: SongDescription): SongProfile {
+  const features = rhythm.features ?? { kickAccents: '', snareAccents: '', drumPresence: 0 };
+  const heard = toFigure({ ...rhythm, ...features });
+  const [kickAccents, snareAccents] = PLAIN_BARS[rhythm.timeSig] ?? ['9', ''];
   const timeSig = rhythm.timeSig === '12/8' ? '6/8' : rhythm.timeSig;
   const hasHits = heard.kick.hits.length + heard.snare.hits.length > 0;
   // Outside the beats known by name, a missing snare is more often buried in the mix than absent.
-  const snareIsBuried = heard.name === null && !/[5-9]/.test(rhythm.features.snareAccents);
-  const presence = clamp((rhythm.features.drumPresence - 0.2) / 0.5, 0, 1);
+  const snareIsBuried = heard.name === null && !/[5-9]/.test(features.snareAccents);
+  const presence = clamp((features.drumPresence - 0.2) / 0.5, 0, 1);
   return {
     rhythm,
     heard,
@@ -76,7 +77,11 @@ function kinshipOf(song: SongProfile, pattern: KnownPattern): MeterKinship {
   return simpleFamily === 'duple' && simple.swingUnit === 'eighth' ? 'tripletKin' : 'otherMeter';
 }
 
-function feelMatch({ feel, swingUnit }: Rhythm, pattern: KnownPattern, kinship: MeterKinship): number {
+function feelMatch(
+  { feel, swingUnit }: SongDescription,
+  pattern: KnownPattern,
+  kinship: MeterKinship,
+): number {
   if (feel === pattern.feel) return swingUnit === pattern.swingUnit ? 1 : OTHER_SWING;
   // 12/8 counts as straight, yet suits a shuffle better than a straight 4/4 does.
   return kinship === 'tripletKin' ? TRIPLETS_FOR_SWING : 0;
