@@ -1,3 +1,4 @@
+import { isCover } from './cover-name';
 import { midiAddress } from './midi';
 import { createIdMaker, nameKey, patternKey } from './pattern-id';
 import type { Catalog, CatalogFolder, Pattern, PatternFacts } from './types';
@@ -27,6 +28,8 @@ export function buildCatalog(source: Catalog['source'], listed: readonly ListedF
     songs.forEach(({ name, facts }, index) =>
       patterns.push({
         ...(facts ?? { role: 'unread' }),
+        // Told here and not by the reader, so that it also holds for a card that is already stored.
+        ...(facts?.role === 'groove' && isCover(folder, name) && { role: 'song' }),
         id: makePatternId(patternKey(folder, name)),
         name,
         folder,

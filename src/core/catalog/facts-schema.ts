@@ -25,4 +25,6 @@ export const patternFactsSchema = z.object({
   parts: z.int().min(1).nullable(),
   hasIntro: z.boolean().nullable(),
   hasOutro: z.boolean().nullable(),
+  // Cards imported by the first release have none.
+  loops: z.string().nullable().default(null),
 }) satisfies z.ZodType<PatternFacts>;

@@ -26,6 +26,8 @@ export interface PatternFacts extends Bar {
   readonly parts: number | null;
   readonly hasIntro: boolean | null;
   readonly hasOutro: boolean | null;
+  /** Every part's main loop, packed. Read it through `patternParts`. Null when only the accents are known. */
+  readonly loops: string | null;
 }
 
 /**

@@ -16,12 +16,21 @@ const FEWEST_HATS = 0.9;
 /** In quarter notes. */
 const SAME_STROKE = 1 / 16;
 
-export interface LoopMeasure extends Bar {
+interface LoopFeel {
+  readonly swingUnit: SwingUnit | null;
   readonly hatsPerQuarter: number;
 }
 
 const playedOn = (hits: readonly LoopHit[], notes: readonly number[]) =>
   hits.filter(({ note }) => notes.includes(note));
+
+const quartersIn = ({ timeSig, bars }: Loop) => (bars * readTimeSig(timeSig).sixteenths) / 4;
+
+/** Bars of eighths do not keep the quarter-note pairs that swing is measured in. */
+function canSwing({ timeSig }: Loop): boolean {
+  const { sixteenths, family } = readTimeSig(timeSig);
+  return family !== 'compound' && sixteenths % 4 === 0;
+}
 
 const fraction = (value: number) => value - Math.floor(value);
 
@@ -37,8 +46,10 @@ function countWithin(times: readonly number[], span: number, from: number, to: n
 }
 
 /** Late offbeats make swing when they are a habit, and not one roll or a burst of fast triplets. */
-function measureSwing(hits: readonly LoopHit[], quarters: number): SwingUnit | null {
-  const times = strokeTimes(hits);
+function measureSwing(loop: Loop): SwingUnit | null {
+  if (!canSwing(loop)) return null;
+  const quarters = quartersIn(loop);
+  const times = strokeTimes(loop.hits);
   const isHabit = (late: number, others: number) => late >= quarters / 4 && late >= 1.5 * others;
   if (isHabit(countWithin(times, 1, SWING_RATIO, 0.72), countWithin(times, 1, 0.42, SWING_RATIO)))
     return 'eighth';
@@ -71,19 +82,21 @@ function measureAccents(hits: readonly LoopHit[], positions: readonly number[], 
   return toAccents(levels);
 }
 
-export function measureLoop({ timeSig, bars, hits }: Loop): LoopMeasure {
-  const { sixteenths, family } = readTimeSig(timeSig);
-  const barQuarters = sixteenths / 4;
-  const quarters = bars * barQuarters;
-  // Bars of eighths do not keep the quarter-note pairs that swing is measured in.
-  const swingUnit =
-    family !== 'compound' && Number.isInteger(barQuarters) ? measureSwing(hits, quarters) : null;
-  const positions = digitPositions(timeSig, swingUnit);
+export function measureFeel(loop: Loop): LoopFeel {
+  // Fast jazz is played almost evenly, and a shuffle's verse may have no offbeats to measure.
+  const titledSwing = loop.isTitledSwing && canSwing(loop) ? 'eighth' : null;
   return {
-    timeSig,
-    swingUnit,
-    hatsPerQuarter: measureHats(hits, quarters),
-    kickAccents: measureAccents(playedOn(hits, KICKS), positions, barQuarters),
-    snareAccents: measureAccents(playedOn(hits, SNARES), positions, barQuarters),
+    swingUnit: measureSwing(loop) ?? titledSwing,
+    hatsPerQuarter: measureHats(loop.hits, quartersIn(loop)),
+  };
+}
+
+/** The kick and snare of all the loop's bars, averaged into one. */
+export function measureBar(loop: Loop): Pick<Bar, 'kickAccents' | 'snareAccents'> {
+  const barQuarters = quartersIn(loop) / loop.bars;
+  const positions = digitPositions(loop.timeSig, measureSwing(loop));
+  return {
+    kickAccents: measureAccents(playedOn(loop.hits, KICKS), positions, barQuarters),
+    snareAccents: measureAccents(playedOn(loop.hits, SNARES), positions, barQuarters),
   };
 }

@@ -10,6 +10,10 @@ export interface LoopHit {
 }
 
 export interface Loop {
+  /** The part that it is the main loop of, from 1. */
+  readonly part: number;
+  /** Whether the name of the MIDI file that it was made from says so. */
+  readonly isTitledSwing: boolean;
   readonly timeSig: string;
   readonly bars: number;
   readonly hits: readonly LoopHit[];
@@ -21,18 +25,18 @@ export interface SongFile {
   readonly parts: number;
   readonly hasIntro: boolean;
   readonly hasOutro: boolean;
-  /** The first part's main loop. */
-  readonly loop: Loop;
+  /** The parts' main loops. Never empty. */
+  readonly loops: readonly Loop[];
 }
 
 // Byte offsets in a .BBS file, which is little-endian throughout.
-const HEADER = { magic: 0, flags: 12, metadata: 36, song: 40, trackData: 44, trackIndex: 52 };
+const HEADER = { magic: 0, flags: 12, metadata: 36, song: 40, trackData: 44, trackNames: 48, trackIndex: 52 };
 const METADATA = { kit: 40, kitLength: 128 };
 const SONG = { bpm: 4, partCount: 8, intro: 32, outro: 128, parts: 224 };
 const PART = { mainLoop: 24, size: 96 };
 const TRACK = { ticks: 8, numerator: 20, denominator: 21, ticksPerQuarter: 24, eventCount: 52, events: 56 };
 const EVENT = { note: 5, velocity: 6, size: 8 };
-const TRACK_INDEX_ENTRY_SIZE = 32;
+const TRACK_ENTRY = { data: 0, name: 4, size: 32 };
 
 const MAGIC = 0x46534242; // "BBSF"
 const INVALID_FLAG = 1;
@@ -40,9 +44,22 @@ const MAX_PARTS = 32;
 const MAX_NUMERATOR = 32;
 const DENOMINATORS = [1, 2, 4, 8, 16];
 
-function readLoop(view: DataView, track: number): Loop | null {
+const MAX_PATH_BYTES = 512;
+const SWING_IN_FILE_NAME = /(swing|swung|shuffle)[^/\\]*$/i;
+
+function readText(view: DataView, start: number, maxBytes: number): string {
+  const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength).subarray(
+    start,
+    start + maxBytes,
+  );
+  const end = bytes.indexOf(0);
+  return new TextDecoder().decode(end < 0 ? bytes : bytes.subarray(0, end));
+}
+
+function readLoop(view: DataView, track: number, part: number): Loop | null {
   const u32 = (at: number) => view.getUint32(at, true);
-  const head = u32(HEADER.trackData) + u32(u32(HEADER.trackIndex) + track * TRACK_INDEX_ENTRY_SIZE);
+  const entry = u32(HEADER.trackIndex) + track * TRACK_ENTRY.size;
+  const head = u32(HEADER.trackData) + u32(entry + TRACK_ENTRY.data);
   const numerator = view.getUint8(head + TRACK.numerator);
   const denominator = view.getUint8(head + TRACK.denominator);
   const ticksPerQuarter = u32(head + TRACK.ticksPerQuarter);
@@ -62,17 +79,14 @@ function readLoop(view: DataView, track: number): Loop | null {
       velocity,
     });
   }
+  const sourcePath = readText(view, u32(HEADER.trackNames) + u32(entry + TRACK_ENTRY.name), MAX_PATH_BYTES);
   return {
+    part,
+    isTitledSwing: SWING_IN_FILE_NAME.test(sourcePath),
     timeSig: `${numerator}/${denominator}`,
     bars: Math.ceil((quarters * denominator) / numerator / 4),
     hits,
   };
-}
-
-function readKit(bytes: Uint8Array, start: number): string | null {
-  const [text] = new TextDecoder().decode(bytes.subarray(start, start + METADATA.kitLength)).split('\0');
-  const kit = cleanName(text);
-  return kit === '' || kit === 'None' ? null : kit;
 }
 
 function readSong(bytes: Uint8Array): SongFile | null {
@@ -86,19 +100,25 @@ function readSong(bytes: Uint8Array): SongFile | null {
   if (defaultBpm < PEDAL_MIN_BPM || defaultBpm > PEDAL_MAX_BPM || parts > MAX_PARTS) return null;
 
   const trackOf = (part: number) => view.getInt32(song + part + PART.mainLoop, true);
-  const mainLoops = Array.from({ length: parts }, (_, part) => trackOf(SONG.parts + part * PART.size));
-  const firstLoop = mainLoops.find((track) => track >= 0);
-  const loop = firstLoop === undefined ? null : readLoop(view, firstLoop);
-  return (
-    loop && {
-      defaultBpm,
-      kit: readKit(bytes, u32(HEADER.metadata) + METADATA.kit),
-      parts,
-      hasIntro: trackOf(SONG.intro) >= 0,
-      hasOutro: trackOf(SONG.outro) >= 0,
-      loop,
-    }
-  );
+  const loops: Loop[] = [];
+  for (let part = 0; part < parts; part++) {
+    const track = trackOf(SONG.parts + part * PART.size);
+    if (track < 0) continue;
+    const loop = readLoop(view, track, part + 1);
+    if (loop === null) return null;
+    loops.push(loop);
+  }
+  if (loops.length === 0) return null;
+
+  const kit = cleanName(readText(view, u32(HEADER.metadata) + METADATA.kit, METADATA.kitLength));
+  return {
+    defaultBpm,
+    kit: kit === '' || kit === 'None' ? null : kit,
+    parts,
+    hasIntro: trackOf(SONG.intro) >= 0,
+    hasOutro: trackOf(SONG.outro) >= 0,
+    loops,
+  };
 }
 
 /** Null when the file is no playable song. Its checksum is ignored: real cards hold good songs with bad ones. */

@@ -1,14 +1,11 @@
 import { digitPositions, LOUDEST_DIGIT } from '@/core/music/bar';
-import { readTimeSig } from '@/core/music/time-signature';
 
 import type { PatternFacts } from '../types';
-import { STEPS_PER_QUARTER, type PatternHit, type PatternPart, type Voice } from './types';
+import { stepsPerBar, type PatternHit, type PatternPart, type Voice } from './types';
 
 const LOUDEST_VELOCITY = 110;
 /** Under this many hits a quarter, the hi-hat plays only the beats. */
 const EIGHTH_HATS = 1.5;
-
-export const stepsPerBar = (timeSig: string) => (readTimeSig(timeSig).sixteenths * STEPS_PER_QUARTER) / 4;
 
 /** One bar from the accents alone, under a plain hi-hat. A backbeat stands in where even those are unknown. */
 export function accentPart(facts: PatternFacts): PatternPart {

@@ -1,4 +1,5 @@
 import type { SwingUnit } from '@/core/music/rhythm';
+import { readTimeSig } from '@/core/music/time-signature';
 
 /** Holds sixteenths (every 3rd step), triplets (every 4th) and swung sixteenths (steps 4 and 10). */
 export const STEPS_PER_QUARTER = 12;
@@ -6,7 +7,9 @@ export const STEPS_PER_QUARTER = 12;
 /** What each voice does in a beat: bass, backbeat, keeping the time, or colour. */
 export const VOICE_LINES = {
   kick: 'kick',
+  handBass: 'kick',
   snare: 'snare',
+  handSlap: 'snare',
   rim: 'snare',
   brush: 'snare',
   clap: 'snare',
@@ -29,6 +32,10 @@ export const VOICE_LINES = {
 } as const;
 
 export type Voice = keyof typeof VOICE_LINES;
+
+export const MAX_LOOP_BARS = 4;
+
+export const stepsPerBar = (timeSig: string) => (readTimeSig(timeSig).sixteenths * STEPS_PER_QUARTER) / 4;
 
 export interface PatternHit {
   /** From the loop's first downbeat. Swing is in the steps already. */
