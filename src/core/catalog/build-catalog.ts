@@ -8,6 +8,10 @@ export interface ListedFolder {
   readonly songs: readonly { readonly name: string; readonly facts: PatternFacts | null }[];
 }
 
+/** Covers are told here and not by the reader, so that the rule also holds for a card that is already stored. */
+const roleOf = (folder: string, name: string, { role }: PatternFacts) =>
+  role === 'groove' && isCover(folder, name) ? 'song' : role;
+
 /** Gives folders and songs, listed in pedal order, their ids and addresses. */
 export function buildCatalog(source: Catalog['source'], listed: readonly ListedFolder[]): Catalog {
   const addressCertainty = source === 'card' ? 'sure' : 'unconfirmed';
@@ -27,9 +31,7 @@ export function buildCatalog(source: Catalog['source'], listed: readonly ListedF
     });
     songs.forEach(({ name, facts }, index) =>
       patterns.push({
-        ...(facts ?? { role: 'unread' }),
-        // Told here and not by the reader, so that it also holds for a card that is already stored.
-        ...(facts?.role === 'groove' && isCover(folder, name) && { role: 'song' }),
+        ...(facts ? { ...facts, role: roleOf(folder, name, facts) } : { role: 'unread' }),
         id: makePatternId(patternKey(folder, name)),
         name,
         folder,

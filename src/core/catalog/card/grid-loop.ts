@@ -1,4 +1,5 @@
 import {
+  FIRM_VELOCITY,
   MAX_LOOP_BARS,
   STEPS_PER_QUARTER,
   stepsPerBar,
@@ -11,8 +12,6 @@ import type { Loop } from './song-file';
 
 /** The sixteenths, triplets and swung sixteenths of a quarter note, and the next beat. */
 const PLACES = [0, 2, 3, 4, 6, 8, 9, 10, STEPS_PER_QUARTER];
-/** Softer hits are ghost notes, which differ from bar to bar without making another beat. */
-const FIRM_VELOCITY = { kick: 45, snare: 45, time: 20, other: 45 };
 /** A loop still repeats when one firm hit differs in this many bars. */
 const BARS_PER_STRAY_HIT = 8;
 

@@ -1,4 +1,5 @@
 import { digitPositions, LOUDEST_DIGIT } from '@/core/music/bar';
+import { roundTo } from '@/lib/numbers';
 
 import type { PatternFacts } from '../types';
 import { stepsPerBar, type PatternHit, type PatternPart, type Voice } from './types';
@@ -10,7 +11,7 @@ const EIGHTH_HATS = 1.5;
 /** One bar from the accents alone, under a plain hi-hat. A backbeat stands in where even those are unknown. */
 export function accentPart(facts: PatternFacts): PatternPart {
   const { timeSig, swingUnit, groove } = facts;
-  const hatsPerQuarter = facts.hatsPerQuarter ?? (groove === 'sixteenth' ? 4 : 2);
+  const hatsPerQuarter = roundTo(facts.hatsPerQuarter ?? (groove === 'sixteenth' ? 4 : 2), 1);
   const lines: [Voice, string][] = [
     ['kick', facts.kickAccents || '90000000'],
     ['snare', facts.snareAccents || '00009000'],

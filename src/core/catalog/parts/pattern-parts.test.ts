@@ -6,7 +6,7 @@ import { songFacts } from '../card/song-facts';
 import { parseSongFile } from '../card/song-file';
 import { bundledCatalog, bundledPatterns } from '../catalog';
 import { packParts, unpackParts } from './packed-parts';
-import { patternParts } from './pattern-parts';
+import { patternParts, patternStrokes } from './pattern-parts';
 import { VOICE_LINES } from './types';
 
 const readParts = (options) => patternParts(songFacts('Mine', 'Song', parseSongFile(songFileBytes(options))));
@@ -60,6 +60,20 @@ describe('a song read from a card', () => {
     const tracks = [track(1, at(36, [0]), at(38, [1]), at(42, [2]), at(62, [3]))];
     expect(readParts({ kit, tracks })[0].hits.map(({ voice }) => voice)).toEqual(voices);
   });
+});
+
+it("gives a part's firm strokes by line, each step once, and no more parts than asked for", () => {
+  const verse = track(
+    1,
+    at(36, [0]),
+    at(38, [1]),
+    at(39, [1]),
+    at(38, [2], 44),
+    at(44, [0], 20),
+    at(45, [3]),
+  );
+  const facts = songFacts('Mine', 'Song', parseSongFile(songFileBytes({ tracks: [verse, verse] })));
+  expect(patternStrokes(facts, 1)).toMatchObject([{ number: 1, kick: [0], snare: [12], time: [0] }]);
 });
 
 describe('the bundled patterns', () => {

@@ -1,19 +1,24 @@
 import { findBundledPattern } from '../catalog';
 import type { KnownPattern } from '../types';
 import { accentPart } from './accent-part';
-import { unpackParts } from './packed-parts';
-import type { PatternPart } from './types';
+import { packParts, unpackParts, unpackStrokes } from './packed-parts';
+import type { PartStrokes, PatternPart } from './types';
 
 function bundledLoops({ folder, name, timeSig }: KnownPattern): string | null {
   const bundled = findBundledPattern(folder, name);
   return bundled?.timeSig === timeSig ? bundled.loops : null;
 }
 
-/**
- * The main loop of each part, in the pedal's order. Never empty: a song stored without loops gets those of the
- * bundled pattern of its name, or else one bar from its accents.
- */
-export function patternParts(pattern: KnownPattern): readonly PatternPart[] {
-  const parts = unpackParts(pattern.loops ?? bundledLoops(pattern) ?? '');
-  return parts.length > 0 ? parts : [accentPart(pattern)];
+/** A song stored without loops gets those of the bundled pattern of its name, or else one bar from its accents. */
+function withLoops<Part>(pattern: KnownPattern, unpack: (packed: string) => Part[]): Part[] {
+  const parts = unpack(pattern.loops ?? bundledLoops(pattern) ?? '');
+  return parts.length > 0 ? parts : unpack(packParts([accentPart(pattern)]));
 }
+
+/** The main loop of each part, in the pedal's order. Never empty. */
+export const patternParts = (pattern: KnownPattern): readonly PatternPart[] =>
+  withLoops(pattern, unpackParts);
+
+/** The same for the first `maxParts` parts, with no more than matching needs, and quicker. */
+export const patternStrokes = (pattern: KnownPattern, maxParts: number): readonly PartStrokes[] =>
+  withLoops(pattern, (packed) => unpackStrokes(packed, maxParts));

@@ -33,6 +33,9 @@ export const VOICE_LINES = {
 
 export type Voice = keyof typeof VOICE_LINES;
 
+/** Softer hits are ghost notes, which colour a beat without making it another. */
+export const FIRM_VELOCITY = { kick: 45, snare: 45, time: 20, other: 45 } as const;
+
 export const MAX_LOOP_BARS = 4;
 
 export const stepsPerBar = (timeSig: string) => (readTimeSig(timeSig).sixteenths * STEPS_PER_QUARTER) / 4;
@@ -41,7 +44,7 @@ export interface PatternHit {
   /** From the loop's first downbeat. Swing is in the steps already. */
   readonly step: number;
   readonly voice: Voice;
-  /** MIDI's, 1 to 127. A kick or snare under 45 is a ghost note. */
+  /** MIDI's, 1 to 127. */
   readonly velocity: number;
 }
 
@@ -58,4 +61,11 @@ export interface PatternPart {
   readonly hatsPerQuarter: number;
   /** In order of time. */
   readonly hits: readonly PatternHit[];
+}
+
+/** The bare bones of a part: the steps of each line's firm hits, each once and in any order. */
+export interface PartStrokes extends Omit<PatternPart, 'hits'> {
+  readonly kick: readonly number[];
+  readonly snare: readonly number[];
+  readonly time: readonly number[];
 }
