@@ -4,9 +4,9 @@ import type { Page } from '@playwright/test';
 import { keyField, openWithKey, test } from './support/ai';
 import { button, expect, openApp, openTab, pickWith, radio, shown, shownText } from './support/app';
 import { chooseBackupFolder, holdDecoder, setFolderPresent, setStorage } from './support/device';
-import { anAiResult, anAnalysis } from '../test/support/analyses';
 import { rawFile, songFile } from '../test/support/audio-files';
 import { cardFiles, textBytes, writeCard } from '../test/support/card';
+import { anAiResult, aSong } from '../test/support/songs';
 
 // Tall, so that a list draws all its rows and axe sees the colours of each.
 test.use({ viewport: { width: 390, height: 1800 } });
@@ -32,19 +32,18 @@ async function expectAccessibleDialog(page: Page, state: string) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-const doubted = anAnalysis({
+const doubted = aSong({
   title: 'Opener',
   bpmConfidence: 40,
   tempoDrift: { minBpm: 112, maxBpm: 127 },
   correction: { feel: 'swing' },
-  aiStatus: 'done',
   aiResult: anAiResult(),
 });
 
 test('Songs passes axe', async ({ page }) => {
   await openApp(page);
   await expectAccessible(page, 'empty');
-  await openApp(page, [doubted, anAnalysis({ title: 'Dropped' }), anAnalysis({ bpm: 0 })]);
+  await openApp(page, [doubted, aSong({ title: 'Dropped' }), aSong({ bpm: 0 })]);
   await button(page, 'Delete “Dropped”').press('Enter');
   await expect(button(page, 'Undo')).toBeVisible();
   await expectAccessible(page, 'songs, a damaged one and an undo');

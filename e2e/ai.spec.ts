@@ -13,11 +13,11 @@ import {
 import { storedSongs } from './support/device';
 import { wholeRanking } from './support/ranking';
 import { VALID_KEY } from '../test/support/ai-stand-in';
-import { anAiResult, anAnalysis } from '../test/support/analyses';
 import { songFile } from '../test/support/audio-files';
+import { anAiResult, aSong } from '../test/support/songs';
 
-const song = anAnalysis();
-const advised = anAnalysis({ aiStatus: 'done', aiResult: anAiResult({ genre: 'Sea shanty' }) });
+const song = aSong();
+const advised = aSong({ aiResult: anAiResult({ genre: 'Sea shanty' }) });
 
 test('acceptance 5: without a key the AI button links to Settings, and no network call is made', async ({
   page,
@@ -58,7 +58,7 @@ test('acceptance 6: a valid key gives the genre, a new ranking and tips, and the
   const rows = shown(page, 'ai-pattern-row');
   await expect(rows.getByTestId('pattern-name')).toHaveText(local.map(({ name }) => name).reverse());
   await expect(rows.getByTestId('midi-badge')).toHaveText(local.map(({ badge }) => badge).reverse());
-  expect(await storedSongs(page)).toMatchObject([{ aiStatus: 'done' }]);
+  expect(await storedSongs(page)).toMatchObject([{ aiResult: { genre: 'Heartland rock' }, aiFailure: null }]);
 
   expect(ai.requests).toHaveLength(1);
   const sent = JSON.parse(ai.requests[0].body.messages[0].content);

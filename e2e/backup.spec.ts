@@ -14,13 +14,13 @@ import {
 } from './support/app';
 import { backedUpTitles, backupFiles, chooseBackupFolder, setFolderPresent } from './support/device';
 import { VALID_KEY } from '../test/support/ai-stand-in';
-import { anAnalysis } from '../test/support/analyses';
 import { rawFile, songFile } from '../test/support/audio-files';
-import { backupText } from '../test/support/backups';
 import { storedEntries } from '../test/support/browser-storage';
 import { cardFiles, writeCard } from '../test/support/card';
+import { backupText } from '../test/support/records';
+import { aSong } from '../test/support/songs';
 
-const opener = anAnalysis({ title: 'Opener' });
+const opener = aSong({ title: 'Opener' });
 const restoreFile = (page, text: string) =>
   pickWith(page, 'Restore from a file', rawFile('backup.json', text));
 
@@ -90,7 +90,7 @@ test('nothing is written while the backup is off, and a purged song leaves the n
   page,
 }) => {
   await page.clock.install();
-  await openApp(page, [opener, anAnalysis({ title: 'Dropped' })]);
+  await openApp(page, [opener, aSong({ title: 'Dropped' })]);
   await chooseBackupFolder(page);
   const toggle = page.getByRole('switch', { name: 'Automatic backup' });
   await toggle.click();
@@ -108,14 +108,14 @@ test('nothing is written while the backup is off, and a purged song leaves the n
 });
 
 test('a restore from a file adds songs, and keeps the newer of two copies', async ({ page }) => {
-  const encore = anAnalysis({ title: 'Encore' });
+  const encore = aSong({ title: 'Encore' });
   await openApp(page, [opener, encore], '/settings');
   await restoreFile(
     page,
     backupText([
       { ...opener, title: 'Opener, older', updatedAt: '2026-01-01T00:00:00.000Z' },
       { ...encore, title: 'Encore, newer', updatedAt: '2026-06-01T00:00:00.000Z' },
-      anAnalysis({ title: 'Added' }),
+      aSong({ title: 'Added' }),
     ]),
   );
   await expect(shownText(page, 'Songs added: 1. Updated: 1.')).toBeVisible();
@@ -132,7 +132,7 @@ test('a backup that is missing, damaged, foreign or newer is named and changes n
 
   await button(page, 'Restore from backup').click();
   await expectRefusal('Choose the backup folder first.');
-  const good = backupText([anAnalysis({ id: '6f1d1c1e-8a52-4c0b-9d5e-3b1f6f0c7a11' })]);
+  const good = backupText([aSong({ id: '6f1d1c1e-8a52-4c0b-9d5e-3b1f6f0c7a11' })]);
   for (const [text, message] of [
     [good.slice(0, -40), 'The backup file is damaged.'],
     ['{"app":"setlists","songs":[]}', 'This file is not a backup of this app.'],

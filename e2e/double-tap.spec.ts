@@ -4,11 +4,11 @@ import { keyField, test } from './support/ai';
 import { button, expect, openApp, openSong, openTab, radio, shown, shownText, songRow } from './support/app';
 import { storedSongs } from './support/device';
 import { VALID_KEY } from '../test/support/ai-stand-in';
-import { anAnalysis, manyAnalyses } from '../test/support/analyses';
 import { rawFile } from '../test/support/audio-files';
-import { backupText } from '../test/support/backups';
 import { storedEntries } from '../test/support/browser-storage';
 import { cardFiles, writeCard } from '../test/support/card';
+import { backupText } from '../test/support/records';
+import { aSong, manySongs } from '../test/support/songs';
 
 /** At a finger's pace, so that the second tap meets whatever the first one brought up. */
 async function tapTwice(control: Locator, position?: { x: number; y: number }) {
@@ -20,7 +20,7 @@ async function tapTwice(control: Locator, position?: { x: number; y: number }) {
 }
 
 test('a song opens as it was, whichever control of its Result comes under the finger', async ({ page }) => {
-  const songs = manyAnalyses(4);
+  const songs = manySongs(4);
   await openApp(page, songs);
   for (const { title } of songs) {
     await tapTwice(songRow(page, title), { x: 320, y: 30 });
@@ -31,7 +31,7 @@ test('a song opens as it was, whichever control of its Result comes under the fi
 });
 
 test('each button of Result acts once', async ({ page }) => {
-  const song = anAnalysis({ bpm: 240, grooveConfidence: 40 });
+  const song = aSong({ bpm: 240, grooveConfidence: 40 });
   await openSong(page, song);
   await tapTwice(button(page, 'Half tempo'));
   await expect(shown(page, 'bpm')).toHaveText('120.0');
@@ -57,7 +57,7 @@ test('each button of Result acts once', async ({ page }) => {
 });
 
 test('Delete and Undo act once', async ({ page }) => {
-  const songs = manyAnalyses(8);
+  const songs = manySongs(8);
   await openApp(page, songs);
   await songRow(page, songs[7].title).click();
   await tapTwice(button(page, 'Delete song'));
@@ -82,7 +82,7 @@ test('each button of Settings acts once, and the AI is billed once', async ({ pa
   page.on('filechooser', (chooser) => choosers.push(chooser));
   await tapTwice(button(page, 'Restore from a file'));
   await expect.poll(() => choosers.length).toBe(1);
-  await choosers[0].setFiles(rawFile('backup.json', backupText([anAnalysis({ title: 'Opener' })])));
+  await choosers[0].setFiles(rawFile('backup.json', backupText([aSong({ title: 'Opener' })])));
   await expect(shownText(page, 'Songs added: 1.')).toBeVisible();
   await tapTwice(page.getByRole('link', { name: 'About' }));
   await button(page, 'Back').click();

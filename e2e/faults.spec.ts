@@ -19,13 +19,13 @@ import {
   storedSongs,
   writeBegun,
 } from './support/device';
-import { anAnalysis, manyAnalyses } from '../test/support/analyses';
 import { rawFile, songFile } from '../test/support/audio-files';
-import { backupText } from '../test/support/backups';
 import { storedEntries } from '../test/support/browser-storage';
 import { cardFiles, writeCard } from '../test/support/card';
+import { backupText } from '../test/support/records';
+import { aSong, manySongs } from '../test/support/songs';
 
-const opener = anAnalysis({ title: 'Opener' });
+const opener = aSong({ title: 'Opener' });
 
 test.describe('the app is stopped', () => {
   for (const [when, hold, reached] of [
@@ -50,7 +50,7 @@ test.describe('the app is stopped', () => {
   }
 
   test('during an undo window: that song goes, and no other', async ({ page }) => {
-    await openApp(page, [opener, anAnalysis({ title: 'Dropped' })]);
+    await openApp(page, [opener, aSong({ title: 'Dropped' })]);
     await button(page, 'Delete “Dropped”').press('Enter');
     await expect(button(page, 'Undo')).toBeVisible();
     await page.reload();
@@ -138,7 +138,7 @@ test.describe('storage is full', () => {
     await openTab(page, 'Settings');
     await radio(page, 'Deutsch').click();
     await expectToast();
-    await pickWith(page, 'Restore from a file', rawFile('backup.json', backupText([anAnalysis()])));
+    await pickWith(page, 'Restore from a file', rawFile('backup.json', backupText([aSong()])));
     await expect(shownText(page, 'Could not save the restored songs')).toBeVisible();
 
     await openTab(page, 'Songs');
@@ -162,7 +162,7 @@ test.describe('storage is full', () => {
 });
 
 test('typing fast in the search while the list scrolls breaks nothing on a slow device', async ({ page }) => {
-  await openApp(page, manyAnalyses(200));
+  await openApp(page, manySongs(200));
   const browser = await page.context().newCDPSession(page);
   await browser.send('Emulation.setCPUThrottlingRate', { rate: 3 });
   await page.getByRole('searchbox').evaluate(async (field) => {

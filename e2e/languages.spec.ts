@@ -1,8 +1,8 @@
 import { expect, openApp, openTab, radio, shown, shownText, songRow, test } from './support/app';
-import { anAiResult, anAnalysis } from '../test/support/analyses';
+import { anAiResult, aSong } from '../test/support/songs';
 
 test('the chosen language applies at once, to numbers too, and is kept', async ({ page }) => {
-  await openApp(page, [anAnalysis({ title: 'Opener' })], '/settings');
+  await openApp(page, [aSong({ title: 'Opener' })], '/settings');
   await radio(page, 'Deutsch').click();
   await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
   await openTab(page, 'Songs');
@@ -24,12 +24,11 @@ for (const [locale, heading] of [
     test.use({ locale, viewport: { width: 320, height: 568 } });
 
     test('gets its language or English, and no text leaves the screen', async ({ page }) => {
-      const song = anAnalysis({
+      const song = aSong({
         title: 'Donaudampfschifffahrtsgesellschaftskapitän'.repeat(2),
         groove: 'sixteenth',
         meterConfidence: 40,
         grooveConfidence: 40,
-        aiStatus: 'done',
         aiResult: anAiResult(),
       });
       await openApp(page, [song]);

@@ -13,9 +13,9 @@ import {
   test,
 } from './support/app';
 import { drawnRows, expectWholeCatalog } from './support/ranking';
-import { anAnalysis } from '../test/support/analyses';
 import { songFile } from '../test/support/audio-files';
 import { cardFiles, cardOfSize, textBytes, writeCard } from '../test/support/card';
+import { aSong } from '../test/support/songs';
 
 const QUESTION = 'Is Rock folder 19 on your pedal?';
 const BUNDLED = '236 patterns · 26 folders';
@@ -33,7 +33,7 @@ async function setNumber(page, text: string) {
 }
 
 test('the Rock question is asked once', async ({ page }) => {
-  await openSong(page, anAnalysis());
+  await openSong(page, aSong());
   await expect(shownText(page, QUESTION)).toBeVisible();
   await button(page, 'Yes').click();
   await expect(shownText(page, QUESTION)).toHaveCount(0);
@@ -43,7 +43,7 @@ test('the Rock question is asked once', async ({ page }) => {
 });
 
 test('answering No takes the pedal’s number and moves the addresses', async ({ page }) => {
-  await openSong(page, anAnalysis());
+  await openSong(page, aSong());
   await button(page, 'No').click();
   await setNumber(page, '22');
   await rockOneBadge(page).toBe('MSB 0 · LSB 21 · PC 0');
@@ -53,7 +53,7 @@ test('answering No takes the pedal’s number and moves the addresses', async ({
 test('a folder number is checked, shifts the folders after it, reaches saved songs and can be reset', async ({
   page,
 }) => {
-  await openApp(page, [anAnalysis({ title: 'Opener' })], '/pedal');
+  await openApp(page, [aSong({ title: 'Opener' })], '/pedal');
   await folderRow(page, 'Blues').click();
   for (const wrong of ['', '0', '2.5', 'two', '10000']) {
     await setNumber(page, wrong);
@@ -90,7 +90,7 @@ test('acceptance 3, to the letter: with a 267-song card, "Show all 267" lists 26
 test('a card gives saved songs its addresses, outlasts a restart, and can be left again', async ({
   page,
 }) => {
-  const song = anAnalysis();
+  const song = aSong();
   await openApp(page, [song], '/pedal');
   await importCard(page, cardOfSize(240));
   await expect(shownText(page, 'Card imported')).toBeVisible();
@@ -108,7 +108,7 @@ test('a card gives saved songs its addresses, outlasts a restart, and can be lef
 });
 
 test('a song file that cannot be read is counted, and keeps its name and address', async ({ page }) => {
-  await openApp(page, [anAnalysis({ title: 'Opener' })], '/pedal');
+  await openApp(page, [aSong({ title: 'Opener' })], '/pedal');
   await importCard(
     page,
     cardFiles([{ name: 'Set', songs: [{ name: 'Good' }, { name: 'Broken', bytes: textBytes('junk') }] }]),

@@ -13,11 +13,11 @@ import {
 } from './support/app';
 import { drawnRows, expectWholeCatalog, topRow } from './support/ranking';
 import { bundledCatalog } from '../src/core/catalog/catalog';
-import { anAnalysis, ROCK_RHYTHM } from '../test/support/analyses';
 import { songFile } from '../test/support/audio-files';
+import { aSong, ROCK_RHYTHM } from '../test/support/songs';
 
 const slowSixEight = () =>
-  anAnalysis({
+  aSong({
     bpm: 63,
     beatUnit: 'dottedQuarter',
     meter: 'ternary',
@@ -39,7 +39,7 @@ test('acceptance 3: "Show all" lists the whole bundled catalog by falling score'
 test('half and double change the tempo and the ranking, are saved, and can be taken back', async ({
   page,
 }) => {
-  await openSong(page, anAnalysis());
+  await openSong(page, aSong());
   await expect.poll(() => topRow(page)).toMatchObject({ pedalTempo: 'Pedal 120 BPM' });
   const detected = await topRow(page);
 
@@ -64,7 +64,7 @@ for (const [choice, fact, value, reason] of [
   ['Swing', 'feel', 'Swing · 8ths', /swung 8ths/],
 ] as const) {
   test(`one tap on ${choice} corrects the ${fact}, and the ranking follows`, async ({ page }) => {
-    await openSong(page, anAnalysis());
+    await openSong(page, aSong());
     await radio(page, choice).click();
     await expect(shown(page, fact)).toHaveText(value);
     await expect(radio(page, choice)).toBeChecked();
@@ -75,7 +75,7 @@ for (const [choice, fact, value, reason] of [
 }
 
 test('tapping sets the tempo', async ({ page }) => {
-  await openSong(page, anAnalysis());
+  await openSong(page, aSong());
   await button(page, 'Tap tempo').scrollIntoViewIfNeeded();
   const { x, y } = await button(page, 'Tap tempo').boundingBox();
   // The taps carry their own times, so a busy machine does not change the tempo.
@@ -99,7 +99,7 @@ test('tapping sets the tempo', async ({ page }) => {
 test('a low confidence offers the likely alternative, and a moving tempo is named', async ({ page }) => {
   await openSong(
     page,
-    anAnalysis({ bpm: 144, bpmConfidence: 45, alternativeBpm: 72, tempoDrift: { minBpm: 140, maxBpm: 148 } }),
+    aSong({ bpm: 144, bpmConfidence: 45, alternativeBpm: 72, tempoDrift: { minBpm: 140, maxBpm: 148 } }),
   );
   await expect(shownText(page, '45% sure')).toBeVisible();
   await expect(shownText(page, 'The tempo moves from 140 to 148 BPM')).toBeVisible();
@@ -109,7 +109,7 @@ test('a low confidence offers the likely alternative, and a moving tempo is name
 });
 
 test('a style chip narrows the list to its folder', async ({ page }) => {
-  await openSong(page, anAnalysis());
+  await openSong(page, aSong());
   const folders = async () => [...new Set((await drawnRows(page)).map(({ folder }) => folder))];
   await radio(page, 'Blues').click();
   await expect.poll(folders).toEqual(['Blues']);
@@ -144,7 +144,7 @@ test('Pattern gives the address, the pedal’s own count of a 6/8 tempo and the 
 });
 
 test('a link to a pattern that the catalog lacks says so', async ({ page }) => {
-  const song = anAnalysis();
+  const song = aSong();
   await openApp(page, [song], `/song/${song.id}/polka--polka-9`);
   await expect(page.getByRole('heading', { name: 'Pattern not found' })).toBeVisible();
 });

@@ -11,12 +11,12 @@ import {
   test,
   textsFromTop,
 } from './support/app';
-import { anAnalysis } from '../test/support/analyses';
 import { songFile } from '../test/support/audio-files';
+import { aSong } from '../test/support/songs';
 
 const threeSongs = () =>
   ['Amber', 'Été indien', 'Zug'].map((title, day) =>
-    anAnalysis({ title, createdAt: `2026-03-0${day + 1}T12:00:00.000Z` }),
+    aSong({ title, createdAt: `2026-03-0${day + 1}T12:00:00.000Z` }),
   );
 const titles = (page) => expect.poll(() => textsFromTop(page, 'song-title'));
 const undoFor = (page, title: string) => button(page.getByRole('alert').filter({ hasText: title }), 'Undo');
@@ -102,7 +102,7 @@ test('Result deletes only after a confirmation', async ({ page }) => {
 });
 
 test('a title is checked as it is typed, and saved on Enter or on leaving', async ({ page }) => {
-  await openApp(page, [anAnalysis({ title: 'Track 01' })]);
+  await openApp(page, [aSong({ title: 'Track 01' })]);
   await songRow(page, 'Track 01').click();
   const title = page.getByLabel('Song title');
   await title.fill('  ');

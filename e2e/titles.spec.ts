@@ -5,9 +5,9 @@ import { button, expect, openApp, pickWith, shown, shownText } from './support/a
 import { backedUpTitles, chooseBackupFolder } from './support/device';
 import { patternKey } from '../src/core/catalog/pattern-id';
 import { message } from '../test/support/ai-stand-in';
-import { anAnalysis } from '../test/support/analyses';
 import { songFile } from '../test/support/audio-files';
 import { cardFiles, writeCard } from '../test/support/card';
+import { aSong } from '../test/support/songs';
 
 const MARKUP = `<img src=x><b>"It's"</b> &amp; $& {{title}} $t(common.back) %s \\n 🎸👩‍🎤`;
 
@@ -47,7 +47,7 @@ for (const [kind, name, title] of [
 }
 
 test('names from a card and the AI’s words stay text', async ({ page, ai }) => {
-  await openApp(page, [anAnalysis({ title: 'Opener' })], '/pedal');
+  await openApp(page, [aSong({ title: 'Opener' })], '/pedal');
   const folder = '<b>Été/2026?#';
   const card = cardFiles([{ name: folder, songs: [{ name: MARKUP }] }]);
   await pickWith(page, 'Import my card', writeCard(card, test.info().outputPath('card')));

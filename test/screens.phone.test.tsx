@@ -6,11 +6,11 @@ import { decodeAudioData } from 'react-native-audio-api';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
-import { anAiResult, anAnalysis } from './support/analyses';
 import { rawFile, songFile } from './support/audio-files';
-import { backupText, fileWith } from './support/backups';
+import { fileWith } from './support/backups';
 import { cardFiles, writeCard } from './support/card';
 import { phone, tempFolder } from './support/phone/device';
+import { backupText, songIn } from './support/records';
 import {
   control,
   emitFromPhone,
@@ -21,15 +21,16 @@ import {
   tap,
   textsOf,
 } from './support/screens';
+import { anAiResult, aSong } from './support/songs';
 import { synthesizeSong } from '../bench/synth/song';
 import { bundledCatalog } from '../src/core/catalog/catalog';
 import { applyCorrection } from '../src/core/music/apply-correction';
 import { rankPatterns } from '../src/core/ranking/rank-patterns';
 
 const onAndroid = process.env.EXPO_OS === 'android';
-const opener = anAnalysis({ title: 'Opener', createdAt: '2026-03-02T12:00:00.000Z' });
-const encore = anAnalysis({ title: 'Été', aiStatus: 'done', aiResult: anAiResult() });
-const stored = ({ id }) => JSON.parse(phone.storage.get(`analysis:${id}`));
+const opener = aSong({ title: 'Opener', createdAt: '2026-03-02T12:00:00.000Z' });
+const encore = aSong({ title: 'Été', aiResult: anAiResult() });
+const stored = ({ id }) => songIn(phone.storage.get(`analysis:${id}`));
 const storedSongCount = () => [...phone.storage.keys()].filter((key) => key.startsWith('analysis:')).length;
 const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 
@@ -67,7 +68,7 @@ describe('Songs', () => {
 
     fireEvent(control('Été'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
     await pass(5100);
-    expect([textsOf('song-title'), stored(encore).purged]).toEqual([['Opener'], true]);
+    expect([textsOf('song-title'), stored(encore)]).toEqual([['Opener'], null]);
   });
 });
 

@@ -3,18 +3,29 @@ import { join } from 'node:path';
 import backup from './fixtures/format-1/backup.json';
 import storedEntries from './fixtures/format-1/storage.json';
 import { startApp, useFakeClock } from './support/app';
+import { fileWith } from './support/backups';
 import { patternWithId } from './support/patterns';
-import { newPhone } from './support/phone/device';
+import { newPhone, phone } from './support/phone/device';
 import { bundledCatalog } from '../src/core/catalog/catalog';
-import { applyCorrection } from '../src/core/music/apply-correction';
 import { rankPatterns } from '../src/core/ranking/rank-patterns';
+import { currentRhythm } from '../src/data/songs/song-rhythm';
 
 // The first release wrote these fixtures. Never change them: a new format adds a folder of its own.
 
 function expectFormatOneWhole(app) {
-  const songs = [...app.historyStore.get().analyses.values()];
+  const songs = [...app.songStore.get().items.values()];
   expect(app.titles()).toEqual(['Cœur d’été 🎸 "live"', 'Harbour Lights', 'Slow Train']);
-  expect(songs).toMatchObject(backup.analyses.map(({ format: _version, ...fields }) => fields));
+  for (const stored of backup.analyses) {
+    const { id, source, analysis, title, createdAt, correction, aiResult, aiFailure } = app.song(stored.id);
+    const { askedAbout: _asked, ...advice } = aiResult ?? {};
+    expect({
+      ...{ format: 1, id, title, createdAt, updatedAt: stored.updatedAt, correction, deleted: false },
+      ...{ sourceFileName: source.fileName, durationSec: source.durationSec, ...analysis.rhythm },
+      aiStatus: app.aiStatusOf(app.song(id)),
+      aiResult: aiResult && { ...advice, errorCode: aiFailure?.problem ?? null },
+    }).toEqual(stored);
+    expect([analysis.engineVersion, app.isAdviceOutdated(app.song(id))]).toEqual([1, false]);
+  }
   expect(app.settingsStore.get()).toMatchObject({
     language: 'fr',
     aiModel: 'claude-haiku-5-5',
@@ -23,7 +34,7 @@ function expectFormatOneWhole(app) {
     rockConfirmed: true,
   });
   for (const song of songs) {
-    expect(rankPatterns(applyCorrection(song, song.correction), bundledCatalog)[0].score).toBeGreaterThan(50);
+    expect(rankPatterns(currentRhythm(song), bundledCatalog)[0].score).toBeGreaterThan(50);
     for (const { patternId } of song.aiResult?.ranking ?? []) {
       expect(patternWithId(bundledCatalog, patternId)).toBeDefined();
     }
@@ -38,10 +49,7 @@ test('a history of format 1 opens whole', async () => {
   newPhone({ storage: new Map(Object.entries(storedEntries)) });
   const app = await startApp();
   expectFormatOneWhole(app);
-  expect(app.historyStore.get()).toMatchObject({
-    damagedIds: new Set(),
-    purgedIds: new Set(backup.purgedIds),
-  });
+  expect(app.songStore.get()).toMatchObject({ damagedIds: new Set() });
   expect(app.settingsStore.get().lastBackupAt).toMatch(/^2026-03-05T20:00/);
 });
 
@@ -53,6 +61,35 @@ test('a backup of format 1 restores whole', async () => {
     updated: 0,
     skipped: null,
   });
+  expectFormatOneWhole(await startApp());
+});
+
+test('a full disk at the first start, or at the first edit, loses nothing of format 1', async () => {
+  newPhone({ storage: new Map(Object.entries(storedEntries)), storageFull: true });
+  const app = await startApp();
+  expect((await app.editSong(backup.analyses[2].id, { notes: 'Capo 2' })).ok).toBe(false);
+  expect(Object.fromEntries(phone.storage)).toEqual(storedEntries);
+  phone.storageFull = false;
+  await app.editSong(backup.analyses[2].id, { notes: 'Capo 2' });
+  expectFormatOneWhole(await startApp());
+});
+
+test('a song that format 1 left in its undo window is purged', async () => {
+  const key = `analysis:${backup.analyses[0].id}`;
+  newPhone({ storage: new Map([[key, JSON.stringify({ ...backup.analyses[0], deleted: true })]]) });
+  expect([(await startApp()).titles(), phone.storage.get(key)]).toEqual([
+    [],
+    expect.not.stringContaining('Harbour'),
+  ]);
+});
+
+test('a backup of format 1 whose times carry a UTC offset restores whole', async () => {
+  newPhone({
+    nextPickedFile: {
+      path: fileWith(JSON.stringify(backup).replace(/T19:(\d\d:\d\d)\.000Z/g, 'T21:$1+02:00')),
+    },
+  });
+  await (await startApp()).restoreFromFile();
   expectFormatOneWhole(await startApp());
 });
 

@@ -1,6 +1,6 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
-import type { Analysis } from '../../src/data/songs/song';
+import type { Song } from '../../src/data/songs/song';
 import { seedHistory } from '../../test/support/browser-storage';
 
 export { expect };
@@ -26,7 +26,7 @@ export const shownText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 
 /** Opens the app at `path`, with these songs already saved. */
-export async function openApp(page: Page, songs: readonly Analysis[] = [], path = '/') {
+export async function openApp(page: Page, songs: readonly Song[] = [], path = '/') {
   if (songs.length > 0) {
     await page.goto('/metadata.json');
     await seedHistory(page, songs);
@@ -35,7 +35,7 @@ export async function openApp(page: Page, songs: readonly Analysis[] = [], path 
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
 }
 
-export const openSong = (page: Page, song: Analysis) => openApp(page, [song], `/song/${song.id}`);
+export const openSong = (page: Page, song: Song) => openApp(page, [song], `/song/${song.id}`);
 
 /** Presses a button that opens the browser's file or folder picker, and picks `path` there. */
 export async function pickWith(page: Page, buttonName: string, path: string) {

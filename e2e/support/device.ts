@@ -2,13 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { button, expect, openTab, shownText } from './app';
 import { storedEntries } from '../../test/support/browser-storage';
+import { titlesOf, songIn } from '../../test/support/records';
 
 export const FOLDER = 'Gigs';
 
 export const storedSongs = async (page: Page) =>
   Object.entries(await storedEntries(page))
     .filter(([key]) => key.startsWith('analysis:'))
-    .map(([, text]) => JSON.parse(text));
+    .map(([, text]) => songIn(text));
 
 /** Playwright cannot answer the folder picker, so a private directory of the browser is the one picked. */
 export async function chooseBackupFolder(page: Page, files: Record<string, string> = {}) {
@@ -47,13 +48,7 @@ export const backupFiles = (page: Page): Promise<Record<string, string>> =>
 /** For each file in the folder, its songs' titles, or null where it is not whole. */
 export const backedUpTitles = (page: Page) =>
   expect.poll(async () =>
-    Object.values(await backupFiles(page)).map((text) =>
-      text.endsWith('}')
-        ? JSON.parse(text)
-            .analyses.map(({ title }) => title)
-            .sort()
-        : null,
-    ),
+    Object.values(await backupFiles(page)).map((text) => (text.endsWith('}') ? titlesOf(text) : null)),
   );
 
 export const setFolderPresent = (page: Page, present: boolean) =>

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Store } from '@/lib/store';
+import type { ReadableStore } from '@/lib/store';
 
-export function useStore<State>(store: Pick<Store<State>, 'get' | 'subscribe'>): State {
+export function useStore<State>(store: ReadableStore<State>): State {
   return useSyncExternalStore(store.subscribe, store.get);
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { KeyValueStorage, StoredEntry } from './key-value-storage';
-import { succeeds } from './promises';
+import { tryWrite } from './write-result';
 
 export const storage: KeyValueStorage = {
   async read(prefix) {
@@ -9,5 +9,5 @@ export const storage: KeyValueStorage = {
     const entries = await AsyncStorage.multiGet(keys);
     return entries.map(([key, text]): StoredEntry => [key, text ?? '']);
   },
-  write: (entries) => succeeds(() => AsyncStorage.multiSet(entries)),
+  write: (entries) => tryWrite(() => AsyncStorage.multiSet(entries)),
 };

@@ -1,10 +1,20 @@
-import { entries, setMany } from 'idb-keyval';
+import { createStore, promisifyRequest, setMany } from 'idb-keyval';
 
-import type { KeyValueStorage } from './key-value-storage';
-import { succeeds } from './promises';
+import type { KeyValueStorage, StoredEntry } from './key-value-storage';
+import { tryWrite } from './write-result';
+
+const database = createStore('keyval-store', 'keyval');
 
 // AsyncStorage is localStorage here, whose 5 million characters are too few for a long history.
 export const storage: KeyValueStorage = {
-  read: async (prefix) => (await entries<string, string>()).filter(([key]) => key.startsWith(prefix)),
-  write: (written) => succeeds(() => setMany(written)),
+  read: (prefix) =>
+    database('readonly', async (store) => {
+      const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+      const [keys, texts] = await Promise.all([
+        promisifyRequest(store.getAllKeys(range)),
+        promisifyRequest<string[]>(store.getAll(range)),
+      ]);
+      return keys.map((key, index): StoredEntry => [String(key), texts[index]]);
+    }),
+  write: (written) => tryWrite(() => setMany(written, database)),
 };

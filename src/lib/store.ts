@@ -19,3 +19,19 @@ export function createStore<State>(initial: State): Store<State> {
     },
   };
 }
+
+export type ReadableStore<State> = Pick<Store<State>, 'get' | 'subscribe'>;
+
+/** Follows its sources, and tells its listeners only when `derive` gives something else. */
+export function deriveStore<State>(
+  sources: readonly ReadableStore<unknown>[],
+  derive: () => State,
+): ReadableStore<State> {
+  const store = createStore(derive());
+  const refresh = () => {
+    const state = derive();
+    if (state !== store.get()) store.set(state);
+  };
+  sources.forEach((source) => source.subscribe(refresh));
+  return store;
+}

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
-/** The version of stored records, stored settings and backup files. */
-export const FORMAT = 1;
-
-export const formatSchema = z.literal(FORMAT);
-
-/** Always `toISOString`'s form, so that times compare as text. */
-export const timeSchema = z.iso.datetime({ precision: 3 });
+/** Read with any offset and precision, and given in `toISOString`'s form, so that times compare as text. */
+export const timeSchema = z.iso
+  .datetime({ offset: true })
+  .transform((time) => (time.length === 24 && time.endsWith('Z') ? time : new Date(time).toISOString()));
 
 /** Now, or just after `previous` if the clock is behind it: an edit must win a merge with what it edited. */
 export function timeAfter(previous: string | undefined): string {
@@ -21,3 +18,5 @@ export function parseJson(text: string): unknown {
     return undefined;
   }
 }
+
+export const sameJson = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);

@@ -85,7 +85,7 @@ function Failure({ run }: { run: Extract<AnalysisRun, { problem: string }> }) {
         <PillButton
           look="primary"
           label={t('common.tryAgain')}
-          onPress={() => void saveAndOpen(run.unsaved)}
+          onPress={() => void saveAndOpen(run.unsaved, run.fileName)}
         />
       ) : (
         <AnalyzePill label={t('analyze.another')} />

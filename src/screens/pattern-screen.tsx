@@ -3,13 +3,14 @@ import { YStack } from 'tamagui';
 
 import { describeReasons } from '@/components/pattern/describe-reasons';
 import { patternSegment } from '@/components/pattern/pattern-segment';
-import { AddressCard, TempoCard } from '@/components/pattern/pedal-numbers';
+import { AddressPanel, TempoPanel } from '@/components/pattern/pedal-numbers';
 import { Copy, Heading } from '@/components/ui/copy';
 import { GroupHeading } from '@/components/ui/group';
 import { Page, PageScroll } from '@/components/ui/page';
 import { Panel } from '@/components/ui/panel';
 import { TopBar } from '@/components/ui/top-bar';
-import type { Analysis } from '@/data/songs/song';
+import { applyCorrection } from '@/core/music/apply-correction';
+import type { Song } from '@/data/songs/song';
 import { CardLost } from '@/features/pedal/card-lost';
 import { RockQuestion } from '@/features/pedal/rock-question';
 import { OverlayPicture } from '@/features/result/overlay-picture';
@@ -18,7 +19,7 @@ import { useRanking } from '@/features/result/use-ranking';
 
 import { MissingScreen } from './missing-screen';
 
-export function PatternScreen({ song, segment }: { song: Analysis; segment: string }) {
+export function PatternScreen({ song, segment }: { song: Song; segment: string }) {
   const { t } = useTranslation();
   const { rhythm, ranking } = useRanking(song);
   const index = ranking.findIndex(({ pattern }) => patternSegment(pattern.id) === segment);
@@ -40,9 +41,9 @@ export function PatternScreen({ song, segment }: { song: Analysis; segment: stri
             {pattern.folder}
           </Copy>
         </YStack>
-        <AddressCard address={pattern} />
+        <AddressPanel address={pattern} />
         <CardLost />
-        <TempoCard pedalBpm={pedalBpm} songBpm={rhythm.bpm} />
+        <TempoPanel pedalBpm={pedalBpm} songBpm={rhythm.bpm} />
         <RockQuestion />
         <GroupHeading>{t('pattern.why')}</GroupHeading>
         <Panel>
@@ -58,7 +59,12 @@ export function PatternScreen({ song, segment }: { song: Analysis; segment: stri
               {aiReason}
             </Copy>
           )}
-          {pattern.role !== 'unread' && <OverlayPicture rhythm={rhythm} pattern={pattern} />}
+          {pattern.role !== 'unread' && song.analysis && (
+            <OverlayPicture
+              rhythm={applyCorrection(song.analysis.rhythm, song.correction)}
+              pattern={pattern}
+            />
+          )}
         </Panel>
         {pattern.role !== 'unread' && <PatternFacts pattern={pattern} />}
       </PageScroll>

@@ -18,7 +18,7 @@ import { CardSection } from '@/features/pedal/card-section';
 import { FolderNumberDialog } from '@/features/pedal/folder-number-dialog';
 import { FolderRow } from '@/features/pedal/folder-row';
 import { useStore } from '@/hooks/use-store';
-import { failedWriteStore } from '@/lib/failed-write';
+import { watchWrite } from '@/lib/failed-write';
 
 export function PedalScreen() {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function PedalScreen() {
 
   const reset = async () => {
     setResetting(false);
-    failedWriteStore.set(!(await resetFolderNumbers()));
+    await watchWrite(resetFolderNumbers());
   };
 
   return (

@@ -14,7 +14,7 @@ import { TopBar } from '@/components/ui/top-bar';
 import { floatShadow, size, space } from '@/constants/theme';
 import { MAX_SECONDS } from '@/core/audio/limits';
 import type { RankItem } from '@/core/ranking/rank-patterns';
-import type { Analysis } from '@/data/songs/song';
+import type { Song } from '@/data/songs/song';
 import { AiSection } from '@/features/ai/ai-section';
 import { CardLost } from '@/features/pedal/card-lost';
 import { RockQuestion } from '@/features/pedal/rock-question';
@@ -27,9 +27,9 @@ import { minutesAndSeconds } from '@/lib/format';
 
 const SHOWN_FIRST = 10;
 
-export function ResultScreen({ song }: { song: Analysis }) {
+export function ResultScreen({ song }: { song: Song }) {
   const { t } = useTranslation();
-  const { rhythm, ranking } = useRanking(song);
+  const { ranking } = useRanking(song);
   const [folderId, setFolderId] = useState<string | null>(null);
   const [expanded, setExpanded] = useState(false);
   const list = useRef<FlashListRef<RankItem>>(null);
@@ -58,7 +58,7 @@ export function ResultScreen({ song }: { song: Analysis }) {
         ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={
           <YStack gap={space.sm}>
-            <RhythmPanel song={song} rhythm={rhythm} />
+            {song.analysis && <RhythmPanel song={song} detected={song.analysis.rhythm} />}
             <CardLost />
             <RockQuestion />
             <YStack paddingTop={space.sm}>
@@ -96,16 +96,18 @@ export function ResultScreen({ song }: { song: Analysis }) {
   );
 }
 
-function Source({ song }: { song: Analysis }) {
+function Source({ song }: { song: Song }) {
   const { t } = useTranslation();
+  if (song.source.kind !== 'file') return null;
+  const { fileName, durationSec } = song.source;
   return (
     <YStack>
       <Copy kind="note" tone="quiet" textAlign="center" numberOfLines={2}>
-        {song.sourceFileName} · {minutesAndSeconds(song.durationSec)}
+        {fileName} · {minutesAndSeconds(durationSec)}
       </Copy>
       <Copy kind="note" tone="quiet" textAlign="center">
         {t('result.analyzedOn', { date: new Date(song.createdAt) })}
-        {song.durationSec > MAX_SECONDS && ` · ${t('result.firstMinutes', { minutes: MAX_SECONDS / 60 })}`}
+        {durationSec > MAX_SECONDS && ` · ${t('result.firstMinutes', { minutes: MAX_SECONDS / 60 })}`}
       </Copy>
     </YStack>
   );

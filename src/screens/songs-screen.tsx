@@ -14,8 +14,8 @@ import { space } from '@/constants/theme';
 import { SORTS } from '@/data/settings/settings';
 import { changeSettings, settingsStore } from '@/data/settings/settings-store';
 import { useLanguage } from '@/data/settings/use-language';
-import type { Analysis } from '@/data/songs/song';
-import { historyStore } from '@/data/songs/song-store';
+import type { Song } from '@/data/songs/song';
+import { songStore } from '@/data/songs/song-store';
 import { BackupPaused } from '@/features/backup/backup-paused';
 import { filterByTitle, sortSongs } from '@/features/songs/song-list';
 import { SongRow } from '@/features/songs/song-row';
@@ -27,10 +27,10 @@ import { loadStores } from './start-up';
 
 export function SongsScreen() {
   const { t } = useTranslation();
-  const { analyses, unreadable } = useStore(historyStore);
+  const { items, unreadable } = useStore(songStore);
   const { sort } = useStore(settingsStore);
   const { language } = useLanguage();
-  const songs = useMemo(() => sortSongs(analyses.values(), sort, language), [analyses, sort, language]);
+  const songs = useMemo(() => sortSongs(items.values(), sort, language), [items, sort, language]);
 
   return (
     <Page>
@@ -59,7 +59,7 @@ function SongsHeading() {
   );
 }
 
-function SearchableSongs({ songs }: { songs: readonly Analysis[] }) {
+function SearchableSongs({ songs }: { songs: readonly Song[] }) {
   const { t } = useTranslation();
   const { sort } = useStore(settingsStore);
   const [query, setQuery] = useState('');

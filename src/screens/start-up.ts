@@ -1,12 +1,11 @@
 import { startBackups } from '@/data/backup/backup-scheduler';
-import { loadCard } from '@/data/pedal/card-store';
-import { loadSettings } from '@/data/settings/settings-store';
-import { loadHistory } from '@/data/songs/song-store';
+import { COLLECTIONS } from '@/data/backup/collections';
 import { readAiKey } from '@/features/ai/ai-key';
 import { discardLeftoverCopies } from '@/lib/cached-copies';
 
-/** Also the way to try again when the history was `unreadable`. */
-export const loadStores = () => Promise.all([loadHistory(), loadSettings(), loadCard(), readAiKey()]);
+/** Also the way to try again when the storage was `unreadable`. */
+export const loadStores = () =>
+  Promise.all([...COLLECTIONS.map((collection) => collection.load()), readAiKey()]);
 
 async function start(): Promise<void> {
   discardLeftoverCopies();

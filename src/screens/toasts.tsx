@@ -4,31 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { DOCK_ROOM } from '@/components/ui/dock';
 import { Floating } from '@/components/ui/floating';
 import { Toast } from '@/components/ui/toast';
-import { undoDelete } from '@/data/songs/deletion';
-import { historyStore } from '@/data/songs/song-store';
+import { songStore } from '@/data/songs/song-store';
 import { useStore } from '@/hooks/use-store';
 import { failedWriteStore, watchWrite } from '@/lib/failed-write';
 
 /** An undo for each song that is about to be purged, and word of a change that was not stored. */
 export function Toasts() {
   const { t } = useTranslation();
-  const { analyses } = useStore(historyStore);
+  const { discarded } = useStore(songStore);
   const writeFailed = useStore(failedWriteStore);
   const overTabs = useSegments()[0] === '(tabs)';
 
   return (
     <Floating above={overTabs ? DOCK_ROOM : 0}>
-      {[...analyses.values()]
-        .filter(({ deleted }) => deleted)
-        .map(({ id, title }) => (
-          <Toast
-            key={id}
-            lines={1}
-            message={t('songs.deleted', { title })}
-            actionLabel={t('songs.undo')}
-            onAction={() => void watchWrite(undoDelete(id))}
-          />
-        ))}
+      {[...discarded.values()].map(({ id, title }) => (
+        <Toast
+          key={id}
+          lines={1}
+          message={t('songs.deleted', { title })}
+          actionLabel={t('songs.undo')}
+          onAction={() => void watchWrite(songStore.undoDiscard(id))}
+        />
+      ))}
       {writeFailed && (
         <Toast
           icon="warning-outline"

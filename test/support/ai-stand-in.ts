@@ -45,6 +45,8 @@ const error = (status: number, type: string, more = {}): Answer => ({
   body: { type: 'error', request_id: 'req_1', error: { type, message: type, ...more } },
 });
 
+const refusal = (text: string) => error(400, 'invalid_request_error', { message: text });
+
 export const message = (reply: unknown, stopReason = 'end_turn'): Answer => ({
   status: 200,
   body: {
@@ -63,6 +65,10 @@ const FAULTS = {
   forbidden: error(403, 'permission_error'),
   noCredit: error(402, 'billing_error'),
   spendLimit: error(429, 'rate_limit_error', { details: { error_code: 'enforced_spend_limit_reached' } }),
+  lowBalance: refusal('Your credit balance is too low to access the Anthropic API.'),
+  usageLimit: refusal('You have reached your specified API usage limits.'),
+  noWorkspace: refusal('The anthropic-workspace-id header is required for this key.'),
+  badRequest: refusal('max_tokens: too large'),
   busy: error(429, 'rate_limit_error'),
   overloaded: error(529, 'overloaded_error'),
   serviceError: error(500, 'api_error'),

@@ -31,17 +31,19 @@ export async function startApp({ backupStores, aiUrl = 'no-stand-in:' }: Surroun
   const app = {
     ...jest.requireActual('../../src/screens/start-up'),
     ...jest.requireActual('../../src/data/songs/song-store'),
-    ...jest.requireActual('../../src/data/songs/deletion'),
     ...jest.requireActual('../../src/data/songs/new-song'),
     ...jest.requireActual('../../src/data/settings/settings-store'),
     ...jest.requireActual('../../src/features/ai/ai-key'),
     ...jest.requireActual('../../src/features/ai/ai-run'),
+    ...jest.requireActual('../../src/features/ai/ai-status'),
     ...jest.requireActual('../../src/data/backup/backup'),
     ...jest.requireActual('../../src/data/pedal/card-store'),
     ...jest.requireActual('../../src/data/pedal/catalog-store'),
     ...jest.requireActual('../../src/features/pedal/import-card'),
-    song: (id: string) => app.historyStore.get().analyses.get(id),
-    titles: () => [...app.historyStore.get().analyses.values()].map(({ title }) => title).sort(),
+    song: (id: string) => app.songStore.get().items.get(id),
+    saveWhole: ({ id, updatedAt: _, ...values }) => app.songStore.add(id, values),
+    editSong: (id: string, values) => app.songStore.edit(id, () => values),
+    titles: () => [...app.songStore.get().items.values()].map(({ title }) => title).sort(),
     paused: () => app.backupStatusStore.get().places.map(({ paused }) => paused),
     async changeAppState(state: string) {
       stateListeners.forEach((listener) => listener(state));

@@ -2,12 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { tempFolder } from './phone/device';
-import type { Analysis } from '../../src/data/songs/song';
 
 export const OLD_PHONES_FILE = 'beatbuddy-patterns-2026-03-02T10-00-00-000Z-0a1b2c3d.json';
-
-export const backupText = (analyses: readonly Analysis[], more = {}) =>
-  JSON.stringify({ app: 'beatbuddy-patterns', format: 1, settings: {}, purgedIds: [], analyses, ...more });
 
 export function fileWith(text: string): string {
   const path = join(tempFolder(), 'picked.json');

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { Analysis } from '../../src/data/songs/song';
+import { songEntry } from './records';
+import type { Song } from '../../src/data/songs/song';
 
 /** Stores `written` in the app's IndexedDB, and returns all that it then holds. */
-const visitStorage = (page: Page, written: [string, string][]) =>
+export const visitStorage = (page: Page, written: [string, string][]) =>
   page.evaluate(
     (entries) =>
       new Promise<Record<string, unknown>>((resolve, reject) => {
@@ -23,11 +24,8 @@ const visitStorage = (page: Page, written: [string, string][]) =>
   );
 
 /** The page must be on the app's origin. The app reads the songs at its next load. */
-export async function seedHistory(page: Page, analyses: readonly Analysis[]) {
-  await visitStorage(
-    page,
-    analyses.map((analysis) => [`analysis:${analysis.id}`, JSON.stringify(analysis)]),
-  );
+export async function seedHistory(page: Page, songs: readonly Song[]) {
+  await visitStorage(page, songs.map(songEntry));
 }
 
 export const storedEntries = (page: Page) => visitStorage(page, []);

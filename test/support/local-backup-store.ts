@@ -14,8 +14,3 @@ export const localBackupStore = (folder: string): BackupStore => ({
 
 export const textsIn = (folder: string) =>
   readdirSync(folder).map((name) => readFileSync(join(folder, name), 'utf8'));
-
-export const titlesOf = (backupText: string) =>
-  JSON.parse(backupText)
-    .analyses.map(({ title }) => title)
-    .sort();

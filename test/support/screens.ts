@@ -3,14 +3,13 @@ import { AppState, DeviceEventEmitter, StyleSheet } from 'react-native';
 import styleAttributes from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
 
 import { backUpNow } from '@/data/backup/backup-scheduler';
-import { forgetShelves } from '@/data/backup/open-places';
-import { DEFAULT_SETTINGS } from '@/data/settings/settings';
-import { changeSettings } from '@/data/settings/settings-store';
-import type { Analysis } from '@/data/songs/song';
+import { forgetPlaces } from '@/data/backup/open-places';
+import type { Song } from '@/data/songs/song';
 import { failedWriteStore } from '@/lib/failed-write';
 import { loadStores } from '@/screens/start-up';
 
 import { newPhone, phone } from './phone/device';
+import { songEntry } from './records';
 
 const ROUTES = './src/app';
 
@@ -34,14 +33,14 @@ export async function pass(ms: number) {
 }
 
 /** Opens the app at `path` on a new phone that holds these songs. */
-export async function openScreen(path: string, songs: readonly Analysis[] = []) {
+export async function openScreen(path: string, songs: readonly Song[] = []) {
   jest.mocked(AppState.addEventListener).mockClear();
   newPhone();
-  for (const song of songs) phone.storage.set(`analysis:${song.id}`, JSON.stringify(song));
+  for (const song of songs) phone.storage.set(...songEntry(song));
   // Loading the screens afresh for each test would take seconds, so their stores are refilled.
-  forgetShelves();
+  forgetPlaces();
   failedWriteStore.set(false);
-  await Promise.all([loadStores(), changeSettings(DEFAULT_SETTINGS)]);
+  await loadStores();
   await backUpNow();
   renderRouter(ROUTES, { initialUrl: path });
   await pass(100);

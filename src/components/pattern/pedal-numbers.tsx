@@ -11,7 +11,7 @@ import { Panel } from '../ui/panel';
 // As many of the largest figures as fit across a small phone.
 const MOST_STAGE_DIGITS = 5;
 
-export function AddressCard({ address }: { address: MidiAddress }) {
+export function AddressPanel({ address }: { address: MidiAddress }) {
   const { t } = useTranslation();
   const digits = `${address.msb}${address.lsb}${address.pc}`.length;
   return (
@@ -43,7 +43,7 @@ export function AddressCard({ address }: { address: MidiAddress }) {
   );
 }
 
-export function TempoCard({ pedalBpm, songBpm }: { pedalBpm: number; songBpm: number }) {
+export function TempoPanel({ pedalBpm, songBpm }: { pedalBpm: number; songBpm: number }) {
   const { t } = useTranslation();
   const { cc106, cc107 } = tempoControls(pedalBpm);
   return (

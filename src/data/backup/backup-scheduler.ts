@@ -1,15 +1,12 @@
 import { AppState } from 'react-native';
 
-import { cardStore } from '@/data/pedal/card-store';
-import { PORTABLE_SETTINGS } from '@/data/settings/settings';
 import { changeSettings, settingsStore } from '@/data/settings/settings-store';
-import { historyStore } from '@/data/songs/song-store';
 import { createQueue } from '@/lib/promises';
 import { createStore } from '@/lib/store';
 
 import type { BackupPlace } from './backup-store';
-import { deviceBackup } from './device-backup';
-import { openShelves } from './open-places';
+import { COLLECTIONS } from './collections';
+import { openPlaces } from './open-places';
 
 // Counted from the first change, so that steady changes cannot put a backup off.
 const DELAY_MS = 1500;
@@ -27,13 +24,13 @@ let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 async function writeEverywhere(): Promise<BackupStatus['places']> {
   const { backupEnabled, lastBackupAt } = settingsStore.get();
-  const shelves = await openShelves();
-  const device = deviceBackup();
-  const outcomes = await Promise.allSettled(shelves.map((shelf) => backupEnabled && shelf.save(device)));
+  const opened = await openPlaces();
+  const device = { collections: new Map(COLLECTIONS.map((held) => [held.name, held.recordsToBackUp()])) };
+  const outcomes = await Promise.allSettled(opened.map((place) => backupEnabled && place.save(device)));
   const times = outcomes.flatMap((outcome) => (outcome.status === 'fulfilled' && outcome.value) || []);
   const latest = times.sort().at(-1);
   if (latest && latest !== lastBackupAt) await changeSettings({ lastBackupAt: latest });
-  return shelves.map(({ store }, index) => ({
+  return opened.map(({ store }, index) => ({
     ...store.place,
     paused: outcomes[index].status === 'rejected',
   }));
@@ -57,24 +54,16 @@ function backUpSoon() {
   changeTimer ??= setTimeout(backUpNow, DELAY_MS);
 }
 
-/** Call once, after the history, the settings and the card are loaded. */
+/** Call once, after the collections are loaded. */
 export function startBackups() {
-  let seen = settingsStore.get();
-  settingsStore.subscribe(() => {
-    const settings = settingsStore.get();
-    const watched = [...PORTABLE_SETTINGS, 'backupEnabled' as const];
-    if (watched.some((name) => settings[name] !== seen[name])) backUpSoon();
-    seen = settings;
-  });
-  historyStore.subscribe(backUpSoon);
-  cardStore.subscribe(backUpSoon);
+  COLLECTIONS.forEach((collection) => collection.subscribe(backUpSoon));
   // Leaving writes what is waiting. Coming back finds out whether the place is still there.
   AppState.addEventListener('change', () => void backUpNow());
 
   // The places show at once, and the first pass, which catches up on a stopped run, waits for the list to draw.
-  openShelves().then(
-    (shelves) =>
-      backupStatusStore.set({ places: shelves.map(({ store }) => ({ ...store.place, paused: false })) }),
+  openPlaces().then(
+    (opened) =>
+      backupStatusStore.set({ places: opened.map(({ store }) => ({ ...store.place, paused: false })) }),
     backUpSoon,
   );
   backUpSoon();

@@ -1,13 +1,14 @@
 import { mkdirSync, readdirSync, readFileSync, renameSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { anAnalysis, manyAnalyses } from '../../../test/support/analyses';
 import { pass, startApp, useFakeClock } from '../../../test/support/app';
-import { backupText, fileWith, OLD_PHONES_FILE } from '../../../test/support/backups';
-import { localBackupStore, textsIn, titlesOf } from '../../../test/support/local-backup-store';
+import { fileWith, OLD_PHONES_FILE } from '../../../test/support/backups';
+import { localBackupStore, textsIn } from '../../../test/support/local-backup-store';
 import { newPhone, phone, tempFolder } from '../../../test/support/phone/device';
+import { backupText, titlesOf, recordOf } from '../../../test/support/records';
+import { aSong, manySongs } from '../../../test/support/songs';
 
-const [first, second, third] = ['First', 'Second', 'Third'].map((title) => anAnalysis({ title }));
+const [first, second, third] = ['First', 'Second', 'Third'].map((title) => aSong({ title }));
 let app, folder, store;
 
 const restart = async () => (app = await startApp({ backupStores: [store] }));
@@ -21,7 +22,7 @@ async function moveToNewPhone() {
 }
 
 async function saveAndWait(...songs) {
-  for (const song of songs) await app.saveAnalysis(song);
+  for (const song of songs) await app.saveWhole(song);
   await pass(5000);
 }
 
@@ -39,9 +40,9 @@ beforeEach(async () => {
 
 describe('writing', () => {
   test('happens within 5 s of a change, though changes keep coming', async () => {
-    await app.saveAnalysis(first);
+    await app.saveWhole(first);
     for (let take = 1; take <= 5; take++) {
-      await app.renameAnalysis(first.id, `Take ${take}`);
+      await app.renameSong(first.id, `Take ${take}`);
       await pass(1000);
     }
     expect(backedUp()).toEqual([[expect.stringMatching(/^Take/)]]);
@@ -49,13 +50,13 @@ describe('writing', () => {
   });
 
   test('happens at once when the app goes to the background', async () => {
-    await app.saveAnalysis(first);
+    await app.saveWhole(first);
     await app.changeAppState('background');
     expect(backedUp()).toEqual([['First']]);
   });
 
   test('catches up after the app was stopped before it', async () => {
-    await app.saveAnalysis(first);
+    await app.saveWhole(first);
     await restart();
     await pass(5000);
     expect(backedUp()).toEqual([['First']]);
@@ -93,7 +94,7 @@ describe('writing', () => {
 
   test('keeps a song through its undo window, and drops it once purged', async () => {
     await saveAndWait(first, second);
-    await app.deleteAnalysis(first.id);
+    await app.songStore.discard(first.id);
     await pass(4000);
     expect(backedUp()).toEqual([['First', 'Second']]);
     await pass(6000);
@@ -106,12 +107,12 @@ describe('writing', () => {
     await restart();
     await saveAndWait(second);
     expect(await app.restoreFromBackup()).toEqual(restored(1));
-    expect([app.titles(), app.historyStore.get().damagedIds.size]).toEqual([['First', 'Second'], 0]);
+    expect([app.titles(), app.songStore.get().damagedIds.size]).toEqual([['First', 'Second'], 0]);
   });
 
   test('leaves alone every file that it cannot read or did not name', async () => {
     const others = {
-      [OLD_PHONES_FILE]: backupText([], { format: 2 }),
+      [OLD_PHONES_FILE]: backupText([], { format: 3 }),
       [OLD_PHONES_FILE.replace('03-02', '99-99')]: backupText([third]),
       [OLD_PHONES_FILE.replace('03-02', '03-03')]: '{"app":"beatbuddy-patterns","form',
       'my copy.json': backupText([third]),
@@ -168,10 +169,13 @@ describe('a write that is cut short', () => {
 });
 
 describe('a new phone', () => {
+  let onOldPhone;
+
   beforeEach(async () => {
     await app.changeSettings({ folderNumbers: { rock: 21 }, rockConfirmed: true, language: 'es' });
     await app.saveAiKey('sk-ant-abc');
     await saveAndWait(first, second);
+    onOldPhone = [app.song(first.id), app.song(second.id)];
     await moveToNewPhone();
   });
 
@@ -184,8 +188,7 @@ describe('a new phone', () => {
     expect(await app.restoreFromBackup()).toEqual(restored(0));
     await restart();
     expect([app.song(first.id), app.song(second.id), app.hasAiKeyStore.get()]).toEqual([
-      first,
-      second,
+      ...onOldPhone,
       false,
     ]);
     expect(app.settingsStore.get()).toMatchObject({ folderNumbers: { rock: 21 }, language: 'es' });
@@ -218,8 +221,8 @@ describe('a new phone', () => {
 describe('restoring', () => {
   test('keeps the newer copy of each song', async () => {
     await saveAndWait(first, second);
-    const newer = { ...first, title: 'Newer', updatedAt: '2026-03-02T00:00:00.000Z' };
-    const older = { ...second, title: 'Older', updatedAt: '2026-02-02T00:00:00.000Z' };
+    const newer = { ...first, title: 'Newer', updatedAt: new Date().toISOString() };
+    const older = { ...second, title: 'Older' };
     expect(await restoreFile(backupText([newer, older, third]))).toEqual(restored(1, 1));
     expect(app.titles()).toEqual(['Newer', 'Second', 'Third']);
   });
@@ -227,7 +230,7 @@ describe('restoring', () => {
   test('brings a purged song back from a picked file only', async () => {
     await saveAndWait(first, second);
     const [oldCopy] = textsIn(folder);
-    await app.deleteAnalysis(first.id);
+    await app.songStore.discard(first.id);
     await pass(5000);
     await restart();
     expect(await app.restoreFromBackup()).toEqual(restored(0));
@@ -240,14 +243,30 @@ describe('restoring', () => {
   test.each([
     ['damaged', backupText([second, third]).slice(0, -50)],
     ['foreign', '{"songs":[]}'],
-    ['newerFormat', backupText([second], { format: 2 })],
+    ['newerFormat', backupText([second], { format: 3 })],
   ])('a %s file changes nothing', async (problem, text) => {
-    await app.saveAnalysis(first);
+    await app.saveWhole(first);
     const before = new Map(phone.storage);
     writeFileSync(join(folder, OLD_PHONES_FILE), text);
     expect(await app.restoreFromBackup()).toEqual({ ok: false, problem });
     expect(await restoreFile(text)).toEqual({ ok: false, problem });
     expect(phone.storage).toEqual(before);
+  });
+
+  test('ends the undo window of a song that it brings', async () => {
+    await saveAndWait(first, second);
+    const [copy] = textsIn(folder);
+    await app.songStore.discard(first.id);
+    await pass(2000);
+    expect(await restoreFile(copy)).toEqual(restored(1));
+    await pass(20_000);
+    expect([(await restart()).titles(), backedUp()]).toEqual([['First', 'Second'], [['First', 'Second']]]);
+  });
+
+  test('brings in no setting that describes another device', async () => {
+    const off = recordOf({ id: 'backupEnabled', updatedAt: '2099-01-01T00:00:00.000Z', value: false });
+    expect(await restoreFile(backupText([], { collections: { settings: [off] } }))).toEqual(restored(0));
+    expect(app.settingsStore.get().backupEnabled).toBe(true);
   });
 
   test('names why there is nothing to restore', async () => {
@@ -262,12 +281,14 @@ describe('restoring', () => {
   });
 
   test('2,000 songs with AI results come back whole, within what Android carries', async () => {
-    const songs = manyAnalyses(2000, { withAi: true });
+    const songs = manySongs(2000, { withAi: true });
     await restoreFile(backupText(songs));
     await pass(5000);
     expect(Buffer.byteLength(textsIn(folder).join())).toBeLessThan(25e6 / 2);
     await moveToNewPhone();
     expect(await app.restoreFromBackup()).toEqual(restored(2000));
-    expect([...(await restart()).historyStore.get().analyses.values()]).toEqual(songs);
+    expect([...(await restart()).songStore.get().items.values()]).toEqual(
+      songs.map((song) => ({ ...song, updatedAt: expect.any(String) })),
+    );
   });
 });

@@ -2,7 +2,7 @@ import { joinCalls, succeeds } from '@/lib/promises';
 
 import { backUpNow } from './backup-scheduler';
 import { drives } from './drives';
-import { forgetShelves, openShelves } from './open-places';
+import { forgetPlaces, openPlaces } from './open-places';
 
 export { backupStatusStore } from './backup-scheduler';
 export { restoreFromBackup, restoreFromFile } from './restore';
@@ -12,13 +12,13 @@ export const canPickBackupFolder = drives.pickFolder !== null;
 export const pickBackupFolder = joinCalls(async (): Promise<'cancelled' | 'folderNotUsable' | null> => {
   const picked = await drives.pickFolder?.().catch(() => null);
   if (!picked) return picked === false ? 'cancelled' : 'folderNotUsable';
-  forgetShelves();
+  forgetPlaces();
   await backUpNow();
   return null;
 });
 
 /** For a tap while paused: a browser grants a folder again only then. */
 export const retryBackup = joinCalls(async (): Promise<void> => {
-  await succeeds(async () => Promise.all((await openShelves()).map(({ store }) => store.requestAccess?.())));
+  await succeeds(async () => Promise.all((await openPlaces()).map(({ store }) => store.requestAccess?.())));
   await backUpNow();
 });

@@ -86,7 +86,7 @@ test.each([[{ folders: [] }], [{ folderNumbers: { rock: 0 } }], [{ columns: [] }
   'a backup whose card has %j is damaged',
   async (damage) => {
     const backup = JSON.parse(textsIn(folder)[0]);
-    Object.assign(backup.card, damage);
+    Object.assign(backup.collections.card[0].fields.card.value, damage);
     phone.nextPickedFile = { path: fileWith(JSON.stringify(backup)) };
     expect(await app.restoreFromFile()).toEqual({ ok: false, problem: 'damaged' });
   },

@@ -70,7 +70,7 @@ export const drives: Drives = {
       throw error;
     });
     if (!directory) return false;
-    if (!(await storage.write([[FOLDER_KEY, directory.uri]])))
+    if (!(await storage.write([[FOLDER_KEY, directory.uri]])).ok)
       throw new Error('The folder was not remembered');
     return true;
   },

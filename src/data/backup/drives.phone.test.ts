@@ -1,17 +1,18 @@
 import { cpSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { anAnalysis } from '../../../test/support/analyses';
 import { pass, startApp, useFakeClock } from '../../../test/support/app';
-import { backupText, fileWith, OLD_PHONES_FILE } from '../../../test/support/backups';
-import { textsIn, titlesOf } from '../../../test/support/local-backup-store';
+import { fileWith, OLD_PHONES_FILE } from '../../../test/support/backups';
+import { textsIn } from '../../../test/support/local-backup-store';
 import { newPhone, phone, tempFolder } from '../../../test/support/phone/device';
+import { backupText, titlesOf } from '../../../test/support/records';
+import { aSong } from '../../../test/support/songs';
 
-const [first, second, third] = ['First', 'Second', 'Third'].map((title) => anAnalysis({ title }));
+const [first, second, third] = ['First', 'Second', 'Third'].map((title) => aSong({ title }));
 let app;
 
 async function saveAndWait(song) {
-  await app.saveAnalysis(song);
+  await app.saveWhole(song);
   await pass(5000);
 }
 
@@ -66,7 +67,7 @@ function describeICloud() {
       expect(inICloud()).toEqual([['First', 'Second'], ['Third']]);
       phone.iCloud[state].clear();
       expect(await restore()).toMatchObject({ ok: true, added: 2 });
-      await app.renameAnalysis(third.id, 'Last');
+      await app.renameSong(third.id, 'Last');
       await pass(5000);
       expect(inICloud()).toEqual([['First', 'Last', 'Second']]);
     },

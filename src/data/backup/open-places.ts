@@ -2,7 +2,7 @@ import { storage } from '@/lib/storage';
 
 import type { BackupStore } from './backup-store';
 import { drives } from './drives';
-import { createShelf, type Shelf, type WriteJournal } from './place-files';
+import { createPlaceFiles, type PlaceFiles, type WriteJournal } from './place-files';
 
 function journalOf({ place }: BackupStore): WriteJournal {
   const key = `backup:writing:${place.kind}`;
@@ -12,18 +12,18 @@ function journalOf({ place }: BackupStore): WriteJournal {
   };
 }
 
-let opened: Promise<Shelf[]> | null = null;
+let opened: Promise<PlaceFiles[]> | null = null;
 
-/** One shelf for each place. When the places cannot be looked up it rejects, and the next call tries again. */
-export const openShelves = () =>
+/** When the places cannot be looked up it rejects, and the next call tries again. */
+export const openPlaces = () =>
   (opened ??= drives.open().then(
-    (stores) => stores.map((store) => createShelf(store, journalOf(store))),
+    (stores) => stores.map((store) => createPlaceFiles(store, journalOf(store))),
     (error: unknown) => {
       opened = null;
       throw error;
     },
   ));
 
-export function forgetShelves() {
+export function forgetPlaces() {
   opened = null;
 }

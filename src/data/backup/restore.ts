@@ -1,16 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { importCardChoice } from '@/data/pedal/card-store';
-import { importChoices } from '@/data/settings/settings-store';
-import { historyStore, importAnalyses } from '@/data/songs/song-store';
+import type { RestoreOptions } from '@/data/collection/restore-records';
+import { songStore } from '@/data/songs/song-store';
 import { discardCopy } from '@/lib/cached-copies';
 import { joinCalls, wait } from '@/lib/promises';
 
-import { MAX_BACKUP_MB, parseBackup, type Backup, type BackupReading } from './backup-file';
+import { MAX_BACKUP_MB, parseBackup, type ParsedBackup } from './backup-file';
 import type { FileProblem, RestoreProblem } from './backup-problem';
-import { mergeBackups } from './merge-backups';
-import { openShelves } from './open-places';
-import type { Shelf } from './place-files';
+import { COLLECTIONS } from './collections';
+import { mergeBackups, type Backup } from './merge-backups';
+import { openPlaces } from './open-places';
+import type { PlaceFiles } from './place-files';
 import { readPickedFile } from './read-picked-file';
 
 const DOWNLOAD_TRIES = 10;
@@ -24,21 +24,26 @@ export type RestoreOutcome =
 
 const refusal = (problem: RestoreProblem): RestoreOutcome => ({ ok: false, problem });
 
-async function apply(backups: readonly Backup[], skipped: Skipped | null): Promise<RestoreOutcome> {
-  // Without the stored songs there is no telling which copy is the newer.
-  if (historyStore.get().unreadable) return refusal('notSaved');
-  const { analyses, settings, card } = mergeBackups(backups);
-  const counts = await importAnalyses(analyses.map((analysis) => ({ ...analysis, deleted: false })));
-  if (!counts || (await importChoices(settings)) || !(await importCardChoice(card)))
-    return refusal('notSaved');
-  return { ok: true, ...counts, skipped };
+async function apply(
+  backups: readonly Backup[],
+  options: RestoreOptions,
+  skipped: Skipped | null,
+): Promise<RestoreOutcome> {
+  const { collections } = mergeBackups(backups);
+  let songCounts = { added: 0, updated: 0 };
+  for (const collection of COLLECTIONS) {
+    const { ok, added, updated } = await collection.restore(collections.get(collection.name) ?? [], options);
+    if (!ok) return refusal('notSaved');
+    if (collection === songStore) songCounts = { added, updated };
+  }
+  return { ok: true, ...songCounts, skipped };
 }
 
-async function readOnceDownloaded(shelf: Shelf) {
-  await shelf.store.requestAccess?.();
+async function readOnceDownloaded(place: PlaceFiles) {
+  await place.store.requestAccess?.();
   for (let tries = 1; ; tries++) {
-    const files = await shelf.read();
-    const downloading = files.some(([, reading]) => !reading.ok && reading.problem === 'unreadable');
+    const files = await place.read();
+    const downloading = files.some(([, parsed]) => !parsed.ok && parsed.problem === 'unreadable');
     if (!downloading || tries === DOWNLOAD_TRIES) return files;
     await wait(DOWNLOAD_WAIT_MS);
   }
@@ -46,26 +51,23 @@ async function readOnceDownloaded(shelf: Shelf) {
 
 /** From every file in every place. Songs that were deleted on this device stay deleted. */
 export const restoreFromBackup = joinCalls(async (): Promise<RestoreOutcome> => {
-  const shelves = await openShelves().catch(() => null);
-  if (!shelves) return refusal('unreachable');
-  if (shelves.length === 0) return refusal('noPlace');
+  const opened = await openPlaces().catch(() => null);
+  if (!opened) return refusal('unreachable');
+  if (opened.length === 0) return refusal('noPlace');
 
-  const places = await Promise.all(shelves.map((shelf) => readOnceDownloaded(shelf).catch(() => null)));
-  const readings = places
+  const places = await Promise.all(opened.map((place) => readOnceDownloaded(place).catch(() => null)));
+  const parsedFiles = places
     .flatMap((files) => files ?? [])
     .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([, reading]) => reading);
-  const backups = readings.flatMap((reading) => (reading.ok ? reading.backup : []));
-  const problems = readings.flatMap((reading) => (reading.ok ? [] : reading.problem));
+    .map(([, parsed]) => parsed);
+  const backups = parsedFiles.flatMap((parsed) => (parsed.ok ? parsed.backup : []));
+  const problems = parsedFiles.flatMap((parsed) => (parsed.ok ? [] : parsed.problem));
   const skipped = places.includes(null) ? 'unreachable' : (problems.at(-1) ?? null);
   if (backups.length === 0) return refusal(skipped ?? 'noBackup');
-  return apply(
-    [...backups, { settings: {}, analyses: [], purgedIds: [...historyStore.get().purgedIds] }],
-    skipped,
-  );
+  return apply(backups, { undelete: false }, skipped);
 });
 
-async function readPickedBackup(): Promise<BackupReading | null> {
+async function readPickedBackup(): Promise<ParsedBackup | null> {
   // Any type, since drives report JSON under several.
   const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!file) return null;
@@ -79,7 +81,7 @@ async function readPickedBackup(): Promise<BackupReading | null> {
 
 /** All that the picked file holds, which is also the way to get a deleted song back from an old copy. */
 export const restoreFromFile = joinCalls(async (): Promise<RestoreOutcome> => {
-  const reading = await readPickedBackup().catch(() => ({ ok: false, problem: 'unreadable' }) as const);
-  if (!reading) return refusal('cancelled');
-  return reading.ok ? apply([reading.backup], null) : refusal(reading.problem);
+  const parsed = await readPickedBackup().catch(() => ({ ok: false, problem: 'unreadable' }) as const);
+  if (!parsed) return refusal('cancelled');
+  return parsed.ok ? apply([parsed.backup], { undelete: true }, null) : refusal(parsed.problem);
 });

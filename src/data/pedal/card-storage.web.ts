@@ -1,14 +1,15 @@
 import { get, set } from 'idb-keyval';
 
-import type { CardStorage } from './types';
+import type { RecordStorage } from '@/data/collection/record-storage';
+import { tryWrite } from '@/lib/write-result';
 
-const KEY = 'card';
+import { CARD_ID } from './stored-card';
 
 // An IndexedDB write lands whole or not at all.
-export const cardStorage: CardStorage = {
+export const cardStorage: RecordStorage = {
   async read() {
-    const text = await get<string>(KEY);
-    return text === undefined ? [] : [text];
+    const text = await get<string>(CARD_ID);
+    return text === undefined ? [] : [[CARD_ID, text]];
   },
-  write: (text) => set(KEY, text),
+  write: ([[, text]]) => tryWrite(() => set(CARD_ID, text)),
 };

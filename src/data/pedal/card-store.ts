@@ -1,55 +1,26 @@
-import { createQueue, succeeds } from '@/lib/promises';
-import { createStore } from '@/lib/store';
-import { parseJson, timeAfter } from '@/lib/stored-data';
+import { createCollection } from '@/data/collection/collection';
+import { deriveStore } from '@/lib/store';
 
 import { cardStorage } from './card-storage';
-import {
-  isLaterChoice,
-  packCardChoice,
-  unpackCardChoice,
-  type CardChoice,
-  type ImportedCard,
-} from './stored-card';
+import { CARD_ID, cardFromFormat1, cardRecordSchema, packCard, type ImportedCard } from './stored-card';
+
+export const cardRecords = createCollection({
+  name: 'card',
+  schema: cardRecordSchema,
+  fromFormat1: cardFromFormat1,
+  storage: cardStorage,
+});
 
 /** The imported card, or null while the bundled catalog is in use. */
-export const cardStore = createStore<ImportedCard | null>(null);
+export const cardStore = deriveStore([cardRecords], () => cardRecords.get().items.get(CARD_ID)?.card ?? null);
 
 /** True when a card was imported but cannot be read back: the bundled addresses show, and may be wrong. */
-export const cardLostStore = createStore(false);
+export const cardLostStore = deriveStore([cardRecords], () => {
+  const { items, damagedIds, unreadable } = cardRecords.get();
+  return items.size === 0 && (unreadable || damagedIds.size > 0);
+});
 
-let choice: CardChoice | undefined;
-const inTurn = createQueue();
-
-export const currentCardChoice = () => choice;
-
-function adopt(adopted: CardChoice | undefined, lost = false) {
-  choice = adopted;
-  cardStore.set(adopted?.card ?? null);
-  cardLostStore.set(lost);
-}
-
-export async function loadCard(): Promise<void> {
-  const texts = await cardStorage.read().catch(() => null);
-  const stored = texts?.reduce<CardChoice | null>(
-    (newest, text) => newest ?? unpackCardChoice(parseJson(text)),
-    null,
-  );
-  adopt(stored ?? undefined, !stored && texts?.length !== 0);
-}
-
-async function save(changed: CardChoice): Promise<boolean> {
-  const saved = await succeeds(() => cardStorage.write(JSON.stringify(packCardChoice(changed))));
-  if (saved) adopt(changed);
-  return saved;
-}
-
-/** False when it could not be stored, and then nothing has changed. */
-export const saveCard = (card: ImportedCard | null) =>
-  inTurn(() => save({ card, changedAt: timeAfter(choice?.changedAt) }));
+export const saveCard = (card: ImportedCard) => cardRecords.put({ [CARD_ID]: { card: packCard(card) } });
 
 /** Goes back to the bundled catalog. That is stored too, so that a backup does not bring the card back. */
-export const removeCard = () => saveCard(null);
-
-/** Takes a backup's card if it is the later choice. False when it could not be stored. */
-export const importCardChoice = (incoming: CardChoice | undefined) =>
-  inTurn(async () => (incoming && isLaterChoice(incoming, choice) ? save(incoming) : true));
+export const removeCard = () => cardRecords.put({ [CARD_ID]: { card: null } });

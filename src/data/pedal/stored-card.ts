@@ -5,7 +5,11 @@ import type { Card } from '@/core/catalog/card/types';
 import { patternFactsSchema } from '@/core/catalog/facts-schema';
 import { folderNumbersSchema, type FolderNumbers } from '@/core/catalog/folder-numbers';
 import { MIDI_VALUES } from '@/core/catalog/midi';
-import { FORMAT, formatSchema, timeSchema } from '@/lib/stored-data';
+import { createRecord, type StoredRecord } from '@/data/collection/record';
+import { timeSchema } from '@/lib/stored-data';
+
+/** There is one card at a time. */
+export const CARD_ID = 'card';
 
 export interface ImportedCard extends Card {
   readonly importedAt: string;
@@ -13,25 +17,12 @@ export interface ImportedCard extends Card {
   readonly folderNumbers: FolderNumbers;
 }
 
-/** The player's last word on the card: imported or renumbered, or null for back to the bundled catalog. */
-export interface CardChoice {
-  readonly card: ImportedCard | null;
-  readonly changedAt: string;
-}
-
-export const isLaterChoice = (choice: CardChoice | undefined, than: CardChoice | undefined) =>
-  (choice?.changedAt ?? '') > (than?.changedAt ?? '');
-
 const countSchema = z.int().min(0);
 
 // On Hermes, zod mistakes a rest schema passed as `tuple`'s second argument for options.
 const songRowSchema = z.tuple([z.string()]).rest(z.unknown());
 
-const removalSchema = z.object({ format: formatSchema, changedAt: timeSchema, removed: z.literal(true) });
-
 const packedSchema = z.object({
-  format: formatSchema,
-  changedAt: timeSchema.optional(),
   importedAt: timeSchema,
   folderNumbers: folderNumbersSchema,
   unreadCount: countSchema,
@@ -43,35 +34,49 @@ const packedSchema = z.object({
     .refine((folders) => folders.some(({ songs }) => songs.length > 0)),
 });
 
+type PackedCard = z.infer<typeof packedSchema>;
+
 /** A song is one row: its name, then its facts, if any, under `columns`. That is a third of the size. */
-export function packCardChoice({ card, changedAt }: CardChoice): object {
-  if (!card) return { format: FORMAT, changedAt, removed: true };
-  const { folders, ...rest } = card;
+export function packCard({ folders, ...rest }: ImportedCard): PackedCard {
   const columns = patternFactsSchema.keyof().options;
   const packedFolders = folders.map(({ name, songs }) => ({
     name,
-    songs: songs.map(({ name, facts }) => [name, ...(facts ? columns.map((column) => facts[column]) : [])]),
+    songs: songs.map(({ name, facts }): z.infer<typeof songRowSchema> => [
+      name,
+      ...(facts ? columns.map((column) => facts[column]) : []),
+    ]),
   }));
-  return { format: FORMAT, changedAt, ...rest, columns, folders: packedFolders };
+  return { ...rest, columns, folders: packedFolders };
 }
 
-/** Null when it is damaged. */
-export function unpackCardChoice(json: unknown): CardChoice | null {
-  const removal = removalSchema.safeParse(json).data;
-  if (removal) return { card: null, changedAt: removal.changedAt };
-  try {
-    const { format: _, changedAt, columns, folders, ...rest } = packedSchema.parse(json);
-    const unpackFacts = (row: readonly unknown[]) => {
-      const facts: Record<string, unknown> = {};
-      for (let index = 0; index < columns.length; index++) facts[columns[index]] = row[index + 1];
-      return patternFactsSchema.parse(facts);
-    };
-    const unpacked = folders.map(({ name, songs }) => ({
-      name,
-      songs: songs.map((row) => ({ name: row[0], facts: row.length > 1 ? unpackFacts(row) : null })),
-    }));
-    return { card: { ...rest, folders: unpacked }, changedAt: changedAt ?? rest.importedAt };
-  } catch {
-    return null;
-  }
+function unpackCard({ columns, folders, ...rest }: PackedCard, context: z.RefinementCtx): ImportedCard {
+  const unpackFacts = (row: readonly unknown[]) => {
+    const facts: Record<string, unknown> = {};
+    for (let index = 0; index < columns.length; index++) facts[columns[index]] = row[index + 1];
+    const checked = patternFactsSchema.safeParse(facts);
+    if (!checked.success) context.addIssue('Damaged facts');
+    return checked.data ?? null;
+  };
+  const unpacked = folders.map(({ name, songs }) => ({
+    name,
+    songs: songs.map((row) => ({ name: row[0], facts: row.length > 1 ? unpackFacts(row) : null })),
+  }));
+  return { ...rest, folders: unpacked };
+}
+
+/** One field, since folder numbers mean nothing on another card. Null is back to the bundled catalog. */
+export const cardRecordSchema = z.object({
+  id: z.literal(CARD_ID),
+  card: packedSchema.transform(unpackCard).nullable(),
+});
+
+const format1Schema = z.looseObject({ changedAt: timeSchema.optional(), importedAt: timeSchema.optional() });
+
+export function cardFromFormat1(json: unknown): StoredRecord | undefined {
+  const stored = format1Schema.safeParse(json).data;
+  if (!stored) return undefined;
+  const { format: _, changedAt = stored.importedAt, id: _id, removed, ...packed } = stored;
+  return changedAt
+    ? createRecord(CARD_ID, { card: { value: removed ? null : packed, changedAt } })
+    : undefined;
 }

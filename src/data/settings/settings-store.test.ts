@@ -26,14 +26,15 @@ test('changes made at the same moment all outlive a restart', async () => {
 
 test('a failed write is reported and changes nothing', async () => {
   phone.storageFull = true;
-  expect(await app.changeSettings({ language: 'fr' })).toBe('notSaved');
+  expect(await app.changeSettings({ language: 'fr' })).toEqual({ ok: false, problem: 'notSaved' });
   expect(app.settingsStore.get()).toEqual(DEFAULT_SETTINGS);
 });
 
 test('a damaged or unknown setting costs no other', async () => {
   await app.changeSettings({ language: 'de', sort: 'name', folderNumbers: { rock: 21 } });
-  phone.storage.set('setting:theme', phone.storage.get('setting:sort'));
-  phone.storage.set('setting:language', phone.storage.get('setting:sort'));
+  for (const name of ['theme', 'language']) {
+    phone.storage.set(`setting:${name}`, phone.storage.get('setting:sort').replace('"sort"', `"${name}"`));
+  }
   phone.storage.set('setting:sort', '{"form');
   expect((await startApp()).settingsStore.get()).toEqual({
     ...DEFAULT_SETTINGS,

@@ -1,71 +1,41 @@
 import { z } from 'zod';
 
-import { createQueue } from '@/lib/promises';
-import { storage } from '@/lib/storage';
-import { createStore } from '@/lib/store';
-import { FORMAT, formatSchema, parseJson, timeAfter } from '@/lib/stored-data';
+import { createCollection } from '@/data/collection/collection';
+import { createRecord } from '@/data/collection/record';
+import { keysWithPrefix } from '@/data/collection/record-storage';
+import { deriveStore } from '@/lib/store';
+import { timeSchema } from '@/lib/stored-data';
 
-import {
-  choicesSchema,
-  DEFAULT_SETTINGS,
-  laterChoices,
-  type Choices,
-  type PortableChoices,
-  type Settings,
-} from './settings';
+import { DEFAULT_SETTINGS, DEVICE_SETTINGS, settingsSchema, type Settings } from './settings';
 
-const PREFIX = 'setting:';
-const entrySchema = z.looseObject({ format: formatSchema });
+const knownSchemas = new Map<string, z.ZodType>(Object.entries(settingsSchema.shape));
 
-export const settingsStore = createStore(DEFAULT_SETTINGS);
+// A later release's setting is kept, whatever it holds.
+const settingSchema = z
+  .object({ id: z.string(), value: z.unknown() })
+  .refine(({ id, value }) => knownSchemas.get(id)?.safeParse(value).success ?? true);
 
-let choices: Choices = {};
-const inTurn = createQueue();
+const format1Schema = z.object({ value: z.unknown(), changedAt: timeSchema });
 
-export const currentChoices = () => choices;
+/** One record a setting, so that one that is damaged falls back to its default alone. */
+export const settingRecords = createCollection({
+  name: 'settings',
+  schema: settingSchema,
+  fromFormat1(json, id) {
+    const value = format1Schema.safeParse(json).data;
+    return value && createRecord(id, { value });
+  },
+  storage: keysWithPrefix('setting:'),
+  localIds: DEVICE_SETTINGS,
+});
 
-function adopt(adopted: Choices) {
-  choices = { ...choices, ...adopted };
-  const values = Object.entries(adopted).map(([name, { value }]) => [name, value]);
-  settingsStore.set({ ...settingsStore.get(), ...Object.fromEntries(values) });
-}
-
-async function save(changed: Choices): Promise<'notSaved' | null> {
-  if (Object.keys(changed).length === 0) return null;
-  const saved = await storage.write(
-    Object.entries(changed).map(([name, choice]) => [
-      PREFIX + name,
-      JSON.stringify({ format: FORMAT, ...choice }),
-    ]),
-  );
-  if (!saved) return 'notSaved';
-  adopt(changed);
-  return null;
-}
-
-/** Each setting has its own key, so one that is damaged falls back to its default alone. */
-export const loadSettings = () =>
-  inTurn(async () => {
-    const entries = await storage.read(PREFIX).catch(() => []);
-    const readable = entries.map(([key, text]) => {
-      const entry = entrySchema.safeParse(parseJson(text)).data ?? null;
-      return choicesSchema.safeParse({ [key.slice(PREFIX.length)]: entry }).data;
-    });
-    const loaded: Choices = Object.assign({}, ...readable);
-    // Without the player's folder numbers the addresses may be wrong, so the question about Rock comes back.
-    if (!loaded.folderNumbers && entries.some(([key]) => key === `${PREFIX}folderNumbers`))
-      delete loaded.rockConfirmed;
-    adopt(loaded);
-  });
+export const settingsStore = deriveStore([settingRecords], (): Settings => {
+  const { items, damagedIds } = settingRecords.get();
+  const known = [...items.values()].filter(({ id }) => knownSchemas.has(id));
+  const settings = { ...DEFAULT_SETTINGS, ...Object.fromEntries(known.map(({ id, value }) => [id, value])) };
+  // Without the player's folder numbers the addresses may be wrong, so the question about Rock comes back.
+  return damagedIds.has('folderNumbers') ? { ...settings, rockConfirmed: false } : settings;
+});
 
 export const changeSettings = (changes: Partial<Settings>) =>
-  inTurn(() => {
-    const changed = (Object.keys(changes) as (keyof Settings)[]).map((name) => [
-      name,
-      { value: changes[name], changedAt: timeAfter(choices[name]?.changedAt) },
-    ]);
-    return save(Object.fromEntries(changed));
-  });
-
-export const importChoices = (incoming: PortableChoices) =>
-  inTurn(() => save(laterChoices(choices, incoming)));
+  settingRecords.put(Object.fromEntries(Object.entries(changes).map(([name, value]) => [name, { value }])));

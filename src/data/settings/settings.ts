@@ -8,50 +8,27 @@ import { AI_MODELS } from './ai-models';
 
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 export const SORTS = ['date', 'name'] as const;
+export const MIDI_CHANNELS = 16;
 
 export type Sort = (typeof SORTS)[number];
 
-const dated = <Value extends z.ZodType>(value: Value) =>
-  z.object({ value, changedAt: timeSchema }).optional();
-
-/**
- * The settings that the player changed, each with its own time: picking a language on a new phone must
- * not outdate the folder numbers in the backup.
- */
-export const portableChoicesSchema = z.object({
-  language: dated(z.enum(LANGUAGE_CHOICES)),
-  aiModel: dated(z.string()),
-  sort: dated(z.enum(SORTS)),
-  folderNumbers: dated(folderNumbersSchema),
-  rockConfirmed: dated(z.boolean()),
+export const settingsSchema = z.object({
+  language: z.enum(LANGUAGE_CHOICES).default('system'),
+  aiModel: z.string().default(AI_MODELS[0].id),
+  sort: z.enum(SORTS).default('date'),
+  folderNumbers: folderNumbersSchema.default({}),
+  rockConfirmed: z.boolean().default(false),
+  midiChannel: z.int().min(1).max(MIDI_CHANNELS).default(1),
+  backupEnabled: z.boolean().default(true),
+  lastBackupAt: timeSchema.nullable().default(null),
 });
 
-/** With those that describe this device, which no backup carries. */
-export const choicesSchema = portableChoicesSchema.extend({
-  backupEnabled: dated(z.boolean()),
-  lastBackupAt: dated(timeSchema.nullable()),
-});
+export type Settings = Readonly<z.infer<typeof settingsSchema>>;
 
-export type PortableChoices = z.infer<typeof portableChoicesSchema>;
-export type Choices = z.infer<typeof choicesSchema>;
-export type Settings = { readonly [Name in keyof Choices]-?: NonNullable<Choices[Name]>['value'] };
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
-export const DEFAULT_SETTINGS: Settings = {
-  language: 'system',
-  aiModel: AI_MODELS[0].id,
-  sort: 'date',
-  folderNumbers: {},
-  rockConfirmed: false,
-  backupEnabled: true,
-  lastBackupAt: null,
-};
-
-export const PORTABLE_SETTINGS = portableChoicesSchema.keyof().options;
-
-/** The portable choices of `incoming` that were made later than those `held`. */
-export function laterChoices(held: PortableChoices, incoming: PortableChoices): PortableChoices {
-  const later = PORTABLE_SETTINGS.filter(
-    (name) => (incoming[name]?.changedAt ?? '') > (held[name]?.changedAt ?? ''),
-  );
-  return Object.fromEntries(later.map((name) => [name, incoming[name]]));
-}
+/** These describe one device, so no backup carries them. */
+export const DEVICE_SETTINGS: readonly string[] = [
+  'backupEnabled',
+  'lastBackupAt',
+] satisfies (keyof Settings)[];

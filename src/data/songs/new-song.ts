@@ -1,31 +1,24 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Rhythm } from '@/core/music/rhythm';
-import { FORMAT } from '@/lib/stored-data';
+import { plainLine } from '@/lib/plain-text';
 
-import type { Analysis } from './song';
+import type { Analysis, FileSource, Song, TappedRhythm } from './song';
 import { titleFromFileName } from './title';
 
-interface AnalyzedFile {
-  readonly fileName: string;
-  readonly durationSec: number;
-  readonly rhythm: Rhythm;
-}
+export type NewSong = Pick<Song, 'id' | 'createdAt' | 'source' | 'analysis' | 'title'>;
 
-export function newAnalysis({ fileName, durationSec, rhythm }: AnalyzedFile): Analysis {
-  const now = new Date().toISOString();
-  return {
-    format: FORMAT,
-    id: randomUUID(),
-    title: titleFromFileName(fileName),
-    sourceFileName: fileName,
-    durationSec,
-    createdAt: now,
-    updatedAt: now,
-    ...rhythm,
-    correction: null,
-    aiStatus: 'none',
-    aiResult: null,
-    deleted: false,
-  };
-}
+const identity = () => ({ id: randomUUID(), createdAt: new Date().toISOString() });
+
+export const songFromFile = (file: Omit<FileSource, 'kind'>, analysis: Analysis): NewSong => ({
+  ...identity(),
+  source: { kind: 'file', ...file },
+  analysis,
+  title: titleFromFileName(file.fileName),
+});
+
+export const tappedSong = (title: string, rhythm: TappedRhythm): NewSong => ({
+  ...identity(),
+  source: { kind: 'tapped', rhythm },
+  analysis: null,
+  title: plainLine(title),
+});

@@ -1,11 +1,37 @@
 import { z } from 'zod';
 
+import { chosenPatternSchema } from '@/core/catalog/chosen-pattern';
 import { correctionSchema } from '@/core/music/correction';
-import type { Rhythm } from '@/core/music/rhythm';
 import { rhythmSchema } from '@/core/music/rhythm-schema';
-import { formatSchema, timeSchema } from '@/lib/stored-data';
+import { timeSchema } from '@/lib/stored-data';
 
 import { titleProblem } from './title';
+
+const fileSourceSchema = z.object({
+  kind: z.literal('file'),
+  fileName: z.string(),
+  durationSec: z.number().nonnegative(),
+  /** Tells the same file under another name. Songs of format 1 have none. */
+  fingerprint: z.string().optional(),
+});
+
+const tappedSourceSchema = z.object({
+  kind: z.literal('tapped'),
+  rhythm: rhythmSchema.pick({
+    bpm: true,
+    beatUnit: true,
+    timeSig: true,
+    groove: true,
+    feel: true,
+    swingUnit: true,
+  }),
+});
+
+const analysisSchema = z.object({ engineVersion: z.int().min(1), rhythm: rhythmSchema });
+
+export const askedAboutSchema = rhythmSchema
+  .pick({ bpm: true, timeSig: true, groove: true, feel: true })
+  .extend({ correction: correctionSchema.nullable() });
 
 const aiResultSchema = z.object({
   genre: z.string(),
@@ -13,30 +39,36 @@ const aiResultSchema = z.object({
   tips: z.array(z.string()),
   model: z.string(),
   at: timeSchema,
-  /** Why the latest re-run failed, when this is the result of an earlier run. */
-  errorCode: z.string().nullable(),
+  /** The song as it stood then, which tells when the advice is outdated. */
+  askedAbout: askedAboutSchema,
 });
 
-export const analysisIdSchema = z.guid();
+const aiFailureSchema = z.object({ problem: z.string().nullable(), at: timeSchema });
 
-export const analysisSchema = z.object({
-  format: formatSchema,
-  id: analysisIdSchema,
-  title: z.string().refine((title) => titleProblem(title) === null),
-  sourceFileName: z.string(),
-  durationSec: z.number().nonnegative(),
-  createdAt: timeSchema,
-  updatedAt: timeSchema,
-  ...rhythmSchema.shape,
-  correction: correctionSchema.nullable(),
-  /** `pending` lives in memory only, so a stopped app leaves nothing waiting. */
-  aiStatus: z.enum(['none', 'done', 'failed']),
-  aiResult: aiResultSchema.nullable(),
-  /** True during the undo window. */
-  deleted: z.boolean(),
-});
+export const songSchema = z
+  .object({
+    id: z.guid(),
+    createdAt: timeSchema,
+    updatedAt: z.string(),
+    source: z.discriminatedUnion('kind', [fileSourceSchema, tappedSourceSchema]),
+    /** What was detected in the file. A tapped song has none. */
+    analysis: analysisSchema.nullable().default(null),
 
+    // The player's own.
+    title: z.string().refine((title) => titleProblem(title) === null),
+    correction: correctionSchema.nullable().default(null),
+    chosenPattern: chosenPatternSchema.nullable().default(null),
+    notes: z.string().default(''),
+    aiResult: aiResultSchema.nullable().default(null),
+
+    /** Why this device's latest AI request failed. */
+    aiFailure: aiFailureSchema.nullable().default(null),
+  })
+  .refine(({ source, analysis }) => source.kind === 'tapped' || analysis !== null);
+
+/** Its ranking is not stored: it is derived from the catalog in use. */
+export type Song = Readonly<z.infer<typeof songSchema>>;
+export type FileSource = z.infer<typeof fileSourceSchema>;
+export type TappedRhythm = z.infer<typeof tappedSourceSchema>['rhythm'];
+export type Analysis = z.infer<typeof analysisSchema>;
 export type AiResult = z.infer<typeof aiResultSchema>;
-
-/** A saved song, with its rhythm as detected. Its ranking is derived from the catalog in use. */
-export type Analysis = Readonly<z.infer<typeof analysisSchema>> & Rhythm;

@@ -6,13 +6,13 @@ import { PatternRow } from '@/components/pattern/pattern-row';
 import { Copy, Heading } from '@/components/ui/copy';
 import { RowDivider } from '@/components/ui/group';
 import { space } from '@/constants/theme';
-import type { RankItem } from '@/core/ranking/rank-patterns';
+import type { RankItem } from '@/core/ranking/types';
 import { AI_MODELS } from '@/data/settings/ai-models';
-import type { Analysis } from '@/data/songs/song';
+import type { Song } from '@/data/songs/song';
 
 interface AiAdviceProps {
   songId: string;
-  result: NonNullable<Analysis['aiResult']>;
+  result: NonNullable<Song['aiResult']>;
   ranking: readonly RankItem[];
 }
 
@@ -42,19 +42,21 @@ export function AiAdvice({ songId, result, ranking }: AiAdviceProps) {
         ))}
         {choices.length === 0 && <Copy tone="quiet">{t('ai.otherCatalog')}</Copy>}
       </YStack>
-      <YStack gap={space.sm}>
-        <Part title={t('ai.tips')} />
-        {result.tips.map((tip, index) => (
-          <XStack key={index} gap={space.sm}>
-            <Copy aria-hidden tone="amber">
-              •
-            </Copy>
-            <Copy testID="ai-tip" flex={1}>
-              {tip}
-            </Copy>
-          </XStack>
-        ))}
-      </YStack>
+      {result.tips.length > 0 && (
+        <YStack gap={space.sm}>
+          <Part title={t('ai.tips')} />
+          {result.tips.map((tip, index) => (
+            <XStack key={index} gap={space.sm}>
+              <Copy aria-hidden tone="amber">
+                •
+              </Copy>
+              <Copy testID="ai-tip" flex={1}>
+                {tip}
+              </Copy>
+            </XStack>
+          ))}
+        </YStack>
+      )}
       <Copy kind="note" tone="quiet">
         {AI_MODELS.find(({ id }) => id === result.model)?.name ?? result.model} ·{' '}
         {t('common.dateTime', { date: new Date(result.at) })}

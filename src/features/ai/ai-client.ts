@@ -1,4 +1,4 @@
-import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 
 import type { Language } from '@/constants/languages';
@@ -9,6 +9,7 @@ import type { AiPayload } from './ai-payload';
 import type { AiCallProblem } from './ai-problem';
 import { systemPrompt } from './ai-prompt';
 import { readReply, REPLY_FORMAT, type AiReply } from './ai-reply';
+import { problemInAnswer } from './provider-errors';
 import { PROVIDER_URL } from './provider-url';
 
 const TIMEOUT_MS = 30_000;
@@ -25,26 +26,11 @@ export interface AiClient {
   checkKey(): Promise<AiCallProblem | null>;
 }
 
-const PROBLEM_BY_STATUS: Partial<Record<number, AiCallProblem>> = {
-  401: 'keyRejected',
-  402: 'noCredit',
-  403: 'keyRejected',
-  404: 'unknownModel',
-  429: 'busy',
-  503: 'busy',
-  504: 'timeout',
-  529: 'busy',
-};
-
-const spendLimitSchema = z.object({
-  error: z.object({ details: z.object({ error_code: z.string().includes('spend_limit') }) }),
-});
 const modelListSchema = z.object({ data: z.array(z.unknown()) });
 
 export function createAiClient(key: string): AiClient {
   const http = create({
     baseURL: PROVIDER_URL,
-    timeout: TIMEOUT_MS,
     // XMLHttpRequest, the default, always follows redirects. `maxRedirects` is lost on React Native's Request.
     adapter: 'fetch',
     fetchOptions: { redirect: 'manual' },
@@ -57,14 +43,18 @@ export function createAiClient(key: string): AiClient {
   });
 
   async function sendOnce(request: AxiosRequestConfig): Promise<Outcome<unknown>> {
+    // axios's own `timeout` needs `signal.reason` to tell it from a lost connection, and React Native has none.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
     try {
-      const { status, data } = await http.request<unknown>(request);
-      if (status === 200) return { ok: true, value: data };
-      const problem = spendLimitSchema.safeParse(data).success ? 'noCredit' : PROBLEM_BY_STATUS[status];
-      return { ok: false, problem: problem ?? 'serviceError' };
-    } catch (error) {
-      const timedOut = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
-      return { ok: false, problem: timedOut ? 'timeout' : 'offline' };
+      const { status, data } = await http.request<unknown>({ ...request, signal: deadline.signal });
+      return status === 200
+        ? { ok: true, value: data }
+        : { ok: false, problem: problemInAnswer(status, data) };
+    } catch {
+      return { ok: false, problem: deadline.signal.aborted ? 'timeout' : 'offline' };
+    } finally {
+      clearTimeout(timer);
     }
   }
 

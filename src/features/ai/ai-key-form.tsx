@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
@@ -11,34 +11,47 @@ import { space } from '@/constants/theme';
 import { useBusy } from '@/hooks/use-busy';
 import { useStore } from '@/hooks/use-store';
 
-import { hasAiKeyStore, removeAiKey, saveAiKey } from './ai-key';
+import { hasAiKeyStore, removeAiKey, saveAiKey, type KeyProblem } from './ai-key';
+import type { AiProblem } from './ai-problem';
 import { testAiKey } from './ai-run';
+
+type Outcome =
+  | { readonly done: `aiKey.${'saved' | 'removed' | 'works' | 'worksUnsaved'}` }
+  | { readonly error: `aiKey.problems.${KeyProblem}` | `ai.problems.${AiProblem}` | 'aiKey.rejected' };
 
 export function AiKeyForm() {
   const { t } = useTranslation();
   const hasKey = useStore(hasAiKeyStore);
   const [typed, setTyped] = useState('');
-  const [outcome, setOutcome] = useState<{ done: string } | { error: string } | null>(null);
-  const [busy, run] = useBusy<'save' | 'test' | 'remove'>();
+  const [outcome, setOutcome] = useState<Outcome | 'testing' | null>(null);
+  const [, run] = useBusy<'save' | 'remove'>();
+  // Counts what was shown, so that a test's answer is dropped once the key has changed.
+  const turn = useRef(0);
   const hasTyped = typed.trim() !== '';
+  const shown = outcome === 'testing' ? null : outcome;
+
+  const show = (next: typeof outcome) => {
+    setOutcome(next);
+    return ++turn.current;
+  };
 
   const save = async () => {
-    const problem = await saveAiKey(typed);
-    if (!problem) setTyped('');
-    setOutcome(problem ? { error: t(`aiKey.problems.${problem}`) } : { done: t('aiKey.saved') });
+    const saved = await saveAiKey(typed);
+    if (saved.ok) setTyped('');
+    show(saved.ok ? { done: 'aiKey.saved' } : { error: `aiKey.problems.${saved.problem}` });
   };
 
   const test = async () => {
-    setOutcome(null);
+    const started = show('testing');
     const problem = await testAiKey(hasTyped ? typed : undefined);
-    if (problem)
-      setOutcome({ error: t(problem === 'keyRejected' ? 'aiKey.rejected' : `ai.problems.${problem}`) });
-    else setOutcome({ done: t(hasTyped ? 'aiKey.worksUnsaved' : 'aiKey.works') });
+    if (turn.current !== started) return;
+    if (problem) show({ error: problem === 'keyRejected' ? 'aiKey.rejected' : `ai.problems.${problem}` });
+    else show({ done: hasTyped ? 'aiKey.worksUnsaved' : 'aiKey.works' });
   };
 
   const remove = async () => {
-    const problem = await removeAiKey();
-    setOutcome(problem ? { error: t(`aiKey.problems.${problem}`) } : { done: t('aiKey.removed') });
+    const removed = await removeAiKey();
+    show(removed.ok ? { done: 'aiKey.removed' } : { error: `aiKey.problems.${removed.problem}` });
   };
 
   return (
@@ -49,11 +62,11 @@ export function AiKeyForm() {
         autoComplete="off"
         label={t('aiKey.label')}
         placeholder={t(hasKey ? 'aiKey.placeholderSaved' : 'aiKey.placeholder')}
-        error={outcome && 'error' in outcome ? outcome.error : null}
+        error={shown && 'error' in shown ? t(shown.error) : null}
         value={typed}
         onChangeText={(text) => {
           setTyped(text);
-          setOutcome(null);
+          show(null);
         }}
         onSubmitEditing={() => run('save', save)}
       />
@@ -68,8 +81,8 @@ export function AiKeyForm() {
         <PillButton
           label={t('aiKey.test')}
           disabled={!hasTyped && !hasKey}
-          busy={busy === 'test'}
-          onPress={() => run('test', test)}
+          busy={outcome === 'testing'}
+          onPress={() => void test()}
           style={{ flexGrow: 1 }}
         />
         <PillButton
@@ -80,7 +93,7 @@ export function AiKeyForm() {
           style={{ flexGrow: 1 }}
         />
       </XStack>
-      {outcome && 'done' in outcome && <Notice look="done" title={outcome.done} />}
+      {shown && 'done' in shown && <Notice look="done" title={t(shown.done)} />}
       <Copy kind="note" tone="quiet">
         {t('aiKey.billing')} {t('aiKey.keptIn')}
       </Copy>

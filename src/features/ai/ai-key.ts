@@ -1,9 +1,10 @@
 import { createQueue, succeeds } from '@/lib/promises';
 import { createStore } from '@/lib/store';
+import { SAVED, type WriteResult } from '@/lib/write-result';
 
 import { keyVault } from './key-vault';
 
-export type KeyProblem = 'keyEmpty' | 'keyMalformed' | 'keyNotSaved';
+export type KeyProblem = 'keyEmpty' | 'keyMalformed' | 'keyNotSaved' | 'keyNotRemoved';
 
 export const hasAiKeyStore = createStore(false);
 
@@ -23,18 +24,18 @@ export const readAiKey = () =>
   });
 
 export const saveAiKey = (text: string) =>
-  inTurn(async (): Promise<KeyProblem | null> => {
+  inTurn(async (): Promise<WriteResult<KeyProblem>> => {
     const key = cleanKey(text);
-    if (key === '') return 'keyEmpty';
-    if (!fitsInHeader(key)) return 'keyMalformed';
-    if (!(await succeeds(() => keyVault.write(key)))) return 'keyNotSaved';
+    if (key === '') return { ok: false, problem: 'keyEmpty' };
+    if (!fitsInHeader(key)) return { ok: false, problem: 'keyMalformed' };
+    if (!(await succeeds(() => keyVault.write(key)))) return { ok: false, problem: 'keyNotSaved' };
     hasAiKeyStore.set(true);
-    return null;
+    return SAVED;
   });
 
 export const removeAiKey = () =>
-  inTurn(async (): Promise<'keyNotRemoved' | null> => {
-    if (!(await succeeds(keyVault.remove))) return 'keyNotRemoved';
+  inTurn(async (): Promise<WriteResult<KeyProblem>> => {
+    if (!(await succeeds(keyVault.remove))) return { ok: false, problem: 'keyNotRemoved' };
     hasAiKeyStore.set(false);
-    return null;
+    return SAVED;
   });

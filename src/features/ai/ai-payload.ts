@@ -1,9 +1,32 @@
 import type { Catalog } from '@/core/catalog/types';
-import { applyCorrection } from '@/core/music/apply-correction';
-import { rankPatterns, type RankItem } from '@/core/ranking/rank-patterns';
-import type { Analysis } from '@/data/songs/song';
+import { rhythmSchema } from '@/core/music/rhythm-schema';
+import { rankPatterns } from '@/core/ranking/rank-patterns';
+import type { RankItem } from '@/core/ranking/types';
+import type { Song } from '@/data/songs/song';
+import { currentRhythm } from '@/data/songs/song-rhythm';
 
 export const CANDIDATE_COUNT = 20;
+
+// Naming each field keeps whatever a record gains later out of the request. A tapped song has only some.
+const analysisNumbersSchema = rhythmSchema
+  .pick({
+    bpm: true,
+    beatUnit: true,
+    tempoDrift: true,
+    meter: true,
+    timeSig: true,
+    groove: true,
+    feel: true,
+    swingRatio: true,
+    swingUnit: true,
+    bpmConfidence: true,
+    meterConfidence: true,
+    grooveConfidence: true,
+    feelConfidence: true,
+    features: true,
+    drumPart: true,
+  })
+  .partial();
 
 function describeCandidate({ pattern, score, pedalBpm }: RankItem) {
   if (pattern.role === 'unread') return [];
@@ -17,22 +40,11 @@ function describeCandidate({ pattern, score, pedalBpm }: RankItem) {
 }
 
 /** All that the provider learns of a song: its title, its numbers as corrected, and the best candidates. */
-export function buildPayload(analysis: Analysis, catalog: Catalog) {
-  const rhythm = applyCorrection(analysis, analysis.correction);
-  const { bpm, beatUnit, tempoDrift, meter, timeSig, groove, feel, swingRatio, swingUnit } = rhythm;
-  const { hatsPerQuarter, drumPresence, kickAccents, snareAccents } = rhythm.features;
+export function buildPayload(song: Song, catalog: Catalog) {
+  const rhythm = currentRhythm(song);
   return {
-    title: analysis.title,
-    analysis: {
-      ...{ bpm, beatUnit, tempoDrift, meter, timeSig, groove, feel, swingRatio, swingUnit },
-      ...{ hatsPerQuarter, drumPresence, kickAccents, snareAccents },
-      confidence: {
-        bpm: rhythm.bpmConfidence,
-        meter: rhythm.meterConfidence,
-        groove: rhythm.grooveConfidence,
-        feel: rhythm.feelConfidence,
-      },
-    },
+    title: song.title,
+    analysis: analysisNumbersSchema.parse(rhythm),
     candidates: rankPatterns(rhythm, catalog).slice(0, CANDIDATE_COUNT).flatMap(describeCandidate),
   };
 }

@@ -18,13 +18,14 @@ song's bar may start on another beat than the first.
 differ from the song's bpm.
 - parts is how many song parts (such as verse and chorus) the pattern has. null means unknown.
 
-The pedal's controls, and it has no others:
+The pedal's main controls:
 - Tap to start, with the intro if hasIntro is true. Otherwise the beat starts at once and the player counts in.
 - Tap while playing for a fill.
 - Hold for a transition, which loops until the pedal is let go, and then the next part starts.
 - Double tap to end, with the outro if hasOutro is true.
 - Over MIDI: CC114 start, CC112 fill, CC113 transition (it loops until value 0 is sent), CC115 outro, CC82 half \
-time, CC83 double time.
+time and CC83 double time (each lasts until it is sent again with value 0, so say when to end it).
+It has more controls than these. Rely on none that is not listed, and never say that the pedal cannot do something.
 
 Answer with:
 - genre: the song's likely genre, in a few words. Use the title only if you know the song and the measurements agree.

@@ -1,66 +1,59 @@
 import type { Language } from '@/constants/languages';
 import { catalogStore } from '@/data/pedal/catalog-store';
 import { settingsStore } from '@/data/settings/settings-store';
-import type { Analysis } from '@/data/songs/song';
-import { editAnalysis, historyStore } from '@/data/songs/song-store';
+import { songStore } from '@/data/songs/song-store';
 import { createStore } from '@/lib/store';
+import { timeAfter } from '@/lib/stored-data';
 
 import { createAiClient } from './ai-client';
 import { cleanKey, fitsInHeader, readAiKey } from './ai-key';
 import { buildPayload } from './ai-payload';
-import type { AiProblem } from './ai-problem';
+import type { AiCallProblem, AiProblem } from './ai-problem';
 import { usableReply } from './ai-reply';
+import { askedAbout, type AiAttempt } from './ai-status';
 import { isOffline } from './connection';
 
-export type AiStatus = Analysis['aiStatus'] | 'pending';
+/** By song id. A problem stands here only when the song's record does not hold it. */
+export const aiAttemptsStore = createStore<ReadonlyMap<string, AiAttempt>>(new Map());
 
-/** The ids of the songs whose request is under way. */
-export const pendingAiStore = createStore<ReadonlySet<string>>(new Set());
+const noteAttempt = (id: string, attempt: AiAttempt) =>
+  aiAttemptsStore.set(new Map(aiAttemptsStore.get()).set(id, attempt));
 
-export const aiStatusOf = (analysis: Analysis, pendingIds: ReadonlySet<string>): AiStatus =>
-  pendingIds.has(analysis.id) ? 'pending' : analysis.aiStatus;
-
-async function recordFailure(id: string, problem: AiProblem): Promise<AiProblem> {
+async function recordFailure(id: string, problem: AiCallProblem): Promise<AiProblem | null> {
   if (problem === 'offline') return problem;
-  // The cause is what the player needs to hear, also when the status could not be stored.
-  await editAnalysis(id, ({ aiResult }) => ({
-    aiStatus: 'failed',
-    aiResult: aiResult && { ...aiResult, errorCode: problem },
+  const saved = await songStore.edit(id, ({ aiResult }) => ({
+    aiFailure: { problem, at: timeAfter(aiResult?.at) },
   }));
-  return problem;
+  // The cause is what the player needs to hear, also when it could not be stored.
+  return saved.ok ? null : problem;
 }
 
+/** Gives the problem that the record does not hold, if any. */
 async function askAbout(id: string, language: Language): Promise<AiProblem | null> {
   const key = await readAiKey();
   if (key === null) return 'noKey';
   if (await isOffline()) return 'offline';
-  const analysis = historyStore.get().analyses.get(id);
-  if (!analysis) return null;
+  const song = songStore.get().items.get(id);
+  if (!song) return null;
 
   const catalog = catalogStore.get();
   const model = settingsStore.get().aiModel;
-  const answer = await createAiClient(key).rank(buildPayload(analysis, catalog), { model, language });
+  const answer = await createAiClient(key).rank(buildPayload(song, catalog), { model, language });
   if (!answer.ok) return recordFailure(id, answer.problem);
 
   const catalogIds = catalog.patterns.map((pattern) => pattern.id);
   const reply = usableReply(answer.value, catalogIds);
   if (!reply) return recordFailure(id, 'badReply');
-  const aiResult = { ...reply, model, at: new Date().toISOString(), errorCode: null };
-  return editAnalysis(id, () => ({ aiStatus: 'done', aiResult }));
+  const aiResult = { ...reply, model, at: new Date().toISOString(), askedAbout: askedAbout(song) };
+  const saved = await songStore.edit(id, () => ({ aiResult, aiFailure: null }));
+  return saved.ok ? null : saved.problem;
 }
 
-const runs = new Map<string, Promise<AiProblem | null>>();
-
-/** A second call for the same song joins the first, so that the player is billed once. */
-export function runAi(id: string, language: Language): Promise<AiProblem | null> {
-  const run =
-    runs.get(id) ??
-    askAbout(id, language).finally(() => {
-      runs.delete(id);
-      pendingAiStore.set(new Set(runs.keys()));
-    });
-  pendingAiStore.set(new Set(runs.set(id, run).keys()));
-  return run;
+/** Does nothing while this song's request is under way, so that the player is billed once. */
+export async function runAi(id: string, language: Language): Promise<void> {
+  if (aiAttemptsStore.get().get(id) === 'pending') return;
+  noteAttempt(id, 'pending');
+  noteAttempt(id, await askAbout(id, language).catch(() => 'serviceError' as const));
 }
 
 /** Tests the typed key without saving it, or the saved key when nothing is typed. */

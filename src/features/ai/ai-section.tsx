@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
@@ -9,30 +8,28 @@ import { Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
 import { PillButton } from '@/components/ui/pill-button';
 import { space } from '@/constants/theme';
-import type { RankItem } from '@/core/ranking/rank-patterns';
+import type { RankItem } from '@/core/ranking/types';
 import { useLanguage } from '@/data/settings/use-language';
-import type { Analysis } from '@/data/songs/song';
+import type { Song } from '@/data/songs/song';
 import { useStore } from '@/hooks/use-store';
 
 import { AiAdvice } from './ai-advice';
 import { hasAiKeyStore } from './ai-key';
-import type { AiProblem } from './ai-problem';
-import { aiStatusOf, pendingAiStore, runAi } from './ai-run';
+import { aiAttemptsStore, runAi } from './ai-run';
+import { aiProblemOf, aiStatusOf, isAdviceOutdated } from './ai-status';
+
+const MENDED_IN_SETTINGS = ['keyRejected', 'noWorkspace', 'unknownModel'];
 
 const openSettings = () => router.dismissTo('/settings');
 
-export function AiSection({ song, ranking }: { song: Analysis; ranking: readonly RankItem[] }) {
+export function AiSection({ song, ranking }: { song: Song; ranking: readonly RankItem[] }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const hasKey = useStore(hasAiKeyStore);
-  const status = aiStatusOf(song, useStore(pendingAiStore));
-  const [problem, setProblem] = useState<AiProblem | null>(null);
+  const attempt = useStore(aiAttemptsStore).get(song.id);
+  const status = aiStatusOf(song, attempt);
+  const problem = aiProblemOf(song, attempt);
   const pending = status === 'pending';
-
-  const ask = async () => {
-    setProblem(null);
-    setProblem(await runAi(song.id, language));
-  };
 
   return (
     <Panel testID={`ai-${status}`} gap={12}>
@@ -50,19 +47,22 @@ export function AiSection({ song, ranking }: { song: Analysis; ranking: readonly
         role={hasKey ? 'button' : 'link'}
         busy={pending}
         label={t(pending ? 'ai.pending' : song.aiResult ? 'ai.again' : 'ai.start')}
-        onPress={hasKey ? () => void ask() : openSettings}
+        onPress={hasKey ? () => void runAi(song.id, language) : openSettings}
       />
       {!hasKey && (
         <Copy kind="note" tone="quiet" textAlign="center">
           {t('ai.needsKey')}
         </Copy>
       )}
-      {!pending && (problem || status === 'failed') && (
+      {(problem || status === 'failed') && (
         <Notice look="error" title={problem ? t(`ai.problems.${problem}`) : t('ai.failed')}>
-          {(problem === 'keyRejected' || problem === 'unknownModel') && (
+          {problem && MENDED_IN_SETTINGS.includes(problem) && (
             <PillButton look="plain" role="link" label={t('ai.openSettings')} onPress={openSettings} />
           )}
         </Notice>
+      )}
+      {isAdviceOutdated(song) && (
+        <Notice look="caution" title={t('ai.outdated')} hint={t('ai.outdatedHint')} />
       )}
       {song.aiResult && <AiAdvice songId={song.id} result={song.aiResult} ranking={ranking} />}
     </Panel>

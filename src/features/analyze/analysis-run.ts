@@ -4,9 +4,9 @@ import { analyzeSong } from '@/core/analysis/analyze-song';
 import type { AnalysisProblem, AnalysisStage } from '@/core/analysis/types';
 import { audioDecoder } from '@/core/audio/audio-decoder';
 import type { SongFile } from '@/core/audio/types';
-import { newAnalysis } from '@/data/songs/new-song';
-import type { Analysis } from '@/data/songs/song';
-import { saveAnalysis } from '@/data/songs/song-store';
+import { ENGINE_VERSION } from '@/core/music/rhythm';
+import { songFromFile, type NewSong } from '@/data/songs/new-song';
+import { saveSong } from '@/data/songs/song-store';
 import { discardCopy } from '@/lib/cached-copies';
 import { plainLine } from '@/lib/plain-text';
 import { createStore } from '@/lib/store';
@@ -16,7 +16,7 @@ import { pickSong } from './pick-song';
 export type AnalysisRun =
   | { readonly fileName: string; readonly stage: AnalysisStage }
   | { readonly fileName: string; readonly problem: Exclude<AnalysisProblem, 'cancelled'> }
-  | { readonly fileName: string; readonly problem: 'notSaved'; readonly unsaved: Analysis };
+  | { readonly fileName: string; readonly problem: 'notSaved'; readonly unsaved: NewSong };
 
 /** What the Analyze screen shows. */
 export const runStore = createStore<AnalysisRun | null>(null);
@@ -25,14 +25,13 @@ export const pickingStore = createStore(false);
 
 let controller = new AbortController();
 
-export async function saveAndOpen(analysis: Analysis): Promise<void> {
+export async function saveAndOpen(song: NewSong, fileName: string): Promise<void> {
   const { signal } = controller;
-  const fileName = analysis.sourceFileName;
   runStore.set({ fileName, stage: 'matching' });
-  const problem = await saveAnalysis(analysis);
+  const saved = await saveSong(song);
   if (signal.aborted) return;
-  if (problem) runStore.set({ fileName, problem, unsaved: analysis });
-  else router.replace({ pathname: '/song/[id]', params: { id: analysis.id } });
+  if (!saved.ok) runStore.set({ fileName, problem: saved.problem, unsaved: song });
+  else router.replace({ pathname: '/song/[id]', params: { id: song.id } });
 }
 
 async function analyze(file: SongFile): Promise<void> {
@@ -44,8 +43,13 @@ async function analyze(file: SongFile): Promise<void> {
   }).catch(() => ({ ok: false, problem: 'unreadable' }) as const);
   discardCopy(file.uri);
   if (signal.aborted) return;
-  if (outcome.ok) await saveAndOpen(newAnalysis({ fileName, ...outcome }));
-  else if (outcome.problem !== 'cancelled') runStore.set({ fileName, problem: outcome.problem });
+  if (outcome.ok) {
+    const { durationSec, rhythm } = outcome;
+    await saveAndOpen(
+      songFromFile({ fileName, durationSec }, { engineVersion: ENGINE_VERSION, rhythm }),
+      fileName,
+    );
+  } else if (outcome.problem !== 'cancelled') runStore.set({ fileName, problem: outcome.problem });
 }
 
 /** From the picker to the saved song's Result. Closing the picker changes nothing. */

@@ -12,7 +12,7 @@ import { cardLostStore, cardStore, removeCard } from '@/data/pedal/card-store';
 import { catalogStore } from '@/data/pedal/catalog-store';
 import { useBusy } from '@/hooks/use-busy';
 import { useStore } from '@/hooks/use-store';
-import { failedWriteStore } from '@/lib/failed-write';
+import { watchWrite } from '@/lib/failed-write';
 
 import { CardLost } from './card-lost';
 import { importCard } from './import-card';
@@ -48,7 +48,7 @@ export function CardSection() {
   const backToBundled = async () => {
     setRemoving(false);
     setOutcome(null);
-    failedWriteStore.set(!(await removeCard()));
+    await watchWrite(removeCard());
   };
 
   return (

@@ -15,7 +15,7 @@ export function FolderNumberDialog({ folder, onClose }: { folder: CatalogFolder;
   const save = async () => {
     const number = folderNumberSchema.safeParse(Number(text)).data;
     if (number === undefined) setError(t('folders.invalid', { max: MAX_FOLDER_NUMBER }));
-    else if (await setFolderNumber(folder.id, number)) onClose();
+    else if ((await setFolderNumber(folder.id, number)).ok) onClose();
     else setError(t('common.notSaved'));
   };
 

@@ -23,5 +23,6 @@ export async function importCard(options: CardReadOptions = {}): Promise<ImportO
   const reading = await readCard(folder, options);
   if (!reading.ok) return reading;
   const card = { ...reading.card, importedAt: new Date().toISOString(), folderNumbers: {} };
-  return (await saveCard(card)) ? { ok: true, card } : { ok: false, problem: 'notSaved' };
+  const saved = await saveCard(card);
+  return saved.ok ? { ok: true, card } : saved;
 }

@@ -13,7 +13,7 @@ async function start() {
     ...jest.requireActual('@/data/pedal/catalog-store'),
     ...jest.requireActual('./import-card'),
   };
-  await Promise.all([app.loadSettings(), app.loadCard()]);
+  await Promise.all([app.settingRecords.load(), app.cardRecords.load()]);
   const rockLsb = () => app.catalogStore.get().patterns.find(({ id }) => id === 'rock--rock-1').lsb;
   const importFiles = (files, options) => {
     phone.nextPickedFolder = writeCard(files, tempFolder());
@@ -42,7 +42,7 @@ it('keeps an imported card across a restart, and goes back to the bundled catalo
   app = await start();
   expect(app.catalogStore.get()).toEqual(imported);
   expect(app.rockLsb()).toBe(2);
-  expect(await app.removeCard()).toBe(true);
+  expect(await app.removeCard()).toEqual({ ok: true });
   expect([app.rockLsb(), (await start()).rockLsb()]).toEqual([18, 18]);
 });
 
@@ -75,7 +75,7 @@ it('leaves the catalog alone when another setting changes, or a number cannot be
   const catalog = app.catalogStore.get();
   await app.changeSettings({ sort: 'name' });
   phone.storageFull = true;
-  expect(await app.setFolderNumber('rock', 30)).toBe(false);
+  expect(await app.setFolderNumber('rock', 30)).toEqual({ ok: false, problem: 'notSaved' });
   expect(app.catalogStore.get()).toBe(catalog);
 });
 

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/dialog';
 import { RoundButton } from '@/components/ui/round-button';
-import { deleteAnalysis } from '@/data/songs/deletion';
-import type { Analysis } from '@/data/songs/song';
+import type { Song } from '@/data/songs/song';
+import { songStore } from '@/data/songs/song-store';
 import { watchWrite } from '@/lib/failed-write';
 
-export function DeleteSongButton({ song }: { song: Analysis }) {
+export function DeleteSongButton({ song }: { song: Song }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
 
   const confirm = async () => {
     setAsking(false);
-    if (await watchWrite(deleteAnalysis(song.id))) router.dismissTo('/');
+    if (await watchWrite(songStore.discard(song.id))) router.dismissTo('/');
   };
 
   return (

@@ -6,12 +6,13 @@ import { CapsuleSwitcher } from '@/components/ui/capsule-switcher';
 import { Panel } from '@/components/ui/panel';
 import { PillButton } from '@/components/ui/pill-button';
 import { corner, space } from '@/constants/theme';
+import { applyCorrection } from '@/core/music/apply-correction';
 import { barPicture, songBar } from '@/core/music/bar';
 import type { Correction } from '@/core/music/correction';
 import { amendCorrection } from '@/core/music/correction-steps';
 import { FEELS, GROOVES, SONG_TIME_SIGS, type Rhythm } from '@/core/music/rhythm';
-import type { Analysis } from '@/data/songs/song';
-import { correctAnalysis } from '@/data/songs/song-store';
+import type { Song } from '@/data/songs/song';
+import { songStore } from '@/data/songs/song-store';
 import { watchWrite } from '@/lib/failed-write';
 
 import { Doubts } from './doubts';
@@ -19,10 +20,12 @@ import { RhythmSummary } from './rhythm-summary';
 import { TempoButtons } from './tempo-buttons';
 
 /** What was heard, and the controls that overrule it. What comes and goes stands under them, so that they keep their place. */
-export function RhythmPanel({ song, rhythm }: { song: Analysis; rhythm: Rhythm }) {
+export function RhythmPanel({ song, detected }: { song: Song; detected: Rhythm }) {
   const { t } = useTranslation();
-  const save = (correction: Correction | null) => void watchWrite(correctAnalysis(song.id, correction));
-  const amend = (change: Correction) => save(amendCorrection(song, song.correction, change));
+  const rhythm = applyCorrection(detected, song.correction);
+  const save = (correction: Correction | null) =>
+    void watchWrite(songStore.edit(song.id, () => ({ correction })));
+  const amend = (change: Correction) => save(amendCorrection(detected, song.correction, change));
 
   return (
     <>

@@ -7,8 +7,8 @@ import { Heading } from '@/components/ui/copy';
 import { Icon } from '@/components/ui/icon';
 import { BareInput, FieldError } from '@/components/ui/text-field';
 import { corner, fonts, space } from '@/constants/theme';
-import type { Analysis } from '@/data/songs/song';
-import { renameAnalysis } from '@/data/songs/song-store';
+import type { Song } from '@/data/songs/song';
+import { renameSong } from '@/data/songs/song-store';
 import { MAX_TITLE_LENGTH, titleProblem } from '@/data/songs/title';
 import { watchWrite } from '@/lib/failed-write';
 import { plainLine } from '@/lib/plain-text';
@@ -18,7 +18,7 @@ const INSETS = { paddingTop: ABOVE_AND_BELOW, paddingLeft: space.xs, paddingRigh
 const LONG_TITLE = 36;
 
 /** Saves when the player leaves the field, the screen or the app. */
-export function TitleField({ song }: { song: Analysis }) {
+export function TitleField({ song }: { song: Song }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<string | null>(null);
   const text = draft ?? song.title;
@@ -27,7 +27,7 @@ export function TitleField({ song }: { song: Analysis }) {
 
   const save = async () => {
     if (draft === null || problem) return;
-    if (await watchWrite(renameAnalysis(song.id, draft)))
+    if (await watchWrite(renameSong(song.id, draft)))
       setDraft((latest) => (latest === draft ? null : latest));
   };
   const saveOnLeaving = useEffectEvent(save);

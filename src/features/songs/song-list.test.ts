@@ -1,10 +1,8 @@
 import { filterByTitle, sortSongs } from './song-list';
-import { anAnalysis } from '../../../test/support/analyses';
+import { aSong } from '../../../test/support/songs';
 
 const songs = (...titles) =>
-  titles.map((title, day) =>
-    anAnalysis({ title, createdAt: new Date(Date.UTC(2026, 0, day + 1)).toISOString() }),
-  );
+  titles.map((title, day) => aSong({ title, createdAt: new Date(Date.UTC(2026, 0, day + 1)).toISOString() }));
 const titles = (list) => list.map(({ title }) => title);
 
 test.each([
@@ -23,8 +21,8 @@ test.each([
   );
 });
 
-test('by date, the newest is first and a deleted song is left out', () => {
-  const list = [...songs('Old', 'New'), anAnalysis({ deleted: true })];
+test('by date, the newest is first', () => {
+  const list = songs('Old', 'New');
   expect(titles(sortSongs(list, 'date', 'en'))).toEqual(['New', 'Old']);
 });
 

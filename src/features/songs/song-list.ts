@@ -1,5 +1,5 @@
 import type { Sort } from '@/data/settings/settings';
-import type { Analysis } from '@/data/songs/song';
+import type { Song } from '@/data/songs/song';
 
 // Letters that have no accent to strip, and the apostrophes that phone keyboards type.
 const PLAIN_SPELLINGS: Record<string, string> = {
@@ -23,25 +23,24 @@ const fold = (text: string) =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(RESPELLED, (letter) => PLAIN_SPELLINGS[letter]);
 
-const foldedTitles = new WeakMap<Analysis, string>();
+const foldedTitles = new WeakMap<Song, string>();
 
-function foldedTitle(song: Analysis): string {
+function foldedTitle(song: Song): string {
   const title = foldedTitles.get(song) ?? fold(song.title);
   foldedTitles.set(song, title);
   return title;
 }
 
 /** The songs whose title holds every word of the query, whatever the case and accents. */
-export function filterByTitle(songs: readonly Analysis[], query: string): readonly Analysis[] {
+export function filterByTitle(songs: readonly Song[], query: string): readonly Song[] {
   const words = fold(query).match(/\S+/g);
   return words ? songs.filter((song) => words.every((word) => foldedTitle(song).includes(word))) : songs;
 }
 
-const newestFirst = (a: Analysis, b: Analysis) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
+const newestFirst = (a: Song, b: Song) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
 
-/** Leaves out the songs that are in their undo window. */
-export function sortSongs(songs: Iterable<Analysis>, sort: Sort, language: string): Analysis[] {
-  const listed = Array.from(songs).filter(({ deleted }) => !deleted);
+export function sortSongs(songs: Iterable<Song>, sort: Sort, language: string): Song[] {
+  const listed = Array.from(songs);
   if (sort === 'date') return listed.sort(newestFirst);
   const collator = new Intl.Collator(language, { numeric: true });
   return listed.sort((a, b) => collator.compare(a.title, b.title) || newestFirst(a, b));

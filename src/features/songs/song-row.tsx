@@ -5,18 +5,18 @@ import { XStack, YStack } from 'tamagui';
 import { Copy } from '@/components/ui/copy';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
 import { colors, corner, size, space } from '@/constants/theme';
-import { applyCorrection } from '@/core/music/apply-correction';
 import { topPattern } from '@/core/ranking/rank-patterns';
 import { catalogStore } from '@/data/pedal/catalog-store';
-import { deleteAnalysis } from '@/data/songs/deletion';
-import type { Analysis } from '@/data/songs/song';
+import type { Song } from '@/data/songs/song';
+import { currentRhythm } from '@/data/songs/song-rhythm';
+import { songStore } from '@/data/songs/song-store';
 import { useStore } from '@/hooks/use-store';
 import { watchWrite } from '@/lib/failed-write';
 
-export function SongRow({ song }: { song: Analysis }) {
+export function SongRow({ song }: { song: Song }) {
   const { t } = useTranslation();
   const catalog = useStore(catalogStore);
-  const rhythm = applyCorrection(song, song.correction);
+  const rhythm = currentRhythm(song);
   const pattern = topPattern(rhythm, catalog);
 
   return (
@@ -25,7 +25,7 @@ export function SongRow({ song }: { song: Analysis }) {
       testID="song-row"
       deleteLabel={t('songs.delete', { title: song.title })}
       onPress={() => router.navigate({ pathname: '/song/[id]', params: { id: song.id } })}
-      onDelete={() => watchWrite(deleteAnalysis(song.id))}>
+      onDelete={() => watchWrite(songStore.discard(song.id))}>
       <XStack alignItems="center" gap={12} paddingVertical={10}>
         <YStack
           minWidth={size.row}

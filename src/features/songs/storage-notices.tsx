@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import { PillButton } from '@/components/ui/pill-button';
-import { historyStore } from '@/data/songs/song-store';
+import { songStore } from '@/data/songs/song-store';
 import { useStore } from '@/hooks/use-store';
 
 export function StorageNotices({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
-  const { unreadable, damagedIds } = useStore(historyStore);
+  const { unreadable, damagedIds } = useStore(songStore);
   return (
     <>
       {unreadable && (

@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { historyStore } from '@/data/songs/song-store';
-import { useStore } from '@/hooks/use-store';
+import { useSong } from '@/data/songs/use-song';
 import { MissingScreen } from '@/screens/missing-screen';
 import { ResultScreen } from '@/screens/result-screen';
 
 export default function ResultRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const song = useStore(historyStore).analyses.get(id);
+  const song = useSong(id);
   return song ? <ResultScreen key={id} song={song} /> : <MissingScreen what="song" />;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Rhythm } from '../../src/core/music/rhythm';
-import type { AiResult, Analysis } from '../../src/data/songs/song';
+import type { AiResult, Song } from '../../src/data/songs/song';
 
 export const ROCK_RHYTHM: Rhythm = {
   bpm: 120,
@@ -28,21 +28,54 @@ export const ROCK_RHYTHM: Rhythm = {
   },
 };
 
-export const anAnalysis = (overrides: Partial<Analysis> = {}): Analysis => ({
-  format: 1,
-  id: randomUUID(),
-  title: 'Harbour Lights',
-  sourceFileName: 'Harbour Lights.mp3',
-  durationSec: 184.2,
-  createdAt: '2026-03-01T19:30:00.000Z',
-  updatedAt: overrides.createdAt ?? '2026-03-01T19:30:00.000Z',
-  ...ROCK_RHYTHM,
-  correction: null,
-  aiStatus: 'none',
-  aiResult: null,
-  deleted: false,
-  ...overrides,
-});
+/** Any name that is not the song's own, such as `bpm`, goes into what was detected. */
+export function aSong({
+  id = randomUUID(),
+  title = 'Harbour Lights',
+  fileName = 'Harbour Lights.mp3',
+  durationSec = 184.2,
+  source = { kind: 'file', fileName, durationSec },
+  createdAt = '2026-03-01T19:30:00.000Z',
+  updatedAt = createdAt,
+  correction = null,
+  chosenPattern = null,
+  notes = '',
+  aiResult = null,
+  aiFailure = null,
+  engineVersion = 1,
+  ...detected
+}: Record<string, any> = {}): Song {
+  const analysis = source.kind === 'file' ? { engineVersion, rhythm: { ...ROCK_RHYTHM, ...detected } } : null;
+  return {
+    id,
+    createdAt,
+    updatedAt,
+    source,
+    analysis,
+    title,
+    correction,
+    chosenPattern,
+    notes,
+    aiResult,
+    aiFailure,
+  };
+}
+
+export const aTappedSong = ({ bpm = 120, ...overrides }: Record<string, any> = {}) =>
+  aSong({
+    source: {
+      kind: 'tapped',
+      rhythm: {
+        bpm,
+        beatUnit: 'quarter',
+        timeSig: '4/4',
+        groove: 'eighth',
+        feel: 'straight',
+        swingUnit: null,
+      },
+    },
+    ...overrides,
+  });
 
 /** About as long as a real answer: ten patterns and five tips. */
 export const anAiResult = (overrides: Partial<AiResult> = {}): AiResult => ({
@@ -58,20 +91,20 @@ export const anAiResult = (overrides: Partial<AiResult> = {}): AiResult => ({
   ),
   model: 'claude-sonnet-5-6',
   at: '2026-03-01T19:31:00.000Z',
-  errorCode: null,
+  askedAbout: { bpm: 120, timeSig: '4/4', groove: 'eighth', feel: 'straight', correction: null },
   ...overrides,
 });
 
 const WORDS = ['Été', 'River', 'Corazón', 'Über', 'Night', 'Zug', 'Amber', 'Niño', 'Road', 'Cœur', 'Blue'];
 
-export const manyAnalyses = (count: number, { withAi = false } = {}): Analysis[] =>
+export const manySongs = (count: number, { withAi = false } = {}): Song[] =>
   Array.from({ length: count }, (_, index) => {
     const title = `${WORDS[index % 11]} ${WORDS[Math.floor(index / 11) % 11]} ${index + 1}`;
-    return anAnalysis({
+    return aSong({
       title,
-      sourceFileName: `${title}.mp3`,
+      fileName: `${title}.mp3`,
       createdAt: new Date(Date.UTC(2025, 0, 1) + index * 3_600_000).toISOString(),
       bpm: 60 + ((index * 37) % 1400) / 10,
-      ...(withAi && { aiStatus: 'done', aiResult: anAiResult() }),
+      ...(withAi && { aiResult: anAiResult() }),
     });
   });
