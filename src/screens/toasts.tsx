@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { DOCK_ROOM } from '@/components/ui/dock';
 import { Floating } from '@/components/ui/floating';
+import { NotSavedToast } from '@/components/ui/not-saved-toast';
 import { Toast } from '@/components/ui/toast';
 import { songStore } from '@/data/songs/song-store';
 import { useStore } from '@/hooks/use-store';
-import { failedWriteStore, watchWrite } from '@/lib/failed-write';
+import { watchWrite } from '@/lib/failed-write';
 
 /** An undo for each song that is about to be purged, and word of a change that was not stored. */
 export function Toasts() {
   const { t } = useTranslation();
   const { discarded } = useStore(songStore);
-  const writeFailed = useStore(failedWriteStore);
   const overTabs = useSegments()[0] === '(tabs)';
 
   return (
@@ -26,14 +26,7 @@ export function Toasts() {
           onAction={() => void watchWrite(songStore.undoDiscard(id))}
         />
       ))}
-      {writeFailed && (
-        <Toast
-          icon="warning-outline"
-          message={t('common.notSaved')}
-          actionLabel={t('common.ok')}
-          onAction={() => failedWriteStore.set(false)}
-        />
-      )}
+      <NotSavedToast />
     </Floating>
   );
 }

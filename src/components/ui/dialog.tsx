@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { colors, corner, floatShadow, space } from '@/constants/theme';
 
 import { Copy, Heading } from './copy';
+import { Cover } from './cover';
 import { PillButton } from './pill-button';
 
 interface DialogProps {
@@ -30,48 +31,39 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <YStack
-            width="100%"
-            maxWidth={380}
-            gap={space.md}
-            padding={space.lg}
-            borderRadius={corner.hero}
-            borderWidth={1}
-            borderColor={colors.hairline}
-            backgroundColor={colors.page}
-            boxShadow={floatShadow}>
-            <YStack gap={space.sm}>
-              <Heading>{title}</Heading>
-              <Copy tone="quiet">{hint}</Copy>
-            </YStack>
-            {children}
-            <XStack flexWrap="wrap" gap={space.sm}>
-              <PillButton look="plain" label={t('common.cancel')} onPress={onCancel} style={styles.button} />
-              <PillButton
-                look={destructive ? 'danger' : 'primary'}
-                label={confirmLabel}
-                onPress={onConfirm}
-                style={styles.button}
-              />
-            </XStack>
+    <Cover label={title} onRequestClose={onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+        <YStack
+          width="100%"
+          maxWidth={380}
+          gap={space.md}
+          padding={space.lg}
+          borderRadius={corner.hero}
+          borderWidth={1}
+          borderColor={colors.hairline}
+          backgroundColor={colors.page}
+          boxShadow={floatShadow}>
+          <YStack gap={space.sm}>
+            <Heading>{title}</Heading>
+            <Copy tone="quiet">{hint}</Copy>
           </YStack>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+          {children}
+          <XStack flexWrap="wrap" gap={space.sm}>
+            <PillButton look="plain" label={t('common.cancel')} onPress={onCancel} style={styles.button} />
+            <PillButton
+              look={destructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={onConfirm}
+              style={styles.button}
+            />
+          </XStack>
+        </YStack>
+      </ScrollView>
+    </Cover>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   centre: {
     flexGrow: 1,
     alignItems: 'center',

@@ -3,17 +3,16 @@ import { YStack } from 'tamagui';
 import { colors, corner } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-interface RoundButtonProps {
+interface RoundButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon: IconName;
   label: string;
-  onPress: () => void;
 }
 
-export function RoundButton({ icon, label, onPress }: RoundButtonProps) {
+export function RoundButton({ icon, label, ...props }: RoundButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={{ alignItems: 'center' }}>
+    <Touchable aria-label={label} style={{ alignItems: 'center' }} {...props}>
       <YStack
         width={38}
         height={38}

@@ -27,7 +27,8 @@ export function Toast({ icon, message, lines, actionLabel, onAction }: ToastProp
       <Copy kind="label" flex={1} numberOfLines={lines} marginVertical={space.sm}>
         {message}
       </Copy>
-      <Touchable onPress={onAction} style={styles.action}>
+      {/* The next toast takes this one's place, and its action may be wanted right away. */}
+      <Touchable repeatable onPress={onAction} style={styles.action}>
         <Copy kind="strong" tone="accent">
           {actionLabel}
         </Copy>
