@@ -1,61 +1,97 @@
 import { z } from 'zod';
 
-import { midiAddress } from './midi';
-import type { Catalog, CatalogFolder } from './types';
+import { MIDI_VALUES, midiAddress } from './midi';
+import type { AddressCertainty, Catalog, CatalogFolder } from './types';
 
 /** Leaves room for every folder of a card to follow it within MIDI's 16,384 banks. */
 export const MAX_FOLDER_NUMBER = 9999;
 
+/** The folder that is asked about first: every pedal has it, and it stands behind most of the others. */
+export const ROCK_FOLDER_ID = 'rock';
+
 export const folderNumberSchema = z.int().min(1).max(MAX_FOLDER_NUMBER);
 
-/** The numbers that the player read off the pedal, by folder id. Empty until one is set. */
-export const folderNumbersSchema = z.record(z.string(), folderNumberSchema);
+/** The numbers that the player read off the pedal, by folder id. Null for a folder that is not on it. */
+export const folderNumbersSchema = z.record(z.string(), z.int().min(1).max(MIDI_VALUES ** 2).nullable());
 
 export type FolderNumbers = Readonly<z.infer<typeof folderNumbersSchema>>;
 
-/** A number that was set stays until it is set again or given to another folder. */
-export function withFolderNumber(numbers: FolderNumbers, folderId: string, number: number): FolderNumbers {
-  const others = Object.entries(numbers).filter(([, held]) => held !== number);
-  return { ...Object.fromEntries(others), [folderId]: folderNumberSchema.parse(number) };
+/** Where a folder stands on the player's pedal, as far as that is known. */
+export interface FolderPlace {
+  /** As its catalog lists it, before any renumbering. */
+  readonly folder: CatalogFolder;
+  readonly certainty: AddressCertainty | 'absent';
+  /** Null when it is unknown or absent. */
+  readonly number: number | null;
+  /** When it is unknown: the number that was expected, and the folder that has it. */
+  readonly displaced?: { readonly from: number; readonly by: CatalogFolder };
 }
 
-/** Each folder that was not set takes the next free number after the folder before it. */
-function numberFolders(folders: readonly CatalogFolder[], numbers: FolderNumbers): Map<string, number> {
-  const wanted = new Map(Object.entries(numbers));
-  const numberById = new Map<string, number>();
-  const taken = new Set<number>();
-  const runs = [{ start: 0, followers: [] as string[] }];
-  for (const { id } of folders) {
-    const number = wanted.get(id);
-    if (number === undefined || taken.has(number)) {
-      runs[runs.length - 1].followers.push(id);
-    } else {
-      numberById.set(id, number);
-      taken.add(number);
-      runs.push({ start: number, followers: [] });
-    }
+/** Leaves out what no pedal could show: a number held twice, or not one folder with a song. */
+function usableAnswers(folders: readonly CatalogFolder[], numbers: FolderNumbers) {
+  const stored = new Map(Object.entries(numbers));
+  const answers = new Map<CatalogFolder, number | null>();
+  const holders = new Map<number, CatalogFolder>();
+  if (folders.every(({ id, songCount }) => songCount === 0 || stored.get(id) === null)) stored.clear();
+  for (const folder of folders) {
+    const number = stored.get(folder.id);
+    if (number === undefined || (number !== null && holders.has(number))) continue;
+    answers.set(folder, number);
+    if (number !== null) holders.set(number, folder);
   }
-  // Highest first, so that a run which grows into the next steps over it and does not split it.
-  for (const { start, followers } of runs.sort((a, b) => b.start - a.start)) {
-    let number = start + 1;
-    for (const id of followers) {
-      while (taken.has(number)) number++;
-      numberById.set(id, number);
-      taken.add(number);
-    }
-  }
-  return numberById;
+  return { answers, holders };
 }
 
+/** Owners put their own folders first, so that is the likeliest reason why Rock has a higher number. */
+function foldersInFront(answers: ReadonlyMap<CatalogFolder, number | null>): number {
+  let fewest = Infinity;
+  for (const [folder, number] of answers) {
+    if (number !== null) fewest = Math.min(fewest, number - folder.number);
+    if (folder.id === ROCK_FOLDER_ID && number !== null) return Math.max(0, fewest);
+  }
+  return 0;
+}
+
+/**
+ * Every folder, in the catalog's order. Only an answer is sure: an owner may have moved any folder, so no
+ * number follows from its neighbours'. The others are expected right after the folder before them.
+ */
+export function placeFolders({ source, folders }: Catalog, numbers: FolderNumbers): FolderPlace[] {
+  const { answers, holders } = usableAnswers(folders, numbers);
+  if (answers.size === 0)
+    return folders.map((folder) => ({ folder, certainty: folder.addressCertainty, number: folder.number }));
+
+  const passed = new Set<number>();
+  let last = source === 'bundled' ? foldersInFront(answers) : 0;
+  let highest = last;
+  return folders.map((folder): FolderPlace => {
+    const answer = answers.get(folder);
+    if (answer === null) return { folder, certainty: 'absent', number: null };
+    // After a folder that was moved forward, the count goes on from where that folder left.
+    const number = answer ?? (passed.has(last + 1) ? highest : last) + 1;
+    last = number;
+    highest = Math.max(highest, number);
+    passed.add(number);
+    if (answer !== undefined) return { folder, certainty: 'sure', number };
+    const holder = holders.get(number);
+    return holder
+      ? { folder, certainty: 'unknown', number: null, displaced: { from: number, by: holder } }
+      : { folder, certainty: 'unconfirmed', number };
+  });
+}
+
+/** The catalog at the pedal's addresses, without the folders that are not on the pedal. */
 export function applyFolderNumbers(catalog: Catalog, numbers: FolderNumbers): Catalog {
   if (Object.keys(numbers).length === 0) return catalog;
-  const numberById = numberFolders(catalog.folders, numbers);
-  return {
-    ...catalog,
-    folders: catalog.folders.map((folder) => ({ ...folder, number: numberById.get(folder.id)! })),
-    patterns: catalog.patterns.map((pattern) => ({
-      ...pattern,
-      ...midiAddress({ folderNumber: numberById.get(pattern.folderId)!, songNumber: pattern.pc + 1 }),
-    })),
-  };
+  const folders = placeFolders(catalog, numbers).flatMap(({ folder, certainty, number }) =>
+    certainty === 'absent' ? [] : [{ ...folder, number: number ?? folder.number, addressCertainty: certainty }],
+  );
+  const folderById = new Map(folders.map((folder) => [folder.id, folder]));
+  const patterns = catalog.patterns.flatMap((pattern) => {
+    const folder = folderById.get(pattern.folderId);
+    if (!folder) return [];
+    const address = midiAddress({ folderNumber: folder.number, songNumber: pattern.pc + 1 });
+    return [{ ...pattern, ...address, addressCertainty: folder.addressCertainty }];
+  });
+  return { ...catalog, folders, patterns };
 }

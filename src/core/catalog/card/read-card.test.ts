@@ -29,7 +29,7 @@ const watched = (directory, onOpen) => ({
 it('ranks all 267 songs of a card at its own addresses, under the bundled ids', async () => {
   const reading = await read(cardOfSize(267));
   const catalog = catalogOf(reading);
-  expect(reading.card).toMatchObject({ unreadCount: 0, unaddressableCount: 0 });
+  expect(reading.card).toMatchObject({ faults: [], unreadCount: 0, unaddressableCount: 0 });
   expect(rankPatterns(aRhythm(), catalog)).toHaveLength(267);
   expect(catalog.folders[1]).toMatchObject({ number: 2, songCount: 0 });
   for (const { id, lsb, pc, role } of bundledPatterns)
@@ -67,7 +67,9 @@ it('keeps the name and address of a song that cannot be read, with the bundled f
     { name: 'Fine' },
   ];
   const reading = await read(cardFiles([{ name: 'Rock', songs }]));
-  expect(reading.card.unreadCount).toBe(2);
+  expect(reading.card.faults).toEqual([
+{ cause: 'unreadSong', folder: 'Rock', song: 'Mine' },
+{ cause: 'unreadSong', folder: 'Rock', song: 'Rock 1' }]);
   expect(catalogOf(reading).patterns).toMatchObject([
     { name: 'Mine', pc: 0, role: 'unread' },
     { id: 'rock--rock-1', lsb: 0, pc: 1, listedSongs: 159, defaultBpm: 100 },
@@ -93,29 +95,50 @@ it('leaves out songs that no Program Change reaches', async () => {
 it.each([
   ['a folder of music', new Map([['Songs/tune.mp3', textBytes('')]]), ''],
   ['an empty folder', new Map(), ''],
+  ['photos in folders named by date', new Map([['20240501/stage.jpg', textBytes('')]]), ''],
   ['the DRUMSETS folder', smallCard(), 'DRUMSETS/'],
   ['one folder of songs', smallCard(), 'SONGS/A0B0C000/'],
 ])('says that %s is not a card', async (_, files, under) => {
   expect(await read(files, under)).toEqual({ ok: false, problem: 'notACard' });
 });
 
-it.each([
-  ['SONGS/config.csv', 'A0B0C001,2. Rock', undefined],
-  ['SONGS/config.csv', '', undefined],
-  ['SONGS/config.csv', null, undefined],
-  ['SONGS/a0b0c001/CONFIG.CSV', '\0\0\0', 'Rock'],
-  ['SONGS/a0b0c001/CONFIG.CSV', '', 'Rock'],
-  ['SONGS/a0b0c001/CONFIG.CSV', null, 'Rock'],
-])('refuses a card whose %s is %j', async (file, text, folder) => {
-  const files = smallCard();
-  if (text === null) files.delete(file);
-  else files.set(file, textBytes(text));
+/** The small card with a file rewritten, or with every file under a path gone. */
+function smallCardWith(path, text) {
+  if (text !== null) return smallCard().set(path, textBytes(text));
+  return new Map([...smallCard()].filter(([file]) => !file.startsWith(path)));
+}
+
+it.each(['A0B0C001,2. Rock', '', null])('refuses a card whose list of folders is %j', async (text) => {
   for (const under of ['', 'SONGS/'])
-    expect(await read(files, under)).toEqual({ ok: false, problem: 'damagedIndex', folder });
+    expect((await read(smallCardWith('SONGS/config.csv', text), under)).problem).toBe('damagedIndex');
 });
 
-it('refuses a card without songs', async () => {
-  expect((await read(cardFiles([{ name: 'Empty', songs: [] }]))).problem).toBe('noSongs');
+it.each([
+  ['SONGS/A0B0C000/config.csv', null, 'noIndex', 0],
+  ['SONGS/A0B0C000/config.csv', '\0\0\0', 'damagedIndex', 0],
+  ['SONGS/A0B0C000/config.csv', '', 'damagedIndex', 0],
+  ['SONGS/A0B0C000/config.csv', 'A0B0C000.BBS,1. Song 1\nA0B0', 'damagedIndex', 0],
+  ['SONGS/A0B0C000/config.csv', 'A0B0C000.BBS,1. So', 'unlistedSongs', 1],
+  ['SONGS/A0B0C000/', null, 'absentFolder', 0],
+])('reads the rest of a card whose %s is %j, and names the folder', async (path, text, cause, songCount) => {
+  const reading = await read(smallCardWith(path, text));
+  expect(reading.card.faults).toEqual([{ cause, folder: 'Mine' }]);
+  expect(catalogOf(reading).folders).toMatchObject([{ songCount }, { name: 'Rock', number: 2, songCount: 2 }]);
+});
+
+it('names the folders that a list which was cut off leaves out', async () => {
+  const { card } = await read(smallCardWith('SONGS/config.csv', 'A0B0C000,1. Mi'));
+  expect(card.faults).toEqual([{ cause: 'unlistedFolder', folder: 'A0B0C001' }]);
+});
+
+it.each([
+  ['only empty folders', cardFiles([{ name: 'Empty', songs: [] }]), '', 'noSongs'],
+  ['no folders', cardFiles([]), '', 'noSongs'],
+  ['no folders, picked at SONGS', cardFiles([]), 'SONGS/', 'noSongs'],
+  ['kits alone', smallCardWith('SONGS/', null), '', 'noSongs'],
+  ['none of its listed folders', smallCardWith('SONGS/', null).set('SONGS/config.csv', textBytes('A0B0C000,1. Mine')), '', 'foldersUnusable'],
+])('refuses a card with %s', async (_, files, under, problem) => {
+  expect((await read(files, under)).problem).toBe(problem);
 });
 
 it('takes a card at the limit, and refuses one past it before reading any song', async () => {

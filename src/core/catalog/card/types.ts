@@ -11,8 +11,26 @@ export interface CardFile {
 
 export type CardEntry = { readonly name: string } & (CardDirectory | CardFile);
 
+export const FAULT_CAUSES = [
+  'absentFolder',
+  'noIndex',
+  'damagedIndex',
+  'unlistedFolder',
+  'unlistedSongs',
+  'unreadSong',
+] as const;
+
+/** Something wrong with a card that leaves the addresses of its other songs as they are. */
+export interface CardFault {
+  readonly cause: (typeof FAULT_CAUSES)[number];
+  /** An unlisted folder has only the name that it is stored under. */
+  readonly folder: string;
+  readonly song?: string;
+}
+
 export interface Card {
   readonly folders: readonly ListedFolder[];
+  readonly faults: readonly CardFault[];
   /** Songs whose file could not be read. They keep their name and address. */
   readonly unreadCount: number;
   /** Songs past the 128th of their folder. No Program Change reaches them, so they are left out. */
@@ -20,13 +38,11 @@ export interface Card {
 }
 
 export type CardProblem =
-  'notACard' | 'damagedIndex' | 'noSongs' | 'tooManySongs' | 'unreadable' | 'cancelled';
+  'notACard' | 'damagedIndex' | 'foldersUnusable' | 'noSongs' | 'tooManySongs' | 'unreadable' | 'cancelled';
 
 export interface CardFailure {
   readonly ok: false;
   readonly problem: CardProblem;
-  /** The folder whose index is damaged; absent when it is the card's own. */
-  readonly folder?: string;
 }
 
 export interface CardProgress {
