@@ -10,24 +10,22 @@ import { Page } from '@/components/ui/page';
 import { PageList } from '@/components/ui/page-list';
 import { PillButton } from '@/components/ui/pill-button';
 import { space } from '@/constants/theme';
-import type { CatalogFolder } from '@/core/catalog/types';
-import { cardStore } from '@/data/pedal/card-store';
-import { catalogStore, resetFolderNumbers } from '@/data/pedal/catalog-store';
-import { settingsStore } from '@/data/settings/settings-store';
+import type { FolderPlace } from '@/core/catalog/folder-numbers';
+import { folderNumbersStore, folderPlacesStore, resetFolderNumbers } from '@/data/pedal/catalog-store';
 import { CardSection } from '@/features/pedal/card-section';
+import { FolderListItem } from '@/features/pedal/folder-list-item';
 import { FolderNumberDialog } from '@/features/pedal/folder-number-dialog';
-import { FolderRow } from '@/features/pedal/folder-row';
+import { FolderQuestion } from '@/features/pedal/folder-question';
+import { MidiChannel } from '@/features/pedal/midi-channel';
 import { useStore } from '@/hooks/use-store';
 import { watchWrite } from '@/lib/failed-write';
 
 export function PedalScreen() {
   const { t } = useTranslation();
-  const folders = [...useStore(catalogStore).folders].sort((a, b) => a.number - b.number);
-  const settings = useStore(settingsStore);
-  const { folderNumbers } = useStore(cardStore) ?? settings;
-  const [editing, setEditing] = useState<CatalogFolder | null>(null);
+  const places = useStore(folderPlacesStore);
+  const hasAnswers = Object.keys(useStore(folderNumbersStore)).length > 0;
+  const [editing, setEditing] = useState<FolderPlace | null>(null);
   const [resetting, setResetting] = useState(false);
-  const isSet = ({ id }: CatalogFolder) => Object.hasOwn(folderNumbers, id);
 
   const reset = async () => {
     setResetting(false);
@@ -38,14 +36,13 @@ export function PedalScreen() {
     <Page>
       <PageList
         room={DOCK_ROOM}
-        data={folders}
-        keyExtractor={({ id }) => id}
+        data={places}
+        keyExtractor={({ folder }) => folder.id}
         renderItem={({ item, index }) => (
-          <FolderRow
-            folder={item}
-            setByPlayer={isSet(item)}
+          <FolderListItem
+            place={item}
             first={index === 0}
-            last={index === folders.length - 1}
+            last={index === places.length - 1}
             onPress={() => setEditing(item)}
           />
         )}
@@ -53,19 +50,21 @@ export function PedalScreen() {
           <YStack gap={space.md} paddingBottom={space.md}>
             <Heading level={1}>{t('pedal.title')}</Heading>
             <CardSection />
+            <MidiChannel />
             <YStack gap={space.xs}>
               <GroupHeading>{t('folders.title')}</GroupHeading>
               <Copy kind="note" tone="quiet">
                 {t('folders.hint')}
               </Copy>
             </YStack>
-            {folders.some(isSet) && (
+            <FolderQuestion />
+            {hasAnswers && (
               <PillButton icon="arrow-undo" label={t('folders.reset')} onPress={() => setResetting(true)} />
             )}
           </YStack>
         }
       />
-      {editing && <FolderNumberDialog folder={editing} onClose={() => setEditing(null)} />}
+      {editing && <FolderNumberDialog place={editing} onClose={() => setEditing(null)} />}
       {resetting && (
         <Dialog
           destructive

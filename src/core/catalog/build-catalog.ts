@@ -1,6 +1,6 @@
 import { isCover } from './cover-name';
 import { midiAddress } from './midi';
-import { createIdMaker, nameKey, patternKey } from './pattern-id';
+import { createIdMaker, nameKey, patternIds, patternKey } from './pattern-id';
 import type { Catalog, CatalogFolder, Pattern, PatternFacts } from './types';
 
 export interface ListedFolder {
@@ -16,7 +16,11 @@ const roleOf = (folder: string, name: string, { role }: PatternFacts) =>
 export function buildCatalog(source: Catalog['source'], listed: readonly ListedFolder[]): Catalog {
   const addressCertainty = source === 'card' ? 'sure' : 'unconfirmed';
   const makeFolderId = createIdMaker();
-  const makePatternId = createIdMaker();
+  const ids = patternIds(
+    listed.flatMap((folder) =>
+      folder.songs.map(({ name, facts }) => ({ key: patternKey(folder.name, name), name, facts })),
+    ),
+  );
   const folders: CatalogFolder[] = [];
   const patterns: Pattern[] = [];
   for (const { name: folder, songs } of listed) {
@@ -32,7 +36,7 @@ export function buildCatalog(source: Catalog['source'], listed: readonly ListedF
     songs.forEach(({ name, facts }, index) =>
       patterns.push({
         ...(facts ? { ...facts, role: roleOf(folder, name, facts) } : { role: 'unread' }),
-        id: makePatternId(patternKey(folder, name)),
+        id: ids[patterns.length],
         name,
         folder,
         folderId,

@@ -52,6 +52,18 @@ it('gives a name the same id wherever it stands, and a repeated name another', (
   ]);
 });
 
+it('keeps the ids of songs that differ only in punctuation or in their beat, when they swap places', () => {
+  const songs = [
+    { name: 'Song +', facts: null },
+    { name: 'Song -', facts: null },
+    { name: 'Song -', facts: bundledPatterns[0] },
+  ];
+  const idsOf = (listed) =>
+    buildCatalog('card', [{ name: 'Mine', songs: listed }]).patterns.map(({ id }) => id);
+  expect(new Set(idsOf(songs)).size).toBe(3);
+  expect(idsOf([...songs].reverse()).reverse()).toEqual(idsOf(songs));
+});
+
 it.each([
   [1, 1, [0, 0, 0]],
   [128, 128, [0, 127, 127]],

@@ -30,11 +30,14 @@ function answerAll(pedal) {
     );
     const question = questionAfter(numbers);
     if (question === null) {
-      expect(sure).toHaveLength(bundledCatalog.patterns.filter(({ folderId }) => pedal.includes(folderId)).length);
+      expect(sure).toHaveLength(
+        bundledCatalog.patterns.filter(({ folderId }) => pedal.includes(folderId)).length,
+      );
       return questions;
     }
     const asked =
-      question.place ?? question.places.find((place) => place.number === null || place.number !== numberOf(place));
+      question.place ??
+      question.places.find((place) => place.number === null || place.number !== numberOf(place));
     numbers = asked
       ? withFolderNumber(bundledCatalog, numbers, asked.folder.id, numberOf(asked))
       : withAllConfirmed(bundledCatalog, numbers);
@@ -116,7 +119,10 @@ it('doubts the other folders again when a settled one gets another number', () =
 
 it("trusts a card's own numbers until one of them is changed", () => {
   const songs = [{ name: 'Song', facts: null }];
-  const card = buildCatalog('card', ['Mine', 'Rock', 'Pop'].map((name) => ({ name, songs })));
+  const card = buildCatalog(
+    'card',
+    ['Mine', 'Rock', 'Pop'].map((name) => ({ name, songs })),
+  );
   expect(nextFolderQuestion(placeFolders(card, withFolderNumber(card, {}, 'rock', 2)))).toBeNull();
   expect(placesOf({ rock: 5 }, card)).toEqual({
     mine: [1, 'unconfirmed'],
@@ -132,7 +138,8 @@ it('crosses into the next bank at folder 129', () => {
 });
 
 it('refuses a number that no pedal shows', () => {
-  for (const number of [0, 1.5, NaN, MAX_FOLDER_NUMBER + 1]) expect(() => answered(['rock', number])).toThrow();
+  for (const number of [0, 1.5, NaN, MAX_FOLDER_NUMBER + 1])
+    expect(() => answered(['rock', number])).toThrow();
 });
 
 it('never shows two folders at one number, and can store them all, whatever numbers were stored', () => {

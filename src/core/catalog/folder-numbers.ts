@@ -12,7 +12,14 @@ export const ROCK_FOLDER_ID = 'rock';
 export const folderNumberSchema = z.int().min(1).max(MAX_FOLDER_NUMBER);
 
 /** The numbers that the player read off the pedal, by folder id. Null for a folder that is not on it. */
-export const folderNumbersSchema = z.record(z.string(), z.int().min(1).max(MIDI_VALUES ** 2).nullable());
+export const folderNumbersSchema = z.record(
+  z.string(),
+  z
+    .int()
+    .min(1)
+    .max(MIDI_VALUES ** 2)
+    .nullable(),
+);
 
 export type FolderNumbers = Readonly<z.infer<typeof folderNumbersSchema>>;
 
@@ -84,7 +91,9 @@ export function placeFolders({ source, folders }: Catalog, numbers: FolderNumber
 export function applyFolderNumbers(catalog: Catalog, numbers: FolderNumbers): Catalog {
   if (Object.keys(numbers).length === 0) return catalog;
   const folders = placeFolders(catalog, numbers).flatMap(({ folder, certainty, number }) =>
-    certainty === 'absent' ? [] : [{ ...folder, number: number ?? folder.number, addressCertainty: certainty }],
+    certainty === 'absent'
+      ? []
+      : [{ ...folder, number: number ?? folder.number, addressCertainty: certainty }],
   );
   const folderById = new Map(folders.map((folder) => [folder.id, folder]));
   const patterns = catalog.patterns.flatMap((pattern) => {

@@ -15,7 +15,8 @@ export type FolderQuestion =
   /** Does the pedal show all of these, and if not, which is the first that differs? */
   | { readonly kind: 'compare'; readonly places: readonly FolderPlace[] };
 
-export const isInDoubt = ({ certainty }: FolderPlace) => certainty === 'unconfirmed' || certainty === 'unknown';
+export const isInDoubt = ({ certainty }: FolderPlace) =>
+  certainty === 'unconfirmed' || certainty === 'unknown';
 
 /** Null once every folder is accounted for. */
 export function nextFolderQuestion(places: readonly FolderPlace[]): FolderQuestion | null {
@@ -46,7 +47,9 @@ export function withFolderNumber(
   const wasSettled = !places.some(isInDoubt);
   if (wasSettled && places.some((place) => place.folder.id === folderId && place.number === number))
     return numbers;
-  const kept = Object.entries(numbers).filter(([, held]) => held === null || (!wasSettled && held !== number));
+  const kept = Object.entries(numbers).filter(
+    ([, held]) => held === null || (!wasSettled && held !== number),
+  );
   return { ...Object.fromEntries(kept), [folderId]: folderNumberSchema.nullable().parse(number) };
 }
 

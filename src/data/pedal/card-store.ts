@@ -1,3 +1,4 @@
+import type { FolderNumbers } from '@/core/catalog/folder-numbers';
 import { createCollection } from '@/data/collection/collection';
 import { deriveStore } from '@/lib/store';
 
@@ -21,6 +22,9 @@ export const cardLostStore = deriveStore([cardRecords], () => {
 });
 
 export const saveCard = (card: ImportedCard) => cardRecords.put({ [CARD_ID]: { card: packCard(card) } });
+
+export const saveCardFolderNumbers = (folderNumbers: FolderNumbers) =>
+  cardRecords.edit(CARD_ID, ({ card }) => ({ card: card && { ...card.packed, folderNumbers } }));
 
 /** Goes back to the bundled catalog. That is stored too, so that a backup does not bring the card back. */
 export const removeCard = () => cardRecords.put({ [CARD_ID]: { card: null } });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_CARD_FOLDERS } from '@/core/catalog/card/read-card';
-import type { Card } from '@/core/catalog/card/types';
+import { MAX_CARD_FOLDERS } from '@/core/catalog/card/read-indexes';
+import { FAULT_CAUSES, type Card } from '@/core/catalog/card/types';
 import { patternFactsSchema } from '@/core/catalog/facts-schema';
 import { folderNumbersSchema, type FolderNumbers } from '@/core/catalog/folder-numbers';
 import { MIDI_VALUES } from '@/core/catalog/midi';
@@ -22,9 +22,16 @@ const countSchema = z.int().min(0);
 // On Hermes, zod mistakes a rest schema passed as `tuple`'s second argument for options.
 const songRowSchema = z.tuple([z.string()]).rest(z.unknown());
 
-const packedSchema = z.object({
+const faultSchema = z.object({
+  cause: z.enum(FAULT_CAUSES),
+  folder: z.string(),
+  song: z.string().optional(),
+});
+
+const packedSchema = z.looseObject({
   importedAt: timeSchema,
   folderNumbers: folderNumbersSchema,
+  faults: z.array(faultSchema).readonly().default([]),
   unreadCount: countSchema,
   unaddressableCount: countSchema,
   columns: z.array(z.string()),
@@ -49,7 +56,12 @@ export function packCard({ folders, ...rest }: ImportedCard): PackedCard {
   return { ...rest, columns, folders: packedFolders };
 }
 
-function unpackCard({ columns, folders, ...rest }: PackedCard, context: z.RefinementCtx): ImportedCard {
+/** `packed` is for writing it back with whatever a later release has stored in it. */
+function unpackCard(
+  packed: PackedCard,
+  context: z.RefinementCtx,
+): ImportedCard & { readonly packed: PackedCard } {
+  const { columns, folders, ...rest } = packed;
   const unpackFacts = (row: readonly unknown[]) => {
     const facts: Record<string, unknown> = {};
     for (let index = 0; index < columns.length; index++) facts[columns[index]] = row[index + 1];
@@ -61,7 +73,7 @@ function unpackCard({ columns, folders, ...rest }: PackedCard, context: z.Refine
     name,
     songs: songs.map((row) => ({ name: row[0], facts: row.length > 1 ? unpackFacts(row) : null })),
   }));
-  return { ...rest, folders: unpacked };
+  return { ...rest, folders: unpacked, packed };
 }
 
 /** One field, since folder numbers mean nothing on another card. Null is back to the bundled catalog. */

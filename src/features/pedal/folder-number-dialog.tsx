@@ -1,44 +1,27 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/dialog';
+import { PillButton } from '@/components/ui/pill-button';
 import { TextField } from '@/components/ui/text-field';
-import { folderNumberSchema, MAX_FOLDER_NUMBER } from '@/core/catalog/folder-numbers';
-import type { CatalogFolder } from '@/core/catalog/types';
-import { setFolderNumber } from '@/data/pedal/catalog-store';
+import type { FolderPlace } from '@/core/catalog/folder-numbers';
 
-export function FolderNumberDialog({ folder, onClose }: { folder: CatalogFolder; onClose: () => void }) {
+import { describeMissingNumber } from './describe-place';
+import { useFolderAnswer } from './use-folder-answer';
+
+export function FolderNumberDialog({ place, onClose }: { place: FolderPlace; onClose: () => void }) {
   const { t } = useTranslation();
-  const [text, setText] = useState(String(folder.number));
-  const [error, setError] = useState<string | null>(null);
-
-  const save = async () => {
-    const number = folderNumberSchema.safeParse(Number(text)).data;
-    if (number === undefined) setError(t('folders.invalid', { max: MAX_FOLDER_NUMBER }));
-    else if ((await setFolderNumber(folder.id, number)).ok) onClose();
-    else setError(t('common.notSaved'));
-  };
+  const { field, saveNumber, saveAbsent } = useFolderAnswer(place, onClose);
+  const hint = t('folders.dialogHint');
 
   return (
     <Dialog
-      title={folder.name}
-      hint={t('folders.dialogHint')}
+      title={place.folder.name}
+      hint={place.displaced ? `${describeMissingNumber(place, t)} ${hint}` : hint}
       confirmLabel={t('common.save')}
-      onConfirm={() => void save()}
+      onConfirm={saveNumber}
       onCancel={onClose}>
-      <TextField
-        autoFocus
-        selectTextOnFocus
-        inputMode="numeric"
-        label={t('folders.number')}
-        error={error}
-        value={text}
-        onChangeText={(typed) => {
-          setText(typed);
-          setError(null);
-        }}
-        onSubmitEditing={() => void save()}
-      />
+      <TextField {...field} />
+      <PillButton label={t('folders.absent')} onPress={saveAbsent} />
     </Dialog>
   );
 }

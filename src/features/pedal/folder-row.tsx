@@ -1,47 +1,41 @@
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
+import { XStack } from 'tamagui';
 
 import { Copy } from '@/components/ui/copy';
-import { ActionRow, RowDivider } from '@/components/ui/group';
+import { ActionRow } from '@/components/ui/group';
 import { Icon } from '@/components/ui/icon';
-import { colors, corner, space } from '@/constants/theme';
-import { midiAddress } from '@/core/catalog/midi';
-import type { CatalogFolder } from '@/core/catalog/types';
+import { space } from '@/constants/theme';
+import type { FolderPlace } from '@/core/catalog/folder-numbers';
+import { isInDoubt } from '@/core/catalog/folder-questions';
 
 interface FolderRowProps {
-  folder: CatalogFolder;
-  setByPlayer: boolean;
-  first: boolean;
-  last: boolean;
+  place: FolderPlace;
+  hint?: string;
   onPress: () => void;
 }
 
-export function FolderRow({ folder, setByPlayer, first, last, onPress }: FolderRowProps) {
+export function FolderRow({ place, hint, onPress }: FolderRowProps) {
   const { t } = useTranslation();
-  const { msb, lsb } = midiAddress({ folderNumber: folder.number, songNumber: 1 });
-  const top = first ? corner.panel : 0;
-  const bottom = last ? corner.panel : 0;
+  const { folder, number, certainty } = place;
+  const spoken = [folder.name, number, certainty === 'unconfirmed' && t('folders.unconfirmed'), hint];
 
   return (
-    <YStack
-      borderTopLeftRadius={top}
-      borderTopRightRadius={top}
-      borderBottomLeftRadius={bottom}
-      borderBottomRightRadius={bottom}
-      backgroundColor={colors.panel}>
-      {!first && <RowDivider />}
-      <ActionRow
-        testID="folder-row"
-        label={folder.name}
-        hint={`${t('pedal.patterns', { count: folder.songCount })} · MSB ${msb} · LSB ${lsb}`}
-        onPress={onPress}>
-        <XStack alignItems="center" gap={space.sm}>
-          <Copy testID="folder-number" kind="heading" tone={setByPlayer ? 'accent' : 'text'}>
-            {folder.number}
-          </Copy>
-          <Icon name="create-outline" size={18} tone={setByPlayer ? 'accent' : 'quiet'} />
-        </XStack>
-      </ActionRow>
-    </YStack>
+    <ActionRow
+      testID="folder-row"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      label={folder.name}
+      hint={hint}
+      onPress={onPress}>
+      <XStack alignItems="center" gap={space.sm}>
+        <Copy testID="folder-number" kind="heading">
+          {number ?? '–'}
+        </Copy>
+        {isInDoubt(place) ? (
+          <Icon name="help-circle-outline" size={18} tone="amber" />
+        ) : (
+          <Icon name="create-outline" size={18} tone="quiet" />
+        )}
+      </XStack>
+    </ActionRow>
   );
 }

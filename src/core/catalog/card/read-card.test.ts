@@ -1,6 +1,7 @@
 import { rankPatterns } from '@/core/ranking/rank-patterns';
 
-import { MAX_CARD_SONGS, readCard } from './read-card';
+import { readCard } from './read-card';
+import { MAX_CARD_SONGS } from './read-indexes';
 import { cardDirectory, cardFiles, cardOfSize, textBytes } from '../../../../test/support/card';
 import { patternWithId } from '../../../../test/support/patterns';
 import { aRhythm } from '../../../../test/support/rhythms';
@@ -68,8 +69,9 @@ it('keeps the name and address of a song that cannot be read, with the bundled f
   ];
   const reading = await read(cardFiles([{ name: 'Rock', songs }]));
   expect(reading.card.faults).toEqual([
-{ cause: 'unreadSong', folder: 'Rock', song: 'Mine' },
-{ cause: 'unreadSong', folder: 'Rock', song: 'Rock 1' }]);
+    { cause: 'unreadSong', folder: 'Rock', song: 'Mine' },
+    { cause: 'unreadSong', folder: 'Rock', song: 'Rock 1' },
+  ]);
   expect(catalogOf(reading).patterns).toMatchObject([
     { name: 'Mine', pc: 0, role: 'unread' },
     { id: 'rock--rock-1', lsb: 0, pc: 1, listedSongs: 159, defaultBpm: 100 },
@@ -123,7 +125,10 @@ it.each([
 ])('reads the rest of a card whose %s is %j, and names the folder', async (path, text, cause, songCount) => {
   const reading = await read(smallCardWith(path, text));
   expect(reading.card.faults).toEqual([{ cause, folder: 'Mine' }]);
-  expect(catalogOf(reading).folders).toMatchObject([{ songCount }, { name: 'Rock', number: 2, songCount: 2 }]);
+  expect(catalogOf(reading).folders).toMatchObject([
+    { songCount },
+    { name: 'Rock', number: 2, songCount: 2 },
+  ]);
 });
 
 it('names the folders that a list which was cut off leaves out', async () => {
@@ -136,7 +141,12 @@ it.each([
   ['no folders', cardFiles([]), '', 'noSongs'],
   ['no folders, picked at SONGS', cardFiles([]), 'SONGS/', 'noSongs'],
   ['kits alone', smallCardWith('SONGS/', null), '', 'noSongs'],
-  ['none of its listed folders', smallCardWith('SONGS/', null).set('SONGS/config.csv', textBytes('A0B0C000,1. Mine')), '', 'foldersUnusable'],
+  [
+    'none of its listed folders',
+    smallCardWith('SONGS/', null).set('SONGS/config.csv', textBytes('A0B0C000,1. Mine')),
+    '',
+    'foldersUnusable',
+  ],
 ])('refuses a card with %s', async (_, files, under, problem) => {
   expect((await read(files, under)).problem).toBe(problem);
 });

@@ -8,8 +8,6 @@ import { songFacts } from './song-facts';
 import { parseSongFile, type SongFile } from './song-file';
 import type { Card, CardDirectory, CardFailure, CardReadOptions } from './types';
 
-export { MAX_CARD_FOLDERS, MAX_CARD_SONGS } from './read-indexes';
-
 const READS_AT_ONCE = 8;
 
 async function readSongFile(listing: Listing, storedName: string): Promise<SongFile | null> {
