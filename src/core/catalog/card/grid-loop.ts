@@ -1,3 +1,5 @@
+import { kitVoices } from './kit-voices';
+import type { Loop } from './song-file';
 import {
   FIRM_VELOCITY,
   MAX_LOOP_BARS,
@@ -7,8 +9,6 @@ import {
   type PatternHit,
   type PatternPart,
 } from '../parts/types';
-import { kitVoices } from './kit-voices';
-import type { Loop } from './song-file';
 
 /** The sixteenths, triplets and swung sixteenths of a quarter note, and the next beat. */
 const PLACES = [0, 2, 3, 4, 6, 8, 9, 10, STEPS_PER_QUARTER];
