@@ -43,7 +43,7 @@ export function PatternScreen({ song, segment }: { song: Song; segment: string }
         </YStack>
         <AddressPanel address={pattern} />
         <CardLost />
-        <TempoPanel pedalBpm={pedalBpm} songBpm={rhythm.bpm} />
+        {pedalBpm !== null && <TempoPanel pedalBpm={pedalBpm} songBpm={rhythm.bpm} />}
         <RockQuestion />
         <GroupHeading>{t('pattern.why')}</GroupHeading>
         <Panel>

@@ -13,7 +13,7 @@ import { PillButton } from '@/components/ui/pill-button';
 import { TopBar } from '@/components/ui/top-bar';
 import { floatShadow, size, space } from '@/constants/theme';
 import { MAX_SECONDS } from '@/core/audio/limits';
-import type { RankItem } from '@/core/ranking/rank-patterns';
+import type { RankItem } from '@/core/ranking/types';
 import type { Song } from '@/data/songs/song';
 import { AiSection } from '@/features/ai/ai-section';
 import { CardLost } from '@/features/pedal/card-lost';

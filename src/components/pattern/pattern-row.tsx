@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
 import { space } from '@/constants/theme';
-import type { RankItem } from '@/core/ranking/rank-patterns';
+import type { RankItem } from '@/core/ranking/types';
 
+import { MidiBadge } from './address-badge';
 import { describeReasons } from './describe-reasons';
-import { MidiBadge } from './midi-badge';
 import { patternSegment } from './pattern-segment';
 import { Copy } from '../ui/copy';
 import { Touchable } from '../ui/touchable';

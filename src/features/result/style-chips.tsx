@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '@/components/ui/chip-row';
-import type { RankItem } from '@/core/ranking/rank-patterns';
+import type { RankItem } from '@/core/ranking/types';
 
 interface StyleChipsProps {
   ranking: readonly RankItem[];
