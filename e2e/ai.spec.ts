@@ -166,3 +166,46 @@ test('the key is masked, and can be tested, saved and removed', async ({ page })
   await songRow(page, song.title).click();
   await expect(page.getByRole('link', { name: 'Analyze with AI' })).toBeVisible();
 });
+
+test('a failure keeps its cause when the player has left the song meanwhile', async ({ page, ai }) => {
+  await openApp(page, [song]);
+  await openWithKey(page, song.title);
+  for (const [fault, cause] of [
+    ['usageLimit', 'has reached its usage limit'],
+    ['drop', 'No connection'],
+  ] as const) {
+    let answer;
+    ai.next(new Promise((resolve) => (answer = resolve)));
+    await button(page, 'Analyze with AI').click();
+    await button(page, 'Back').click();
+    answer(fault);
+    await songRow(page, song.title).click();
+    await expect(shown(page, 'ai-failed').getByRole('alert')).toContainText(cause);
+  }
+});
+
+test('advice says so once the song is corrected, and has no heading for tips that it lacks', async ({
+  page,
+}) => {
+  const corrected = aSong({ correction: { feel: 'swing' }, aiResult: anAiResult({ tips: [] }) });
+  await openApp(page, [corrected], `/song/${corrected.id}`);
+  await expect(shown(page, 'ai-done')).toContainText('This advice is from before the song changed');
+  await expect(shown(page, 'ai-done')).not.toContainText('Live tips');
+});
+
+test('Save works while a key is being tested, and that test then says nothing', async ({ page, ai }) => {
+  await openApp(page, [], '/settings');
+  let answer;
+  ai.next(new Promise((resolve) => (answer = resolve)));
+  await keyField(page).fill(VALID_KEY);
+  await button(page, 'Test').click();
+  await expect.poll(() => ai.requests.length).toBe(1);
+  await keyField(page).fill('sk-ant-another');
+  await button(page, 'Save').click();
+  await expect(shownText(page, 'Key saved')).toBeVisible();
+  const answered = page.waitForResponse(/models/);
+  answer({ status: 200, body: { data: [] } });
+  await (await answered).finished();
+  await radio(page, 'Deutsch').click();
+  await expect(shownText(page, 'Schlüssel gespeichert')).toBeVisible();
+});

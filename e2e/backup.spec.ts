@@ -80,9 +80,15 @@ test('a folder that is gone shows "Backup paused", and the backup resumes by its
   const paused = page.getByText('Backup paused');
   await expect(paused).toHaveCount(2);
 
+  await openTab(page, 'Settings');
+  await button(page, 'Restore from backup').click();
+  const unreachable = shownText(page, 'The backup cannot be reached.');
+  await expect(unreachable).toBeVisible();
+
   await setFolderPresent(page, true);
   await page.clock.fastForward(10_000);
   await expect(paused).toHaveCount(0);
+  await expect(unreachable).toHaveCount(0);
   await backedUpTitles(page).toEqual([['Opener']]);
 });
 
@@ -103,6 +109,7 @@ test('nothing is written while the backup is off, and a purged song leaves the n
   await page.clock.fastForward(5000);
   await openTab(page, 'Settings');
   await backedUpTitles(page).toEqual([['Dropped', 'Opener']]);
+  await expect(shownText(page, 'Nothing is written here while backup is off.')).toBeVisible();
   await toggle.click();
   await backedUpTitles(page).toEqual([['Opener']]);
 });
@@ -136,7 +143,7 @@ test('a backup that is missing, damaged, foreign or newer is named and changes n
   for (const [text, message] of [
     [good.slice(0, -40), 'The backup file is damaged.'],
     ['{"app":"setlists","songs":[]}', 'This file is not a backup of this app.'],
-    [good.replace('"format":1', '"format":2'), 'The backup is from a newer version. Update the app first.'],
+    [good.replace('"format":2', '"format":3'), 'The backup is from a newer version. Update the app first.'],
   ]) {
     await restoreFile(page, text);
     await expectRefusal(message);

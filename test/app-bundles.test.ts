@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { ROOT } from './support/audio-files';
 import { run } from './support/command-line';
 import { tempFolder } from './support/phone/device';
+import licences from '../src/features/about/licences.json';
 
 const output = tempFolder();
 
@@ -22,6 +23,14 @@ function sourcesOf(platform: string): string[] {
   return maps.flatMap((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')).sources);
 }
 
+const packagesIn = (platform) => [
+  ...new Set(
+    sourcesOf(platform).flatMap(
+      (path) => /(node_modules\/(@[^/]+\/)?[^/]+\/)+/.exec(path)?.[0].slice(0, -1) ?? [],
+    ),
+  ),
+];
+
 const { packages } = JSON.parse(readFileSync(join(ROOT, 'package-lock.json'), 'utf8'));
 
 /** Their wrappers are MIT, but the code inside or behind them is GPL or LGPL. */
@@ -37,11 +46,14 @@ describe.each([
     expect(decoders).toEqual([expect.stringContaining(backEnd)]);
   });
 
+  test('has the licence of each package in it', () => {
+    const licensed = licences.flatMap(({ names }) => names);
+    const names = packagesIn(platform).map((folder) => folder.replace(/.*node_modules\//, ''));
+    expect(names.filter((name) => !licensed.includes(name))).toEqual([]);
+  });
+
   test('holds no GPL package', () => {
-    const folders = sourcesOf(platform).map((path) =>
-      /(node_modules\/(@[^/]+\/)?[^/]+\/)+/.exec(path)?.[0].slice(0, -1),
-    );
-    const bundled = [...new Set(folders.filter(Boolean))];
+    const bundled = packagesIn(platform);
     expect(bundled).toContain('node_modules/expo-router');
     expect(packages['node_modules/@audio/decode-aac'].license).toMatch(/GPL/);
     expect(

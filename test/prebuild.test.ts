@@ -91,6 +91,14 @@ describe('iOS', () => {
     );
   });
 
+  test('has a scene manifest, without which a build by Xcode 27 crashes at launch', () => {
+    const [delegate] = allMatches(
+      iosFile('Info.plist'),
+      /UIApplicationSceneManifest[\s\S]*UISceneDelegateClassName<\/key>\s*<string>(.*?)</g,
+    );
+    expect(delegate).toMatch(/SceneDelegate$/);
+  });
+
   test('is entitled to its own iCloud documents, and nothing else', () => {
     const entitlements = iosFile('.entitlements');
     expect(

@@ -1,21 +1,14 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Copy, Heading } from '@/components/ui/copy';
-import { Group, GroupHeading, Row, ValueRow } from '@/components/ui/group';
+import { ActionRow, Group, GroupHeading, ValueRow } from '@/components/ui/group';
 import { Page, PageScroll } from '@/components/ui/page';
 import { Panel } from '@/components/ui/panel';
 import { TopBar } from '@/components/ui/top-bar';
 import { bundledCatalog } from '@/core/catalog/catalog';
-
-const LICENCES = {
-  'GNU LGPL 2.1+': 'FFmpeg',
-  'SIL Open Font License 1.1': 'Manrope',
-  'Apache 2.0': 'idb-keyval',
-  'MIT-0': 'miniaudio',
-  MIT: 'React, React Native, React Native for Web, Hermes, Expo, Tamagui, FlashList, Ionicons, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, React Native Audio API, React Native Cloud Storage, Async Storage, NetInfo, i18next, axios, zod, fft.js, decode-aiff, decode-wav',
-};
 
 export function AboutScreen() {
   const { t } = useTranslation();
@@ -39,9 +32,12 @@ export function AboutScreen() {
           </Fragment>
         ))}
         <Group>
-          {Object.entries(LICENCES).map(([licence, works]) => (
-            <Row key={licence} label={licence} hint={works} />
-          ))}
+          <ActionRow
+            role="link"
+            icon="document-text-outline"
+            label={t('about.licences.read')}
+            onPress={() => router.navigate('/licences')}
+          />
         </Group>
       </PageScroll>
     </Page>

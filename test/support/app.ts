@@ -44,7 +44,7 @@ export async function startApp({ backupStores, aiUrl = 'no-stand-in:' }: Surroun
     saveWhole: ({ id, updatedAt: _, ...values }) => app.songStore.add(id, values),
     editSong: (id: string, values) => app.songStore.edit(id, () => values),
     titles: () => [...app.songStore.get().items.values()].map(({ title }) => title).sort(),
-    paused: () => app.backupStatusStore.get().places.map(({ paused }) => paused),
+    paused: () => app.backupStatusStore.get().places.map(({ state }) => state === 'paused'),
     async changeAppState(state: string) {
       stateListeners.forEach((listener) => listener(state));
       await pass(0);

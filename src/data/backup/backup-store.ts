@@ -6,6 +6,8 @@ export interface BackupPlace {
 /** A place that holds backup files. Any call may reject. */
 export interface BackupStore {
   readonly place: BackupPlace;
+  /** A new phone's first listings may lack what the place holds. */
+  readonly listsLate?: boolean;
   isAvailable(): Promise<boolean>;
   /** The names of its files, those not downloaded yet included. */
   list(): Promise<string[]>;

@@ -5,7 +5,7 @@ import { drives } from './drives';
 import { forgetPlaces, openPlaces } from './open-places';
 
 export { backupStatusStore } from './backup-scheduler';
-export { restoreFromBackup, restoreFromFile } from './restore';
+export { restoreFromBackup, restoreFromFile, type RestoreOutcome } from './restore';
 
 export const canPickBackupFolder = drives.pickFolder !== null;
 

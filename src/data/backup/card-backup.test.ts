@@ -23,7 +23,8 @@ async function moveToNewPhone() {
 async function importCard(...names) {
   const files = cardFiles(names.map((name) => ({ name, songs: [{ name: `${name} 1` }] })));
   phone.nextPickedFolder = writeCard(files, tempFolder());
-  expect((await app.importCard()).ok).toBe(true);
+  const outcome = await app.importCard();
+  expect((outcome.problem === 'notConfirmed' ? await app.putCardInUse(outcome.card) : outcome).ok).toBe(true);
 }
 
 beforeEach(async () => {

@@ -44,10 +44,29 @@ function describeICloud() {
   test('the backup goes to iCloud with no setting up, and waits for a sign-in', async () => {
     phone.iCloud.signedIn = false;
     await saveAndWait(first);
-    expect(app.backupStatusStore.get().places).toEqual([{ kind: 'icloud', folderName: null, paused: true }]);
+    expect(app.backupStatusStore.get().places).toEqual([
+      { kind: 'icloud', folderName: null, state: 'paused' },
+    ]);
     phone.iCloud.signedIn = true;
     await app.changeAppState('active');
     expect([app.paused(), inICloud(), app.canPickBackupFolder]).toEqual([[false], [['First']], false]);
+  });
+
+  test.each([[[]], [[third]]])(
+    'restoring waits until iCloud lists the old phone’s file (%#)',
+    async (own) => {
+      addOldPhonesFile('notListed');
+      phone.online = false;
+      for (const song of own) await saveAndWait(song);
+      phone.online = true;
+      expect(await restore()).toMatchObject({ ok: true, added: 2, skipped: null });
+    },
+  );
+
+  test('an empty listing is not taken for proof that there is no backup', async () => {
+    addOldPhonesFile('notListed');
+    phone.online = false;
+    expect(await restore()).toEqual({ ok: false, problem: 'notListedYet' });
   });
 
   test('restoring waits for the download', async () => {
@@ -80,7 +99,7 @@ function describeAndroid() {
   test('the file that Auto Backup carries restores a new phone', async () => {
     await saveAndWait(first);
     expect(app.backupStatusStore.get().places).toEqual([
-      { kind: 'androidBackup', folderName: null, paused: false },
+      { kind: 'androidBackup', folderName: null, state: 'written' },
     ]);
     const carried = autoBackupFolder();
     newPhone();

@@ -67,7 +67,7 @@ export function createPlaceFiles(store: BackupStore, journal: WriteJournal) {
     read: () =>
       inTurn(async () => {
         known.clear();
-        return [...(await readFiles())];
+        return [...(await readFiles()).values()];
       }),
 
     /** Writes only if the place lacks something. Gives the time of its latest backup, and rejects on failure. */

@@ -3,12 +3,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { RestoreOptions } from '@/data/collection/restore-records';
 import { songStore } from '@/data/songs/song-store';
 import { discardCopy } from '@/lib/cached-copies';
-import { joinCalls, wait } from '@/lib/promises';
+import { joinCalls, succeeds, wait } from '@/lib/promises';
 
 import { MAX_BACKUP_MB, parseBackup, type ParsedBackup } from './backup-file';
 import type { FileProblem, RestoreProblem } from './backup-problem';
 import { COLLECTIONS } from './collections';
-import { mergeBackups, type Backup } from './merge-backups';
+import { deviceBackup } from './device-backup';
+import { addsTo, mergeBackups, type Backup } from './merge-backups';
 import { openPlaces } from './open-places';
 import type { PlaceFiles } from './place-files';
 import { readPickedFile } from './read-picked-file';
@@ -21,6 +22,8 @@ type Skipped = FileProblem | 'unreachable';
 export type RestoreOutcome =
   | { readonly ok: true; readonly added: number; readonly updated: number; readonly skipped: Skipped | null }
   | { readonly ok: false; readonly problem: RestoreProblem };
+
+const backupsIn = (files: readonly ParsedBackup[]) => files.flatMap((file) => (file.ok ? file.backup : []));
 
 const refusal = (problem: RestoreProblem): RestoreOutcome => ({ ok: false, problem });
 
@@ -39,12 +42,21 @@ async function apply(
   return { ok: true, ...songCounts, skipped };
 }
 
-async function readOnceDownloaded(place: PlaceFiles) {
-  await place.store.requestAccess?.();
+function holdsNews(files: readonly ParsedBackup[]): boolean {
+  const device = deviceBackup();
+  return addsTo(device, mergeBackups([device, ...backupsIn(files)]));
+}
+
+/** Null when the place cannot be reached. */
+async function readOnceDownloaded(place: PlaceFiles): Promise<ParsedBackup[] | null> {
+  const { requestAccess, listsLate } = place.store;
+  await succeeds(async () => requestAccess?.());
   for (let tries = 1; ; tries++) {
-    const files = await place.read();
-    const downloading = files.some(([, parsed]) => !parsed.ok && parsed.problem === 'unreadable');
-    if (!downloading || tries === DOWNLOAD_TRIES) return files;
+    const files = await place.read().catch(() => null);
+    const downloading = files?.some((file) => !file.ok && file.problem === 'unreadable');
+    // A new phone may have written a backup of its own before the old phone's is listed.
+    const waiting = downloading || (listsLate && !holdsNews(files ?? []));
+    if (!waiting || tries === DOWNLOAD_TRIES) return files;
     await wait(DOWNLOAD_WAIT_MS);
   }
 }
@@ -55,15 +67,14 @@ export const restoreFromBackup = joinCalls(async (): Promise<RestoreOutcome> => 
   if (!opened) return refusal('unreachable');
   if (opened.length === 0) return refusal('noPlace');
 
-  const places = await Promise.all(opened.map((place) => readOnceDownloaded(place).catch(() => null)));
-  const parsedFiles = places
-    .flatMap((files) => files ?? [])
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([, parsed]) => parsed);
-  const backups = parsedFiles.flatMap((parsed) => (parsed.ok ? parsed.backup : []));
-  const problems = parsedFiles.flatMap((parsed) => (parsed.ok ? [] : parsed.problem));
+  const places = await Promise.all(opened.map(readOnceDownloaded));
+  const files = places.flatMap((found) => found ?? []);
+  const backups = backupsIn(files);
+  const problems = files.flatMap((file) => (file.ok ? [] : file.problem));
   const skipped = places.includes(null) ? 'unreachable' : (problems.at(-1) ?? null);
-  if (backups.length === 0) return refusal(skipped ?? 'noBackup');
+  if (backups.length === 0) {
+    return refusal(skipped ?? (opened.some(({ store }) => store.listsLate) ? 'notListedYet' : 'noBackup'));
+  }
   return apply(backups, { undelete: false }, skipped);
 });
 

@@ -9,7 +9,7 @@ import { useStore } from '@/hooks/use-store';
 export function BackupPaused() {
   const { t } = useTranslation();
   const { backupEnabled } = useStore(settingsStore);
-  const paused = useStore(backupStatusStore).places.find((place) => place.paused);
+  const paused = useStore(backupStatusStore).places.find(({ state }) => state === 'paused');
   if (!backupEnabled || !paused) return null;
   return (
     <Notice

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ActionRow, Group, Row, SwitchRow } from '@/components/ui/group';
-import { Notice, type NoticeProps } from '@/components/ui/notice';
 import { colors } from '@/constants/theme';
 import {
   backupStatusStore,
@@ -17,6 +16,7 @@ import { useBusy } from '@/hooks/use-busy';
 import { useStore } from '@/hooks/use-store';
 import { watchWrite } from '@/lib/failed-write';
 
+import { BackupOutcomeNotice, type BackupOutcome } from './backup-outcome-notice';
 import { BackupPaused } from './backup-paused';
 
 const RESTORES = [
@@ -27,32 +27,24 @@ const RESTORES = [
 export function BackupSection() {
   const { t } = useTranslation();
   const { backupEnabled, lastBackupAt } = useStore(settingsStore);
-  const { places } = useStore(backupStatusStore);
-  const [outcome, setOutcome] = useState<NoticeProps | null>(null);
+  const status = useStore(backupStatusStore);
+  const { places } = status;
+  const [latest, setLatest] = useState<{ outcome: BackupOutcome; status: typeof status } | null>(null);
   const [busy, run] = useBusy<'folder' | 'restore' | 'restoreFile'>();
   const hasPlace = places.length > 0;
+  const resumed = latest?.status !== status && hasPlace && places.every(({ state }) => state !== 'paused');
+
+  const show = (outcome: BackupOutcome) => setLatest({ outcome, status: backupStatusStore.get() });
 
   const chooseFolder = async () => {
+    setLatest(null);
     const problem = await pickBackupFolder();
-    setOutcome(problem === 'folderNotUsable' ? { look: 'error', title: t('backup.folderNotUsable') } : null);
+    if (problem) show({ ok: false, problem });
   };
 
   const restoreWith = async (restore: typeof restoreFromBackup) => {
-    setOutcome(null);
-    const result = await restore();
-    if (result.ok) {
-      const counts = t('backup.counts', { added: result.added, updated: result.updated });
-      const skipped = result.skipped
-        ? ` ${t('backup.skipped')} ${t(`backup.problems.${result.skipped}`)}`
-        : '';
-      setOutcome({ look: 'done', title: t('backup.restored'), hint: counts + skipped });
-    } else if (result.problem !== 'cancelled') {
-      setOutcome({
-        look: 'error',
-        title: t(`backup.problems.${result.problem}`),
-        hint: t('common.nothingChanged'),
-      });
-    }
+    setLatest(null);
+    show(await restore());
   };
 
   return (
@@ -71,12 +63,16 @@ export function BackupSection() {
           on={backupEnabled}
           onChange={(on) => void watchWrite(changeSettings({ backupEnabled: on }))}
         />
-        {places.map(({ kind, folderName }) => (
+        {places.map(({ kind, folderName, state }) => (
           <Row
             key={kind}
             icon={kind === 'folder' ? 'folder-outline' : 'cloud-outline'}
             label={folderName ?? t(`backup.places.${kind}.name`)}
-            hint={t(`backup.places.${kind}.hint`)}
+            hint={
+              state === 'written'
+                ? t(`backup.places.${kind}.hint`)
+                : t(backupEnabled ? 'backup.notWritten' : 'backup.off')
+            }
           />
         ))}
         {canPickBackupFolder && (
@@ -88,7 +84,7 @@ export function BackupSection() {
         )}
       </Group>
       {/* Over the rows that bring it, since under them it could appear behind the dock. */}
-      {outcome && <Notice {...outcome} />}
+      {latest && <BackupOutcomeNotice outcome={latest.outcome} resumed={resumed} />}
       <Group>
         {RESTORES.map(({ name, icon, restore }) => (
           <ActionRow

@@ -19,6 +19,12 @@ function localFile(path: string, scope: string) {
   return name;
 }
 
+function listAsPlaceholders() {
+  const { notListed, notDownloaded } = phone.iCloud;
+  notListed.forEach((name) => notDownloaded.add(name));
+  notListed.clear();
+}
+
 // Follows the package's Swift source, which calls FileManager on the app's iCloud container.
 export const CloudStorage = {
   isCloudAvailable: async () => phone.iCloud.signedIn,
@@ -38,8 +44,9 @@ export const CloudStorage = {
   },
   unlink: async (path: string, scope: string) => void phone.iCloud.files.delete(localFile(path, scope)),
   async triggerSync(path: string, scope: string) {
-    const { files, notDownloaded } = container(scope);
-    if (!files.has(nameOf(path))) throw failure('ERR_FILE_NOT_DOWNLOADABLE');
+    const { files, notDownloaded, notListed } = container(scope);
+    if (nameOf(path) === '') return void (phone.online && setTimeout(listAsPlaceholders, 2500));
+    if (!files.has(nameOf(path)) || notListed.has(nameOf(path))) throw failure('ERR_FILE_NOT_DOWNLOADABLE');
     if (phone.online) setTimeout(() => notDownloaded.delete(nameOf(path)), 1500);
   },
 };
