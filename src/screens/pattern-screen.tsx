@@ -12,7 +12,7 @@ import { TopBar } from '@/components/ui/top-bar';
 import { applyCorrection } from '@/core/music/apply-correction';
 import type { Song } from '@/data/songs/song';
 import { CardLost } from '@/features/pedal/card-lost';
-import { RockQuestion } from '@/features/pedal/rock-question';
+import { FolderQuestion } from '@/features/pedal/folder-question';
 import { OverlayPicture } from '@/features/result/overlay-picture';
 import { PatternFacts } from '@/features/result/pattern-facts';
 import { useRanking } from '@/features/result/use-ranking';
@@ -44,7 +44,7 @@ export function PatternScreen({ song, segment }: { song: Song; segment: string }
         <AddressPanel address={pattern} />
         <CardLost />
         {pedalBpm !== null && <TempoPanel pedalBpm={pedalBpm} songBpm={rhythm.bpm} />}
-        <RockQuestion />
+        <FolderQuestion />
         <GroupHeading>{t('pattern.why')}</GroupHeading>
         <Panel>
           <Copy kind="label" tone="accent">

@@ -17,7 +17,7 @@ import type { RankItem } from '@/core/ranking/types';
 import type { Song } from '@/data/songs/song';
 import { AiSection } from '@/features/ai/ai-section';
 import { CardLost } from '@/features/pedal/card-lost';
-import { RockQuestion } from '@/features/pedal/rock-question';
+import { FolderQuestion } from '@/features/pedal/folder-question';
 import { DeleteSongButton } from '@/features/result/delete-song-button';
 import { RhythmPanel } from '@/features/result/rhythm-panel';
 import { StyleChips } from '@/features/result/style-chips';
@@ -60,7 +60,7 @@ export function ResultScreen({ song }: { song: Song }) {
           <YStack gap={space.sm}>
             {song.analysis && <RhythmPanel song={song} detected={song.analysis.rhythm} />}
             <CardLost />
-            <RockQuestion />
+            <FolderQuestion />
             <YStack paddingTop={space.sm}>
               <Heading>{t('ranking.title')}</Heading>
               <StyleChips ranking={ranking} folderId={folderId} onChange={setFolderId} />

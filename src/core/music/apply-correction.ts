@@ -1,106 +1,123 @@
+import { roundTo } from '@/lib/numbers';
+
 import { songBar } from './bar';
 import type { Correction } from './correction';
 import { beatBpm, beatsPerBeat, foldTempo, PEDAL_MIN_BPM } from './pedal-tempo';
-import { nearestOctave, recountBar } from './recount-bar';
-import type { Feel, Groove, Rhythm, SongTimeSig, SwingUnit } from './rhythm';
+import { planRecount, recountBar } from './recount-bar';
+import { recountDrumPart, restyleDrumPart } from './recount-drum-part';
+import type { BeatUnit, Feel, Groove, Rhythm, SongTimeSig, SwingUnit } from './rhythm';
 import { MAX_BPM, MIN_BPM, SIXTEENTH_HATS } from './rules';
-import { readTimeSig } from './time-signature';
+import { isCrossLevel, nearestOctave } from './tempo-levels';
+import { isCompound, meterOf, readTimeSig } from './time-signature';
 
 const CERTAIN = 100;
 const HATS_PER_QUARTER = { eighth: 2, sixteenth: 4 };
 const USUAL_RATIO = { straight: 0.5, swing: 0.67 };
 
-// One decimal more than is shown, so that Half and then Double return to the same tempo.
-const toHundredths = (value: number) => Math.round(value * 100) / 100;
+/** Into the range in which one would tap it. */
+export const foldBeat = (beat: number) => foldTempo(beat, PEDAL_MIN_BPM + 0.5, MAX_BPM);
 
 function withSwing(rhythm: Rhythm, swingUnit: SwingUnit | null): Rhythm {
   const feel = swingUnit === null ? 'straight' : 'swing';
-  return {
-    ...rhythm,
-    feel,
-    swingUnit,
-    swingRatio: feel === rhythm.feel ? rhythm.swingRatio : USUAL_RATIO[feel],
-  };
+  const swingRatio = feel === rhythm.feel ? rhythm.swingRatio : USUAL_RATIO[feel];
+  return { ...rhythm, feel, swingUnit, swingRatio };
 }
 
-/** Moves the accents of `before` onto the bar of `after`, or blanks them where they no longer hold. */
-function carryAccents(before: Rhythm, after: Rhythm): Rhythm {
-  const { timeSig, swingUnit, features } = after;
-  const bar = recountBar(songBar(before), { timeSig, swingUnit }, beatBpm(after) / beatBpm(before));
-  const blank = '0'.repeat(readTimeSig(timeSig).sixteenths);
-  return {
-    ...after,
-    features: {
-      ...features,
-      kickAccents: bar?.kickAccents ?? blank,
-      snareAccents: bar?.snareAccents ?? blank,
-    },
-  };
-}
+const withHats = (rhythm: Rhythm, hatsPerQuarter: number): Rhythm => ({
+  ...rhythm,
+  groove: hatsPerQuarter >= SIXTEENTH_HATS ? 'sixteenth' : 'eighth',
+  features: { ...rhythm.features, hatsPerQuarter },
+});
 
-/** A slow compound beat stays in quarter notes only where it was found so; otherwise the shown number holds. */
-function withBeat(rhythm: Rhythm, timeSig: SongTimeSig, beat: number): Rhythm {
-  const { family, quartersPerBeat } = readTimeSig(timeSig);
-  const wasInQuarters = rhythm.bpm > beatBpm(rhythm);
-  const dotted = family === 'compound' && !(wasInQuarters && beat < MIN_BPM);
-  const bpm = toHundredths(dotted ? beat : beat * quartersPerBeat);
-  const scaled = (value: number) => toHundredths((value * bpm) / rhythm.bpm);
-  const { alternativeBpm, tempoDrift } = rhythm;
+/** Unless a unit is given, a slow compound beat stays in quarter notes only where it was found so. */
+function withBeat(rhythm: Rhythm, timeSig: SongTimeSig, beat: number, unit?: BeatUnit): Rhythm {
+  const inQuarters = unit ? unit === 'quarter' : rhythm.bpm > beatBpm(rhythm) && beat < MIN_BPM;
+  const dotted = isCompound(timeSig) && !inQuarters;
+  // One decimal more than is shown, so that Half and then Double return to the same tempo.
+  const bpm = roundTo(dotted ? beat : beat * readTimeSig(timeSig).quartersPerBeat, 2);
+  const scaled = (value: number) => roundTo((value * bpm) / rhythm.bpm, 2);
+  const drift = rhythm.tempoDrift;
   return {
     ...rhythm,
     timeSig,
-    meter: family === 'duple' ? 'binary' : 'ternary',
+    meter: meterOf(timeSig),
     bpm,
     beatUnit: dotted ? 'dottedQuarter' : 'quarter',
-    alternativeBpm: alternativeBpm && scaled(alternativeBpm),
-    tempoDrift: tempoDrift && { minBpm: scaled(tempoDrift.minBpm), maxBpm: scaled(tempoDrift.maxBpm) },
+    alternativeBpm: null,
+    alternative: null,
+    tempoDrift: drift && { ...drift, minBpm: scaled(drift.minBpm), maxBpm: scaled(drift.maxBpm) },
   };
 }
 
 function withTimeSig(rhythm: Rhythm, timeSig: SongTimeSig): Rhythm {
   const from = readTimeSig(rhythm.timeSig).family;
   const to = readTimeSig(timeSig).family;
-  const beat = foldTempo(beatBpm(rhythm) * beatsPerBeat(from, to), PEDAL_MIN_BPM + 0.5, MAX_BPM);
+  const beat = foldBeat(beatBpm(rhythm) * beatsPerBeat(from, to));
   const recounted = { ...withBeat(rhythm, timeSig, beat), meterConfidence: CERTAIN };
   // Triplets are written as straight eighths in 12/8, and as a shuffle in 4/4.
-  if (from === 'compound' && to === 'duple') return withSwing(recounted, 'eighth');
+  if (from === 'compound' && (to === 'duple' || to === 'odd')) return withSwing(recounted, 'eighth');
   return from !== 'compound' && to === 'compound' ? withSwing(recounted, null) : recounted;
 }
 
-function withTempo(rhythm: Rhythm, beat: number): Rhythm {
-  const retimed = { ...withBeat(rhythm, rhythm.timeSig, beat), bpmConfidence: CERTAIN, alternativeBpm: null };
+function withTempo(rhythm: Rhythm, beat: number, unit?: BeatUnit): Rhythm {
+  const retimed = { ...withBeat(rhythm, rhythm.timeSig, beat, unit), bpmConfidence: CERTAIN };
   const speed = nearestOctave(beat / beatBpm(rhythm)) ?? 1;
   if (speed === 1) return retimed;
   // The drummer's strokes stay where they were: eighths at 160 are sixteenths at 80.
-  const hatsPerQuarter = rhythm.features.hatsPerQuarter / speed;
+  const swingUnit = rhythm.swingUnit && (speed < 1 ? 'sixteenth' : 'eighth');
+  return withHats({ ...retimed, swingUnit }, rhythm.features.hatsPerQuarter / speed);
+}
+
+const quarterBpm = (rhythm: Rhythm) => beatBpm(rhythm) * readTimeSig(rhythm.timeSig).quartersPerBeat;
+
+/** Even notes that are grouped in twos rather than threes, or the reverse, keep their speed and do not swing. */
+function regrouped(before: Rhythm, after: Rhythm): Rhythm {
+  const changesGroups = isCompound(before.timeSig) !== isCompound(after.timeSig);
+  if (!changesGroups || !isCrossLevel(beatBpm(after) / beatBpm(before))) return after;
+  const hatsPerQuarter = (before.features.hatsPerQuarter * quarterBpm(before)) / quarterBpm(after);
+  return withHats(withSwing(after, null), roundTo(hatsPerQuarter, 2));
+}
+
+/** Moves the drums of `before` onto the bars of `after`. */
+function carryDrums(before: Rhythm, after: Rhythm, downbeatShift: number): Rhythm {
+  const speed = beatBpm(after) / beatBpm(before);
+  const recount = planRecount(before.timeSig, after.timeSig, speed, downbeatShift);
   return {
-    ...retimed,
-    groove: hatsPerQuarter >= SIXTEENTH_HATS ? 'sixteenth' : 'eighth',
-    swingUnit: rhythm.swingUnit && (speed < 1 ? 'sixteenth' : 'eighth'),
-    features: { ...rhythm.features, hatsPerQuarter },
+    ...after,
+    features: { ...after.features, ...recountBar(songBar(before), after, recount) },
+    drumPart: recountDrumPart(before, after, recount),
   };
 }
 
 function withGroove(rhythm: Rhythm, groove: Groove): Rhythm {
-  const hatsPerQuarter = groove === rhythm.groove ? rhythm.features.hatsPerQuarter : HATS_PER_QUARTER[groove];
-  return { ...rhythm, groove, grooveConfidence: CERTAIN, features: { ...rhythm.features, hatsPerQuarter } };
+  const stated = groove === rhythm.groove ? rhythm : withHats(rhythm, HATS_PER_QUARTER[groove]);
+  return { ...stated, grooveConfidence: CERTAIN };
 }
 
-function withFeel(rhythm: Rhythm, feel: Feel): Rhythm {
+function withFeel(rhythm: Rhythm, feel: Feel, statedUnit?: SwingUnit): Rhythm {
+  const compound = isCompound(rhythm.timeSig);
+  const unit = statedUnit ?? rhythm.swingUnit ?? (compound ? 'sixteenth' : rhythm.groove);
   // A compound beat's eighths are triplets already, so only its sixteenths can swing.
-  const swungNotes = readTimeSig(rhythm.timeSig).family === 'compound' ? 'sixteenth' : rhythm.groove;
-  const swingUnit = feel === 'straight' ? null : (rhythm.swingUnit ?? swungNotes);
-  return { ...withSwing(rhythm, swingUnit), feelConfidence: CERTAIN };
+  const straight = feel === 'straight' || (compound && statedUnit === 'eighth');
+  return { ...withSwing(rhythm, straight ? null : unit), feelConfidence: CERTAIN };
+}
+
+function withCount(detected: Rhythm, correction: Correction): Rhythm {
+  const { timeSig, beatBpm: beat, beatUnit, countedIn, downbeatShift = 0 } = correction;
+  let rhythm = detected;
+  if (timeSig && timeSig !== detected.timeSig) rhythm = withTimeSig(rhythm, timeSig);
+  if (beat) rhythm = withTempo(rhythm, beat, beatUnit);
+  // Not for a correction of format 1, which must give the groove and feel that it gave.
+  if (countedIn || detected.drumPart) rhythm = regrouped(detected, rhythm);
+  return rhythm === detected && downbeatShift === 0 ? detected : carryDrums(detected, rhythm, downbeatShift);
 }
 
 /** The song as the player says it is. What follows from a corrected value changes with it. */
 export function applyCorrection(detected: Rhythm, correction: Correction | null): Rhythm {
   if (correction === null) return detected;
-  let rhythm = detected;
-  if (correction.timeSig) rhythm = withTimeSig(rhythm, correction.timeSig);
-  if (correction.beatBpm) rhythm = withTempo(rhythm, correction.beatBpm);
-  if (rhythm !== detected) rhythm = carryAccents(detected, rhythm);
+  const counted = withCount(detected, correction);
+  let rhythm = counted;
   if (correction.groove) rhythm = withGroove(rhythm, correction.groove);
-  if (correction.feel) rhythm = withFeel(rhythm, correction.feel);
-  return rhythm;
+  if (correction.feel) rhythm = withFeel(rhythm, correction.feel, correction.swingUnit);
+  return rhythm === counted ? counted : { ...rhythm, drumPart: restyleDrumPart(counted, rhythm) };
 }

@@ -9,7 +9,7 @@ import { corner, space } from '@/constants/theme';
 import { applyCorrection } from '@/core/music/apply-correction';
 import { barPicture, songBar } from '@/core/music/bar';
 import type { Correction } from '@/core/music/correction';
-import { amendCorrection } from '@/core/music/correction-steps';
+import { amendCorrection, type CorrectionStep } from '@/core/music/correction-steps';
 import { FEELS, GROOVES, SONG_TIME_SIGS, type Rhythm } from '@/core/music/rhythm';
 import type { Song } from '@/data/songs/song';
 import { songStore } from '@/data/songs/song-store';
@@ -25,7 +25,7 @@ export function RhythmPanel({ song, detected }: { song: Song; detected: Rhythm }
   const rhythm = applyCorrection(detected, song.correction);
   const save = (correction: Correction | null) =>
     void watchWrite(songStore.edit(song.id, () => ({ correction })));
-  const amend = (change: Correction) => save(amendCorrection(detected, song.correction, change));
+  const amend = (change: CorrectionStep) => save(amendCorrection(detected, song.correction, change));
 
   return (
     <>
@@ -56,14 +56,14 @@ export function RhythmPanel({ song, detected }: { song: Song; detected: Rhythm }
             label={t('rhythm.feel')}
             options={FEELS.map((value) => ({ value, label: t(`rhythm.feels.${value}`) }))}
             value={rhythm.feel}
-            onChange={(feel) => amend({ feel })}
+            onChange={(feel) => amend({ swingUnit: feel === 'swing' ? rhythm.groove : null })}
           />
         </XStack>
       </Panel>
       {song.correction && (
         <PillButton icon="arrow-undo" label={t('correct.reset')} onPress={() => save(null)} />
       )}
-      <Doubts rhythm={rhythm} onChange={amend} />
+      <Doubts song={song} detected={detected} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Copy } from '@/components/ui/copy';
 import { Icon } from '@/components/ui/icon';
 import { space } from '@/constants/theme';
 import type { Correction } from '@/core/music/correction';
-import { LOW_CONFIDENCE } from '@/core/music/correction-steps';
+import { LOW_CONFIDENCE } from '@/core/music/correction-offers';
 import type { Rhythm } from '@/core/music/rhythm';
 
 const NARROW = 360;

@@ -6,8 +6,7 @@ import { XStack } from 'tamagui';
 import { Copy } from '@/components/ui/copy';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, corner, space } from '@/constants/theme';
-import type { Correction } from '@/core/music/correction';
-import { scaledTempo } from '@/core/music/correction-steps';
+import { isPlayable, type CorrectionStep } from '@/core/music/correction-steps';
 import type { Rhythm } from '@/core/music/rhythm';
 import { addTap, tappedBpm } from '@/core/music/tap-tempo';
 
@@ -23,7 +22,7 @@ export function TempoButtons({
   onChange,
 }: {
   rhythm: Rhythm;
-  onChange: (change: Correction) => void;
+  onChange: (change: CorrectionStep) => void;
 }) {
   const { t } = useTranslation();
   const taps = useRef<number[]>([]);
@@ -34,7 +33,7 @@ export function TempoButtons({
   const tap = ({ nativeEvent, timeStamp }: GestureResponderEvent) => {
     taps.current = addTap(taps.current, nativeEvent.timestamp ?? timeStamp);
     const beatBpm = tappedBpm(taps.current);
-    if (beatBpm !== null) onChange({ beatBpm });
+    if (beatBpm !== null) onChange({ pulseBpm: beatBpm });
     setTapping(true);
     clearTimeout(promptTimer.current);
     promptTimer.current = setTimeout(() => setTapping(false), PROMPT_MS);
@@ -43,7 +42,7 @@ export function TempoButtons({
   return (
     <XStack flexGrow={1} gap={space.xs}>
       {SCALES.map(({ name, symbol, factor }) => {
-        const change = scaledTempo(rhythm, factor);
+        const change = isPlayable(rhythm.bpm * factor) ? { scale: factor } : null;
         return (
           <Touchable
             key={name}
