@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 
-import { addressOf, describeAddressDoubt, type SongCue } from './song-cue';
+import { describeAddressDoubt, type SongCue } from './song-cue';
 
 // Papa Parse's own test misses a formula that goes on over a second line.
 const FORMULA_START = /^(\s*[=+\-@]|[\t\r])/;
@@ -30,14 +30,14 @@ type Cells = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 const cellsOf = (cue: SongCue, index: number, t: TFunction): Cells => ({
   number: index + 1,
   title: cue.title,
-  pattern: cue.pattern.name,
-  folderName: cue.pattern.folder,
-  ...addressOf(cue),
+  pattern: cue.name,
+  folderName: cue.folder,
+  ...cue.address,
   pedalBpm: cue.pedalBpm,
   // A spreadsheet takes a bare "6/8" for a date, and in some countries "98.5" too.
   songBpm: Math.round(cue.bpm),
   meter: t('cue.meter', { timeSig: cue.timeSig }),
-  choice: t(cue.chosen ? 'cue.chosen' : 'cue.suggested'),
+  choice: t(cue.status === 'suggested' ? 'cue.suggested' : 'cue.chosen'),
   doubt: describeAddressDoubt(cue, t),
   parts: cue.parts,
   note: cue.note,

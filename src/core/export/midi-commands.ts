@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { tempoControls } from '@/core/catalog/midi';
 import type { MidiAddress } from '@/core/catalog/types';
 
-import { addressOf, describeAddressDoubt, type SongCue } from './song-cue';
+import { describeAddressDoubt, type SongCue } from './song-cue';
 
 export const SONGBOOKS = ['onSong', 'openSong'] as const;
 
@@ -50,8 +50,7 @@ function tempoMessages(pedalBpm: number | null): Control[] {
 
 /** Selects the pattern, then sets the tempo, on a channel from 1 to 16. Null for a song with no address. */
 export function midiCommands(cue: SongCue, songbook: Songbook, channel: number): string | null {
-  const address = addressOf(cue);
-  return address && SYNTAXES[songbook](address, tempoMessages(cue.pedalBpm), channel - 1);
+  return cue.address && SYNTAXES[songbook](cue.address, tempoMessages(cue.pedalBpm), channel - 1);
 }
 
 /** Each song's number and title over its commands. */

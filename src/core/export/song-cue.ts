@@ -1,14 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { pedalPosition, type PedalPosition } from '@/core/catalog/midi';
-import type { MidiAddress, Pattern } from '@/core/catalog/types';
-
-/** A chosen pattern that the catalog in use does not have, or has more than once. */
-export interface LostPattern {
-  readonly name: string;
-  readonly folder: string;
-  readonly lost: 'missing' | 'ambiguous';
-}
+import type { ChoiceOnPedal } from '@/core/catalog/chosen-pattern';
+import type { PedalAddress } from '@/core/catalog/pedal-address';
 
 /** What a player needs to know to start one song. */
 export interface SongCue {
@@ -16,28 +9,20 @@ export interface SongCue {
   /** The song's own tempo and meter. */
   readonly bpm: number;
   readonly timeSig: string;
-  readonly pattern: Pattern | LostPattern;
-  /** By the player. Otherwise it is the app's suggestion. */
-  readonly chosen: boolean;
+  /** Anything but `suggested` is the player's own choice. */
+  readonly status: 'suggested' | ChoiceOnPedal['status'];
+  /** The pattern's name and folder. */
+  readonly name: string;
+  readonly folder: string;
+  readonly address: PedalAddress | null;
   readonly pedalBpm: number | null;
   /** Which part to play when, in words. */
   readonly parts: string | null;
   readonly note: string;
 }
 
-export interface CueAddress extends MidiAddress, PedalPosition {
-  readonly confirmed: boolean;
-}
-
-/** Null when any address could select another pattern. */
-export function addressOf({ pattern }: SongCue): CueAddress | null {
-  if ('lost' in pattern || pattern.addressCertainty === 'unknown') return null;
-  const { msb, lsb, pc, addressCertainty } = pattern;
-  return { msb, lsb, pc, ...pedalPosition(pattern), confirmed: addressCertainty === 'sure' };
-}
-
 /** Why the address is left out or in doubt. Null when it is sure. */
-export function describeAddressDoubt({ pattern }: SongCue, t: TFunction): string | null {
-  const doubt = 'lost' in pattern ? pattern.lost : pattern.addressCertainty;
-  return doubt === 'sure' ? null : t(`cue.doubts.${doubt}`);
+export function describeAddressDoubt({ status, address }: SongCue, t: TFunction): string | null {
+  if (address) return address.confirmed ? null : t('cue.unconfirmed');
+  return t(`address.${status === 'missing' || status === 'ambiguous' ? status : 'unknown'}`);
 }
