@@ -21,6 +21,7 @@ export interface Report {
 const PROBLEMS: Record<AnalysisProblem, string> = {
   unsupportedFormat: 'Unsupported format: use MP3, M4A, AAC, WAV, AIFF or FLAC',
   unreadable: 'Unsupported or unreadable file',
+  damaged: 'The file is damaged: too much of it cannot be read',
   protected: 'The file is copy-protected',
   tooLarge: `The file is too large: the limit is ${MAX_FILE_GB} GB`,
   tooShort: `The audio is too short: it takes at least ${MIN_SECONDS} seconds`,
@@ -50,5 +51,10 @@ export async function analyzeFile(path: string, catalog: Catalog): Promise<Repor
   const outcome = await analyzeSong(audioDecoder, { uri: path, name: basename(path) }, { onStage });
   if (!outcome.ok) return { error: PROBLEMS[outcome.problem] };
   const ranking = rankPatterns(outcome.rhythm, catalog);
-  return { ...outcome, ranking, analysisMs: performance.now() - decodedAt };
+  return {
+    durationSec: outcome.audio.durationSec,
+    rhythm: outcome.rhythm,
+    ranking,
+    analysisMs: performance.now() - decodedAt,
+  };
 }

@@ -9,6 +9,6 @@ buildSync({
   format: 'esm',
   target: 'node20',
   banner: { js: '#!/usr/bin/env node' },
-  // GPL and LGPL code stays in its own packages, and FLAC's loads only when needed.
-  external: ['@audio/decode-aac', '@audio/decode-mp3', '@audio/decode-flac'],
+  // GPL and LGPL code stays in its own packages.
+  external: ['@audio/decode-aac', '@audio/decode-mp3'],
 });

@@ -37,4 +37,4 @@ async function decode(path: string) {
   };
 }
 
-testDecoder(decode);
+testDecoder(decode, /Layer II/);

@@ -11,7 +11,7 @@ jest.mock('react-native-audio-api', () => jest.requireActual('./support/phone-de
 beforeAll(() => void buildPhoneDecoder(), 600_000);
 afterEach(() => expect(crashes.splice(0)).toEqual([]));
 
-testDecoder((path) => audioDecoder.decode(pathToFileURL(path).href));
+testDecoder((path) => audioDecoder.decode(pathToFileURL(path).href), /IMA4/);
 
 test.each(BAD_FILES)('the patched decoder survives %s with no preparation', async (_name, _problem, make) => {
   await decodeAudioData(pathToFileURL(make()).href, 22_050).catch(() => null);

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 /** One of `GOOD_FILES` for each path through the parsers. */
 export const KINDS = [
   ...['WAV 16-bit', 'WAV MS ADPCM', 'AIFF float', 'FLAC', 'MP3 VBR 48 kHz', 'AAC, raw'],
-  ...['M4A', 'M4A in fragments', 'M4A that is a QuickTime video', 'ALAC'],
+  ...['M4A', 'M4A in fragments', 'M4A that is a QuickTime video', 'ALAC', 'AAC in a transport stream'],
 ];
 
 /** FUZZ_FACTOR=100 makes a long run of it. */

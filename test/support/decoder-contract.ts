@@ -6,11 +6,12 @@ import * as fc from 'fast-check';
 import { MAX_FILE_GB } from '@/core/audio/limits';
 
 import { ffmpegFile } from './audio-files';
+import { BROKEN_FILES, BROKEN_SECONDS, HOLED_FILES, ruinedFile } from './broken-files';
 import { damagedCopy, fuzzRuns, KINDS } from './damage';
 import { loudnessError } from './likeness';
 import { LONG_FILES } from './long-files';
 import { tempFolder } from './phone/device';
-import { BAD_FILES, cleanSong, GOOD_FILES, SONG_SECONDS } from './song-files';
+import { BAD_FILES, cleanSong, GOOD_FILES, song, SONG_SECONDS } from './song-files';
 
 const CUT_FILES: [name: string, args?: string][] = [
   ['a.wav'],
@@ -31,9 +32,26 @@ const longFile = (name: string, args = '') =>
     ...args.split(' ').filter(Boolean),
   ]);
 
-/** What every back end must do. `decode` takes a path, and rejects as `AudioDecoder.decode` does. */
-export function testDecoder(decode) {
+/** In seconds before the end. */
+const LAST_ROUND_STARTS = Array.from({ length: 9 }, (_, step) => SONG_SECONDS - 0.3 + 0.1 * step);
+
+/** How far the end of the audio strays from `cleanSong`, wherever lost frames and encoder delays have put it. */
+function lastRoundError({ samples, sampleRate }, clean) {
+  const fromEnd = (seconds: number) => ({ samples: samples.subarray(-seconds * sampleRate), sampleRate });
+  return Math.min(...LAST_ROUND_STARTS.map((seconds) => loudnessError(fromEnd(seconds), clean)));
+}
+
+/**
+ * What every back end must do. `decode` takes a path, and rejects as `AudioDecoder.decode` does.
+ * `lacks` matches the good files whose codec the platform does not have.
+ */
+export function testDecoder(decode, lacks?: RegExp) {
   for (const [name, make] of Object.entries(GOOD_FILES)) {
+    if (lacks?.test(name)) {
+      test(`has no codec for ${name}`, () =>
+        expect(decode(make())).rejects.toMatchObject({ problem: 'unreadable' }));
+      continue;
+    }
     test(`decodes ${name}`, async () => {
       const audio = await decode(make());
       expect(audio.durationSec).toBeCloseTo(SONG_SECONDS, 0);
@@ -41,6 +59,39 @@ export function testDecoder(decode) {
       expect(loudnessError(audio, await decode(cleanSong()))).toBeLessThan(0.1);
     });
   }
+
+  test.each(Object.keys(BROKEN_FILES))('hears the whole of %s', async (name) => {
+    const audio = await decode(BROKEN_FILES[name]());
+    expect(audio.durationSec).toBeCloseTo(BROKEN_SECONDS, 0);
+    expect(audio.samples.length / audio.sampleRate).toBeGreaterThan(BROKEN_SECONDS - 0.6);
+    expect(lastRoundError(audio, await decode(cleanSong()))).toBeLessThan(0.1);
+  });
+
+  test.each(Object.keys(HOLED_FILES))('hears what follows a hole in %s', async (name) => {
+    const audio = await decode(HOLED_FILES[name]());
+    expect(audio.samples.length / audio.sampleRate).toBeGreaterThan(0.85 * BROKEN_SECONDS);
+    const level = ({ samples, sampleRate }) =>
+      Math.sqrt(samples.subarray(-SONG_SECONDS * sampleRate).reduce((sum, x) => sum + x * x, 0) / sampleRate);
+    expect(level(audio) / level(await decode(cleanSong()))).toBeCloseTo(1, 1);
+  });
+
+  test('says that a file is damaged when only its start can be heard', () =>
+    expect(decode(ruinedFile())).rejects.toMatchObject({ problem: 'damaged' }));
+
+  test('keeps every detail of a float WAV that peaks at -63 dB', async () => {
+    const gain = 10 ** (-63 / 20);
+    const quiet = await decode(song('a.wav', `-af aformat=flt,volume=${gain} -c:a pcm_f32le`));
+    const { samples } = await decode(cleanSong());
+    const worst = samples.reduce((most, x, i) => Math.max(most, Math.abs(quiet.samples[i] / gain - x)), 0);
+    expect(worst).toBeLessThan(1e-3);
+  });
+
+  test('knows the same sound under other tags, and tells another song of the same size', async () => {
+    const fingerprintOf = async (path: string) => (await decode(path)).fingerprint;
+    const plain = await fingerprintOf(song('a.mp3'));
+    expect(await fingerprintOf(GOOD_FILES['MP3 with cover art']())).toBe(plain);
+    expect(await fingerprintOf(song('a.mp3', '-af volume=0.9'))).not.toBe(plain);
+  });
 
   for (const [name, problem, make] of BAD_FILES) {
     test(`refuses ${name}`, async () => {
@@ -55,7 +106,9 @@ export function testDecoder(decode) {
       const path = join(folder, 'damaged.mp3');
       writeFileSync(path, bytes);
       const outcome = await decode(path).catch((error) => error);
-      expect(outcome.problem ?? outcome.samples.constructor.name).toMatch(/^(un[a-zA-Z]+|Float32Array)$/);
+      expect(outcome.problem ?? outcome.samples.constructor.name).toMatch(
+        /^(un[a-zA-Z]+|damaged|Float32Array)$/,
+      );
     });
     return fc.assert(property, fuzzRuns(5));
   });

@@ -1,16 +1,17 @@
 import { readFileSync } from 'node:fs';
 
 import { ffmpegFile, rawFile, songFile } from './audio-files';
+import { writeFlac } from './write-flac';
 
 export const SONG_SECONDS = 12;
 
-const song = (name: string, args = '') =>
+export const song = (name: string, args = '') =>
   songFile(name, { seconds: SONG_SECONDS }, args.split(' ').filter(Boolean));
-const bytesOf = (name: string, args = '') => readFileSync(song(name, args));
-const joined = (name: string, ...parts: (Uint8Array | string)[]) =>
+export const bytesOf = (name: string, args = '') => readFileSync(song(name, args));
+export const joined = (name: string, ...parts: (Uint8Array | string)[]) =>
   rawFile(name, Buffer.concat(parts.map((part) => Buffer.from(part))));
 
-function edited(name: string, args: string, edit: (bytes: Buffer) => void) {
+export function edited(name: string, args: string, edit: (bytes: Buffer) => void) {
   const bytes = bytesOf(name, args);
   edit(bytes);
   return rawFile(name, bytes);
@@ -31,6 +32,19 @@ function withCover(name: string) {
 }
 
 const id3Tag = () => Buffer.concat([Buffer.from('ID3\x04\0\0\0\0\x40\0'), noise(8192)]);
+
+/** Sets a 16-bit field of the format chunk. */
+const wavStating = (args: string, offset: number, value: number) =>
+  edited('a.wav', args, (bytes) => bytes.writeUInt16LE(value, bytes.indexOf('fmt ') + 8 + offset));
+const [BLOCK_ALIGN, BITS] = [12, 14];
+
+/** At 48 kHz and 128 kbit/s, every frame has 384 bytes. */
+export const freeBitRate = () =>
+  edited('a.mp3', '-ar 48000 -write_xing 0 -id3v2_version 0', (bytes) => {
+    for (let frame = 0; frame < bytes.length; frame += 384) bytes[frame + 2] &= 0x0f;
+  });
+
+const flacOf = (options) => rawFile('a.flac', writeFlac(bytesOf('a.raw', '-ac 1 -f s16le'), options));
 
 export const cleanSong = () => song('clean.wav');
 
@@ -53,6 +67,11 @@ export const GOOD_FILES: Record<string, () => string> = {
   'WAV with one channel inverted': () => song('a.wav', '-af pan=stereo|c0=c0|c1=-1*c1'),
   'WAV with no size written': () =>
     edited('a.wav', '', (bytes) => bytes.writeUInt32LE(0, bytes.indexOf('data') + 4)),
+  'WAV with 20 bits': () => wavStating('-c:a pcm_s24le', BITS, 20),
+  'WAV with 24 bits in 4 bytes': () => wavStating('-c:a pcm_s32le', BITS, 24),
+  'WAV with a block align of 0': () => wavStating('', BLOCK_ALIGN, 0),
+  'WAV with a block align per channel': () => wavStating('', BLOCK_ALIGN, 2),
+  'WAV with a block align in bits': () => wavStating('', BLOCK_ALIGN, 32),
   'AIFF 16-bit': () => song('a.aiff'),
   'AIFF 8-bit': () => song('a.aiff', '-c:a pcm_s8'),
   'AIFF 24-bit 48 kHz, as .AIF': () => song('A.AIF', '-c:a pcm_s24be -ar 48000'),
@@ -67,6 +86,12 @@ export const GOOD_FILES: Record<string, () => string> = {
   'FLAC with cover art': () => withCover('a.flac'),
   'FLAC between ID3 tags': () => joined('a.flac', id3Tag(), bytesOf('a.flac'), 'TAG'.padEnd(128)),
   'FLAC with no length written': () => edited('a.flac', '', (bytes) => bytes.writeUInt32BE(0, 22)),
+  'FLAC after padding that its ID3 tag does not count': () =>
+    joined('a.flac', id3Tag(), Buffer.alloc(5000), bytesOf('a.flac')),
+  'FLAC with 15 bits': () => flacOf({ depth: 15, blocks: [4096] }),
+  'FLAC with 20 bits': () => flacOf({ depth: 20, blocks: [4096] }),
+  'FLAC numbered by the sample, without saying so': () => flacOf({ depth: 16, blocks: [4096, 8192, 4096] }),
+  'FLAC in an M4A': () => song('a.m4a', '-c:a flac -strict -2 -f mp4'),
   'MP3, as .MP3': () => song('A.MP3'),
   'MP3 VBR 48 kHz': () => song('a.mp3', '-q:a 2 -ar 48000'),
   'MP3 mono 22 kHz': () => song('a.mp3', '-ac 1 -ar 22050'),
@@ -74,6 +99,15 @@ export const GOOD_FILES: Record<string, () => string> = {
   'MP3 with cover art': () => withCover('a.mp3'),
   'MP3 with music on the right only': () => song('a.mp3', '-af pan=stereo|c1=c0'),
   'MP3 amid junk': () => joined('a.mp3', id3Tag(), id3Tag(), noise(3000), bytesOf('a.mp3'), noise(3000)),
+  'MP3 behind 3 MB of zeros': () => joined('a.mp3', id3Tag(), Buffer.alloc(3e6), bytesOf('a.mp3')),
+  'MP3 in an M4A': () => song('a.m4a', '-c:a libmp3lame -f mp4'),
+  'MP3 in a QuickTime file': () => song('a.mov', '-c:a libmp3lame'),
+  'Layer II named .mp3': () => song('a.mp3', '-c:a mp2 -f mp2'),
+  'Layer II at 22 kHz': () => song('a.mp3', '-c:a mp2 -ar 22050 -b:a 128k -f mp2'),
+  'AIFF IMA4': () => song('a.aiff', '-c:a adpcm_ima_qt'),
+  'AAC in a transport stream': () => song('a.aac', '-c:a aac -f mpegts'),
+  'MP3 beside video in a transport stream': () =>
+    song('a.mp3', '-f lavfi -i color=s=64x64:d=12 -c:a libmp3lame -f mpegts'),
   'AAC, raw': () => song('a.aac'),
   'AAC, raw, mono 24 kHz, tagged': () =>
     joined('a.aac', id3Tag(), bytesOf('a.aac', '-af pan=mono|c0=c0 -ar 24000')),
@@ -86,6 +120,7 @@ export const GOOD_FILES: Record<string, () => string> = {
   'M4A in fragments after a full moov': () => song('a.m4a', '-frag_duration 2000000'),
   'M4A that is a QuickTime video': () =>
     song('a.m4a', '-f lavfi -i color=s=64x64:d=12 -c:v mpeg4 -c:a aac -f mov'),
+  'QuickTime with no file type': () => edited('a.mov', '-c:a aac', (bytes) => bytes.write('free', 4)),
   ALAC: () => song('a.m4a', '-c:a alac'),
   'ALAC 24-bit 96 kHz': () => song('a.m4a', '-c:a alac -sample_fmt s32p -ar 96000'),
   'ALAC 5.1': () => song('a.m4a', '-c:a alac -ac 6'),

@@ -12,13 +12,19 @@ const refusal = (problem: string) => ({ ok: false, problem });
 test('a song passes through each stage once and gives its rhythm', async () => {
   const stages = [];
   const outcome = await analyzeSong(giving(song(20)), file, { onStage: (stage) => stages.push(stage) });
-  expect(outcome).toMatchObject({ ok: true, durationSec: 20, rhythm: { bpm: expect.closeTo(120, 0) } });
+  expect(outcome).toMatchObject({
+    ok: true,
+    audio: { durationSec: 20 },
+    rhythm: { bpm: expect.closeTo(120, 0) },
+  });
   expect(stages).toEqual(ANALYSIS_STAGES);
 });
 
 test.each([
   ['Song.ogg', 'unsupportedFormat'],
   ['Song.mp3.txt', 'unsupportedFormat'],
+  ['SONG.OPUS', 'unsupportedFormat'],
+  ['Song.mp2', 'unsupportedFormat'],
   ['Song.M4P', 'protected'],
 ])('%s is refused as %s without decoding', async (name, problem) => {
   const decoder = giving(null);
@@ -26,12 +32,22 @@ test.each([
   expect(decoder.decode).not.toHaveBeenCalled();
 });
 
-test.each(['SONG.FLAC', 'Song.Aif', 'Song', 'Mr. Big'])(
-  '%s is decoded, and 9.9 s is too short',
-  async (name) => {
-    expect(await analyzeSong(giving(song(9.9)), { ...file, name })).toEqual(refusal('tooShort'));
-  },
-);
+test.each([
+  ...[
+    'SONG.FLAC',
+    'Song.Aif',
+    'Song',
+    'Mr. Big',
+    'Mr.Big',
+    'R.E.M',
+    'Song No.2',
+    'Take 2024.05.01',
+    'Live 1.5.2024',
+  ],
+  ...['mp4', 'MOV', 'm4b', 'm4r', 'mp4a', 'mpga', 'wave', 'bwf'].map((extension) => `Song.${extension}`),
+])('%s is decoded, and 9.9 s is too short', async (name) => {
+  expect(await analyzeSong(giving(song(9.9)), { ...file, name })).toEqual(refusal('tooShort'));
+});
 
 test.each([
   [new AudioError('tooLarge'), 'tooLarge'],

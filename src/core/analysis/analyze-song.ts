@@ -3,7 +3,7 @@ import { MAX_SECONDS, MIN_SECONDS } from '@/core/audio/limits';
 import type { MonoAudio } from '@/core/audio/mono-audio';
 import { AudioError, type AudioDecoder, type SongFile } from '@/core/audio/types';
 import { analyzeRhythm } from '@/core/rhythm/analyze-rhythm';
-import type { RhythmOutcome } from '@/core/rhythm/types';
+import { GROOVE_STEPS, type RhythmOutcome } from '@/core/rhythm/types';
 import { createPacer } from '@/lib/pacer';
 
 import type { AnalysisOptions, AnalysisOutcome, AnalysisProblem, AnalysisStage } from './types';
@@ -19,7 +19,7 @@ async function listen(audio: MonoAudio, { signal, onStage }: AnalysisOptions): P
     await pace();
     const step = work.next();
     if (step.done) return step.value;
-    const next = step.value === 'groove' ? 'groove' : 'tempo';
+    const next = GROOVE_STEPS.some((name) => name === step.value) ? 'groove' : 'tempo';
     if (next !== stage) onStage?.(next);
     stage = next;
   }
@@ -44,7 +44,7 @@ async function run(
   const heard = await listen(audio, options);
   if (!heard.ok) return heard;
   options.onStage?.('matching');
-  return { ok: true, durationSec: audio.durationSec, rhythm: heard.rhythm };
+  return { ...heard, audio };
 }
 
 /** From a song file to its rhythm, for the app and the command line alike. */

@@ -1,5 +1,5 @@
-import type { AudioProblem } from '@/core/audio/types';
-import type { Rhythm } from '@/core/music/rhythm';
+import type { AudioProblem, DecodedAudio } from '@/core/audio/types';
+import type { BeatTimes, Rhythm } from '@/core/music/rhythm';
 
 export type AnalysisStage = 'decoding' | 'tempo' | 'groove' | 'matching';
 
@@ -7,9 +7,14 @@ export const ANALYSIS_STAGES: readonly AnalysisStage[] = ['decoding', 'tempo', '
 
 export type AnalysisProblem = AudioProblem | 'silent' | 'noPulse' | 'cancelled';
 
+export interface HeardSong {
+  readonly audio: DecodedAudio;
+  readonly rhythm: Rhythm;
+  readonly times: BeatTimes;
+}
+
 export type AnalysisOutcome =
-  | { readonly ok: true; readonly durationSec: number; readonly rhythm: Rhythm }
-  | { readonly ok: false; readonly problem: AnalysisProblem };
+  ({ readonly ok: true } & HeardSong) | { readonly ok: false; readonly problem: AnalysisProblem };
 
 export interface AnalysisOptions {
   readonly signal?: AbortSignal;

@@ -1,15 +1,17 @@
 // The Node back end. Metro takes the .native or .web twin instead, which keeps the GPL AAC decoder out of the app.
 import { open } from 'node:fs/promises';
 
-import type { ClipFormat } from './clip';
+import { NO_HEADER, type Clip } from './clip';
 import { createDecoder } from './create-decoder';
 import { decodeInPieces } from './decode-in-pieces';
 import { decodeInScript } from './decode-in-script';
+import { createFlacDecoder } from './flac/flac-decoder';
 
-/** Each holds a WebAssembly module, so only the one in need is loaded. */
-function loadCodec(format: ClipFormat) {
-  if (format === 'mp3') return import('@audio/decode-mp3');
-  return format === 'flac' ? import('@audio/decode-flac') : import('@audio/decode-aac');
+async function decodePacked(clip: Clip) {
+  if (clip.flac) return decodeInPieces(createFlacDecoder(clip.flac), { ...clip, header: NO_HEADER });
+  // Each holds a WebAssembly module, so only the one in need is loaded.
+  const codec = await (clip.format === 'mp3' ? import('@audio/decode-mp3') : import('@audio/decode-aac'));
+  return decodeInPieces(await codec.decoder(), clip);
 }
 
 export const audioDecoder = createDecoder({
@@ -25,7 +27,5 @@ export const audioDecoder = createDecoder({
     };
   },
 
-  decode: async (clip, source, maxSeconds) =>
-    decodeInScript(clip, source, maxSeconds) ??
-    decodeInPieces(await (await loadCodec(clip.format)).decoder(), clip, source, maxSeconds),
+  decode: (clip) => decodeInScript(clip) ?? decodePacked(clip),
 });

@@ -1,14 +1,13 @@
-import type { ByteSource } from './byte-source';
 import { byteCount, readClip, type Clip } from './clip';
 import { channelsOf, createDecoder } from './create-decoder';
 import { decodeInScript } from './decode-in-script';
 import { ANALYSIS_RATE } from './mono-audio';
 import { AudioError } from './types';
 
-async function decodeInBrowser(clip: Clip, source: ByteSource) {
+async function decodeInBrowser(clip: Clip) {
   const file = new Uint8Array(clip.header.length + byteCount(clip.ranges));
   let offset = 0;
-  await readClip(clip, source, (bytes) => {
+  await readClip(clip, (bytes) => {
     file.set(bytes, offset);
     offset += bytes.length;
   });
@@ -30,6 +29,5 @@ export const audioDecoder = createDecoder({
     };
   },
 
-  decode: (clip, source, maxSeconds) =>
-    decodeInScript(clip, source, maxSeconds) ?? decodeInBrowser(clip, source),
+  decode: (clip) => decodeInScript(clip) ?? decodeInBrowser(clip),
 });

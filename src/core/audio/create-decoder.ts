@@ -1,31 +1,24 @@
 import { createPacer } from '@/lib/pacer';
 
 import { bufferSource, type ByteSource } from './byte-source';
-import type { Clip } from './clip';
-import { downmix } from './downmix';
-import { MAX_SECONDS, MIN_SECONDS } from './limits';
+import { decodeClips, type DecodeClip } from './decode-clips';
+import { fingerprintOf } from './fingerprint';
+import { MAX_SECONDS } from './limits';
 import { prepareClip } from './prepare-clip';
-import { AudioError, type AudioDecoder } from './types';
-
-export interface ChannelAudio {
-  readonly channels: readonly Float32Array[];
-  readonly sampleRate: number;
-}
+import { joinStretches } from './stretches';
+import type { AudioDecoder } from './types';
 
 /** All that differs between a phone, a browser and Node. */
 export interface BackEnd {
   open(uri: string): Promise<ByteSource & { close?(): unknown }>;
-  decode(clip: Clip, source: ByteSource, maxSeconds: number): Promise<ChannelAudio>;
+  decode: DecodeClip;
 }
-
-/** How far a decoder's output may fall short of the header's length. */
-const SLACK_SECONDS = 0.5;
 
 export function channelsOf(buffer: {
   numberOfChannels: number;
   sampleRate: number;
   getChannelData(channel: number): Float32Array;
-}): ChannelAudio {
+}) {
   const channels = Array.from({ length: buffer.numberOfChannels }, (_, index) =>
     buffer.getChannelData(index),
   );
@@ -38,17 +31,13 @@ export const createDecoder = (backEnd: BackEnd): AudioDecoder => ({
     const file = await backEnd.open(uri);
     try {
       const source = bufferSource(file, pace);
-      const clip = await prepareClip(source, maxSeconds);
-      const { channels, sampleRate } = await backEnd
-        .decode(clip, source, maxSeconds)
-        .catch((cause: unknown) => {
-          throw cause instanceof AudioError ? cause : new AudioError('unreadable', { cause });
-        });
-      // Decoders stop at the damage in a file, which must not pass for a short song.
-      const leastSeconds = Math.min(clip.durationSec, maxSeconds, MIN_SECONDS) - SLACK_SECONDS;
-      if (!(channels[0]?.length / sampleRate >= leastSeconds)) throw new AudioError('unreadable');
-      const kept = channels.map((channel) => channel.subarray(0, Math.round(maxSeconds * sampleRate)));
-      return { samples: await downmix(kept, pace), sampleRate, durationSec: clip.durationSec };
+      const clipFrom = (fromSec: number) => prepareClip(source, { fromSec, toSec: maxSeconds });
+      const first = await clipFrom(0);
+      const { durationSec } = first;
+      const fingerprint = await fingerprintOf(first);
+      const endSec = Math.min(durationSec, maxSeconds);
+      const stretches = await decodeClips(first, endSec, { clipFrom, decode: backEnd.decode, pace });
+      return { ...joinStretches(stretches, maxSeconds), durationSec, fingerprint };
     } finally {
       await file.close?.();
     }

@@ -1,18 +1,19 @@
-import type { ByteSource } from './byte-source';
 import { readClip, type Clip } from './clip';
-import type { ChannelAudio } from './create-decoder';
+import type { ChannelAudio } from './decode-clips';
 import { createHalver } from './halver';
 import { ANALYSIS_RATE } from './mono-audio';
 
-interface Piece {
+export interface Piece {
   readonly channelData: readonly Float32Array[];
   readonly sampleRate: number;
 }
 
+type Output = Piece | Iterable<Piece>;
+
 /** The shape that the `@audio/decode-*` packages share. */
 export interface PieceDecoder {
-  decode(bytes: Uint8Array): Piece | Piece[];
-  flush?(): Piece;
+  decode(bytes: Uint8Array): Output;
+  flush?(): Output;
   free?(): void;
 }
 
@@ -35,28 +36,29 @@ function createTrack(halvings: number, capacity: number) {
 }
 
 /** Runs a JavaScript or WebAssembly decoder, and halves its rate as far down as 22,050 Hz. */
-export async function decodeInPieces(
-  decoder: PieceDecoder,
-  clip: Clip,
-  source: ByteSource,
-  maxSeconds: number,
-): Promise<ChannelAudio> {
+export async function decodeInPieces(decoder: PieceDecoder, clip: Clip): Promise<ChannelAudio> {
   let tracks: ReturnType<typeof createTrack>[] = [];
   let sampleRate = 0;
-  function keep(piece: Piece | undefined) {
-    if (!piece?.channelData[0]?.length) return;
+  function keep(piece: Piece) {
+    if (!piece.channelData[0]?.length) return;
     if (tracks.length === 0) {
       const halvings = Math.max(0, Math.floor(Math.log2(piece.sampleRate / ANALYSIS_RATE)));
       sampleRate = piece.sampleRate / 2 ** halvings;
-      const capacity = Math.ceil(Math.min(clip.durationSec, maxSeconds) * sampleRate);
+      const capacity = Math.ceil((clip.toSec - clip.fromSec) * sampleRate);
       tracks = piece.channelData.map(() => createTrack(halvings, capacity));
     }
     tracks.forEach((track, index) => track.add(piece.channelData[index] ?? piece.channelData[0]));
   }
 
+  function keepAll(output: Output = []) {
+    for (const piece of 'channelData' in output ? [output] : output) keep(piece);
+  }
+
   try {
-    await readClip(clip, source, (bytes) => [decoder.decode(bytes)].flat().forEach(keep), PIECE_BYTES);
-    keep(decoder.flush?.());
+    await readClip(clip, (bytes) => keepAll(decoder.decode(bytes)), PIECE_BYTES);
+    keepAll(decoder.flush?.());
+  } catch {
+    // The sound so far is good, and its length tells the caller where the damage is.
   } finally {
     decoder.free?.();
   }

@@ -1,7 +1,7 @@
 import type { MonoAudio } from './mono-audio';
 
 export type AudioProblem =
-  'unsupportedFormat' | 'unreadable' | 'protected' | 'tooLarge' | 'tooShort' | 'noSpace';
+  'unsupportedFormat' | 'unreadable' | 'damaged' | 'protected' | 'tooLarge' | 'tooShort' | 'noSpace';
 
 export class AudioError extends Error {
   constructor(
@@ -13,7 +13,7 @@ export class AudioError extends Error {
 }
 
 export interface SongFile {
-  /** A `file://` URI on phones, a `blob:` URL in the browser, a path in Node. */
+  /** A `file://` or `content://` URI on phones, a `blob:` URL in the browser, a path in Node. */
   readonly uri: string;
   /** The name that the player knows it by. A picked copy's URI has a generated one. */
   readonly name: string;
@@ -22,6 +22,8 @@ export interface SongFile {
 export interface DecodedAudio extends MonoAudio {
   /** The length of the whole file, of which `samples` may hold only the start. */
   readonly durationSec: number;
+  /** The same for the same sound on every platform, whatever the file's name and tags. */
+  readonly fingerprint: string;
 }
 
 export interface AudioDecoder {

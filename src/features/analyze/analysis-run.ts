@@ -44,9 +44,12 @@ async function analyze(file: SongFile): Promise<void> {
   discardCopy(file.uri);
   if (signal.aborted) return;
   if (outcome.ok) {
-    const { durationSec, rhythm } = outcome;
+    const { durationSec, fingerprint } = outcome.audio;
     await saveAndOpen(
-      songFromFile({ fileName, durationSec }, { engineVersion: ENGINE_VERSION, rhythm }),
+      songFromFile(
+        { fileName, durationSec, fingerprint },
+        { engineVersion: ENGINE_VERSION, rhythm: outcome.rhythm },
+      ),
       fileName,
     );
   } else if (outcome.problem !== 'cancelled') runStore.set({ fileName, problem: outcome.problem });

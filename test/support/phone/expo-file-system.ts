@@ -8,7 +8,7 @@ import { phone } from './device';
 // its files, as a drive's provider does, and what the package's Kotlin refuses for those is refused here.
 const CONTENT = 'content://drive.test/tree/';
 
-const toContentUri = (path: string) => CONTENT + Buffer.from(path).toString('hex');
+export const toContentUri = (path: string) => CONTENT + Buffer.from(path).toString('hex');
 const toPath = (uri: string) =>
   uri.startsWith(CONTENT) ? Buffer.from(uri.slice(CONTENT.length), 'hex').toString() : fileURLToPath(uri);
 
@@ -48,6 +48,11 @@ class Entry {
     if (!overwrite && fs.existsSync(path)) throw new Error('Destination already exists');
     fs.renameSync(this.path, path);
     this.uri = pathToFileURL(path).href;
+  }
+  async copy(destination: Entry) {
+    if (fs.existsSync(destination.path)) throw new Error('Destination already exists');
+    await fs.promises.copyFile(this.path, destination.path);
+    if (phone.diskFull) throw new Error('No space left on device');
   }
   async move(destination: Entry, options = {}) {
     this.moveSync(destination, options);
@@ -177,6 +182,9 @@ export class Directory extends Entry {
 const appFolder = (name: string) => new Directory(`${pathToFileURL(join(phone.root(), name)).href}/`);
 
 export const Paths = {
+  get availableDiskSpace() {
+    return phone.diskFull ? 0 : 1e10;
+  },
   get cache() {
     return appFolder('cache');
   },
@@ -184,3 +192,9 @@ export const Paths = {
     return appFolder('documents');
   },
 };
+
+/** Not the package's: every file in the app's own folders. */
+export const filesOnPhone = () =>
+  fs
+    .readdirSync(phone.root(), { recursive: true, encoding: 'utf8' })
+    .filter((path) => fs.statSync(join(phone.root(), path)).isFile());

@@ -1,6 +1,6 @@
 // Apple Lossless, which Chromium lacks. The packages that decode all its bit depths are under the GPL.
 import type { PieceDecoder } from '../decode-in-pieces';
-import { BitReader } from './bit-reader';
+import { BitReader } from '../bit-reader';
 import { predict, readResiduals, STEPS_ONLY, type RiceSettings } from './channel';
 import { concatBytes } from '../formats/bytes';
 
@@ -47,7 +47,7 @@ function readPlain(bits: BitReader, bitDepth: number, count: number, frames: num
   return channels;
 }
 
-/** A packet is a row of elements, each with one or two channels. A damaged one gives no sound. */
+/** A packet is a row of elements, each with one or two channels. Throws at damage. */
 function decodePacket(packet: Uint8Array, track: AlacTrack): Float32Array[] {
   const bits = new BitReader(packet);
   const channelData: Float32Array[] = [];
@@ -56,12 +56,12 @@ function decodePacket(packet: Uint8Array, track: AlacTrack): Float32Array[] {
     bits.skip(4);
     const [reserved, hasLength, lowBytes, isPlain] = [12, 1, 2, 1].map((width) => bits.read(width));
     const frames = hasLength ? bits.read(32) : track.packetFrames;
-    if (reserved !== 0 || frames > track.packetFrames) return [];
+    if (reserved !== 0 || frames > track.packetFrames) throw new Error('An ALAC packet is damaged');
     const lowBits = isPlain ? 0 : lowBytes * 8;
     const channels = isPlain
       ? readPlain(bits, track.bitDepth, count, frames)
       : readCompressed(bits, track, count, frames, lowBits);
-    if (bits.isPastEnd) return [];
+    if (bits.isPastEnd) throw new Error('An ALAC packet is damaged');
     const scale = 2 ** (1 + lowBits - track.bitDepth);
     for (const channel of channels) {
       const samples = new Float32Array(frames);
@@ -78,14 +78,12 @@ export function createAlacDecoder(track: AlacTrack): PieceDecoder {
   let pending: Uint8Array = new Uint8Array(0);
   let next = 0;
   return {
-    decode(bytes) {
-      const pieces = [];
+    *decode(bytes) {
       pending = concatBytes(pending, bytes);
       for (; packetSizes[next] <= pending.length; next++) {
-        pieces.push({ channelData: decodePacket(pending.subarray(0, packetSizes[next]), track), sampleRate });
+        yield { channelData: decodePacket(pending.subarray(0, packetSizes[next]), track), sampleRate };
         pending = pending.subarray(packetSizes[next]);
       }
-      return pieces;
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { BitReader } from './bit-reader';
+import type { BitReader } from '../bit-reader';
 
 export interface RiceSettings {
   readonly initialHistory: number;

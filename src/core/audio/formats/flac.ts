@@ -1,104 +1,100 @@
 import type { ByteSource } from '../byte-source';
-import type { Clip } from '../clip';
+import type { Clip, TimeSpan } from '../clip';
 import { AudioError } from '../types';
-import { concatBytes, tagBytes, uint32Bytes, viewOf } from './bytes';
+import { concatBytes, tagAt, tagBytes, uint32Bytes, viewOf } from './bytes';
+import { findFrame, lastFrameBefore, type FlacFrame } from './flac-frames';
 import { checkLayout } from './layout';
 
 const STREAM_INFO_BYTES = 34;
 const LAST_BLOCK = 0x80;
-const FRAME_SYNC = 0x7ffc;
-const MAX_BLOCKS = 1000;
-const MAX_HEADER_BYTES = 16;
-const SCAN_BYTES = 32 * 1024;
+const MAX_BLOCKS = 10_000;
+/** Some taggers leave padding behind an ID3 tag that its size does not count. */
+const MAX_PADDING_BYTES = 256 * 1024;
 
-interface FlacFrame {
-  readonly offset: number;
-  readonly firstSample: number;
-}
-
-function crc8(bytes: Uint8Array): number {
-  let crc = 0;
-  for (const byte of bytes) {
-    crc ^= byte;
-    for (let bit = 0; bit < 8; bit++) crc = ((crc << 1) ^ (crc & 0x80 ? 0x07 : 0)) & 0xff;
+export async function findFlac(source: ByteSource, from: number): Promise<number | null> {
+  const bytes = await source.read(from, MAX_PADDING_BYTES);
+  const [letter] = tagBytes('f');
+  for (let i = bytes.indexOf(letter); i >= 0; i = bytes.indexOf(letter, i + 1)) {
+    if (tagAt(bytes, i) === 'fLaC' && bytes[i + 7] === STREAM_INFO_BYTES) return from + i;
   }
-  return crc;
+  return null;
 }
 
-/** The number in a frame header, if it is one of the same stream as `model` and its checksum holds. */
-function frameNumber(header: Uint8Array, model: Uint8Array): number | null {
-  const rateCode = header[2] & 0x0f;
-  if (rateCode !== (model[2] & 0x0f) || (header[3] & 0x0f) !== (model[3] & 0x0f)) return null;
-  // The number is written as UTF-8 writes a character.
-  const leadingOnes = Math.clz32(~(header[4] << 24));
-  let number = header[4] & (0x7f >> leadingOnes);
-  let length = 5;
-  for (; length < 4 + leadingOnes; length++) number = number * 64 + (header[length] & 0x3f);
-  const sizeCode = header[2] >> 4;
-  if (sizeCode === 6 || sizeCode === 7) length += sizeCode - 5;
-  if (rateCode >= 12) length += rateCode === 12 ? 1 : 2;
-  return crc8(header.subarray(0, length)) === header[length] ? number : null;
+/** All that a decoder needs before the frames. */
+export function describeFlac(streamInfo: Uint8Array, sampleCount: number) {
+  const info = Uint8Array.from(streamInfo.subarray(0, STREAM_INFO_BYTES));
+  const layout = viewOf(info).getUint32(10);
+  const flac = { sampleRate: layout >>> 12, depth: ((layout >> 4) & 31) + 1 };
+  checkLayout(((layout >> 9) & 7) + 1, flac.sampleRate);
+  viewOf(info).setUint32(14, sampleCount);
+  const header = concatBytes(tagBytes('fLaC'), uint32Bytes([(LAST_BLOCK << 24) | STREAM_INFO_BYTES]), info);
+  return { format: 'flac', header, flac } as const;
 }
 
+/** Passes the pictures and tags. Where a block's size is damaged, the search for the first frame starts at that block. */
 async function skipMetadata(source: ByteSource, offset: number): Promise<number> {
   for (let count = 0; count < MAX_BLOCKS; count++) {
     const header = await source.read(offset, 4);
-    offset += 4 + (viewOf(header).getUint32(0) & 0xffffff);
-    if (header[0] & LAST_BLOCK) return offset;
+    const next = offset + 4 + (viewOf(header).getUint32(0) & 0xffffff);
+    if (header[0] === 0xff || next > source.size) break;
+    offset = next;
+    if (header[0] & LAST_BLOCK) break;
   }
-  throw new AudioError('unreadable');
+  return offset;
 }
 
-export async function clipFlac(source: ByteSource, start: number, maxSeconds: number): Promise<Clip> {
-  const info = Uint8Array.from(await source.read(start + 8, STREAM_INFO_BYTES));
-  const view = viewOf(info);
-  const blockSamples = view.getUint16(2);
-  const sampleRate = view.getUint32(10) >>> 12;
-  checkLayout(((info[12] >> 1) & 7) + 1, sampleRate);
+async function clipStream(source: ByteSource, start: number, span: TimeSpan) {
+  const info = await source.read(start + 8, STREAM_INFO_BYTES);
+  const { sampleRate } = describeFlac(info, 0).flac;
+  const first = await findFrame(source, await skipMetadata(source, start + 4), source.size);
+  if (!first) throw new AudioError('unreadable');
+  const frameAfter = ({ offset }: FlacFrame) => findFrame(source, offset + 1, source.size, first);
 
-  const audioStart = await skipMetadata(source, start + 4);
-  const model = await source.read(audioStart, MAX_HEADER_BYTES);
+  // Frames of differing lengths are numbered by the sample. Early encoders did not set the bit that says so.
+  const isBySample =
+    first.header[1] & 1 || (await frameAfter(first))?.number === first.number + first.sampleCount;
+  const step = isBySample ? 1 : first.sampleCount;
   // A file that was trimmed without encoding it again does not count from zero.
-  const firstNumber = viewOf(model).getUint16(0) >> 1 === FRAME_SYNC ? frameNumber(model, model) : null;
-  if (firstNumber === null || blockSamples === 0) throw new AudioError('unreadable');
-  const sampleOf = (number: number) => (number - firstNumber) * (model[1] & 1 ? 1 : blockSamples);
+  const sampleOf = ({ number }: FlacFrame) => (number - first.number) * step;
+  const frameBefore = (sample: number) => lastFrameBefore(source, first, first.number + sample / step);
 
-  async function nextFrame(from: number, to: number): Promise<FlacFrame | null> {
-    for (let offset = from; offset < to; offset += SCAN_BYTES) {
-      const length = Math.min(SCAN_BYTES, to - offset);
-      const bytes = await source.read(offset, length + MAX_HEADER_BYTES);
-      for (let i = 0; i < length; i++) {
-        if (bytes[i] !== 0xff || bytes[i + 1] !== model[1]) continue;
-        const number = frameNumber(bytes.subarray(i, i + MAX_HEADER_BYTES), model);
-        if (number !== null) return { offset: offset + i, firstSample: sampleOf(number) };
-      }
-    }
-    return null;
-  }
+  // The stated length is missing after a pipe and wrong after a broken download, so the last frame tells it.
+  const last = await frameBefore(Infinity);
+  const lastStart = sampleOf(last);
+  const total = lastStart + last.sampleCount;
 
-  // Frames differ in size a thousandfold between silence and music, so the place is found by halving.
-  async function lastFrameBefore(sample: number): Promise<FlacFrame> {
-    let found: FlacFrame = { offset: audioStart, firstSample: 0 };
-    for (let end = source.size; end - found.offset > 1;) {
-      const middle = Math.ceil((found.offset + end) / 2);
-      const frame = await nextFrame(middle, end);
-      if (frame && frame.firstSample > found.firstSample && frame.firstSample < sample) found = frame;
-      else end = middle;
-    }
-    return found;
-  }
-
-  // The stated length is missing after a pipe and wrong after a broken download, so it only refines the last frame.
-  const lastStart = (await lastFrameBefore(Infinity)).firstSample;
-  const statedRest = view.getUint32(14) - lastStart;
-  const total = lastStart + (statedRest > 0 ? Math.min(statedRest, blockSamples) : blockSamples);
-  const wanted = maxSeconds * sampleRate + blockSamples;
-  const cut = total > wanted ? await lastFrameBefore(wanted) : { offset: source.size, firstSample: total };
-  view.setUint32(14, cut.firstSample);
-  return {
-    format: 'flac',
-    header: concatBytes(tagBytes('fLaC'), uint32Bytes([(LAST_BLOCK << 24) | STREAM_INFO_BYTES]), info),
-    ranges: [{ start: audioStart, end: cut.offset }],
+  /** Where the first frame at or after a time begins. */
+  const edgeAt = async (seconds: number) => {
+    const sample = seconds * sampleRate;
+    if (sample === 0) return { offset: first.offset, sample };
+    const next = sample <= lastStart && (await frameAfter(await frameBefore(sample)));
+    return next ? { offset: next.offset, sample: sampleOf(next) } : { offset: source.size, sample: total };
+  };
+  const [from, to] = [await edgeAt(span.fromSec), await edgeAt(span.toSec)];
+  const clip: Clip = {
+    ...describeFlac(info, to.sample - from.sample),
+    source,
+    ranges: from.offset < to.offset ? [{ start: from.offset, end: to.offset }] : [],
+    fromSec: from.sample / sampleRate,
+    toSec: to.sample / sampleRate,
     durationSec: total / sampleRate,
+  };
+  return { clip, nextStream: await findFlac(source, last.offset) };
+}
+
+/** Where files of another rate or depth were joined, the clip ends but the song's length goes on. */
+export async function clipFlac(source: ByteSource, start: number, span: TimeSpan): Promise<Clip> {
+  const { clip, nextStream } = await clipStream(source, start, span);
+  const shift = clip.durationSec;
+  if (nextStream === null || shift >= span.toSec) return clip;
+  const restSpan = { fromSec: Math.max(0, span.fromSec - shift), toSec: span.toSec - shift };
+  const rest = await clipFlac(source, nextStream, restSpan);
+  const durationSec = shift + rest.durationSec;
+  if (clip.ranges.length === 0)
+    return { ...rest, fromSec: shift + rest.fromSec, toSec: shift + rest.toSec, durationSec };
+  return {
+    ...clip,
+    ranges: clip.ranges.map(({ start, end }) => ({ start, end: Math.min(end, nextStream) })),
+    durationSec,
   };
 }

@@ -1,8 +1,8 @@
 import { AudioError } from '../types';
 
 const MAX_CHANNELS = 32;
-const MIN_RATE = 8000;
-const MAX_RATE = 384_000;
+const MIN_RATE = 4000;
+const MAX_RATE = 768_000;
 
 /** Decoders size their buffers by these two, so a damaged header must not reach them. */
 export function checkLayout(channels: number, sampleRate: number): void {

@@ -22,7 +22,7 @@ export function writeMp4Header(
   packets: PacketList,
 ): Uint8Array {
   const count = packets.sizes.length;
-  const packetTicks = Math.ceil(packets.ticks / count);
+  const packetTicks = Math.ceil((packets.ticks - packets.firstTick) / count);
   const ticks = count * packetTicks;
   const sizes = box('stsz', uint32Bytes([0, 0, count]), uint32Bytes(packets.sizes));
 

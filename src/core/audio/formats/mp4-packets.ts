@@ -1,41 +1,55 @@
 import { appendRange, type ByteRange, type ByteSource } from '../byte-source';
+import type { TimeSpan } from '../clip';
+import { AudioError } from '../types';
 import { uint64At } from './bytes';
 import { findBox, requireBox, viewBody } from './mp4-boxes';
 
 /** AAC at 96 kHz has 94. The cap holds where a damaged clock would let hours pass for minutes. */
 const MAX_PACKETS_PER_SECOND = 100;
+const MAX_PACKET_BYTES = 1024 * 1024;
 
-/** Collects a track's packets up to a time, in the track's own ticks. */
+/** Collects a track's packets within a span of time. It counts in the track's own ticks. */
 export class PacketList {
   readonly sizes: number[] = [];
   readonly ranges: ByteRange[] = [];
   readonly maxCount: number;
+  /** Where the first packet of the span begins. */
+  firstTick = 0;
   ticks = 0;
   /** Set when the file ends before its tables do. */
   isBrokenOff = false;
+  private readonly minTicks: number;
   private readonly maxTicks: number;
+  private count = 0;
   private bytes = 0;
 
   constructor(
     private readonly fileSize: number,
     timescale: number,
-    maxSeconds: number,
+    { fromSec, toSec }: TimeSpan,
   ) {
-    this.maxTicks = maxSeconds * timescale;
-    this.maxCount = Math.ceil(maxSeconds * MAX_PACKETS_PER_SECOND);
+    this.minTicks = fromSec * timescale;
+    this.maxTicks = toSec * timescale;
+    this.maxCount = Math.ceil(toSec * MAX_PACKETS_PER_SECOND);
   }
 
   get isFull(): boolean {
-    return this.isBrokenOff || this.ticks >= this.maxTicks || this.sizes.length >= this.maxCount;
+    return this.isBrokenOff || this.ticks >= this.maxTicks || this.count >= this.maxCount;
   }
 
   add(offset: number, size: number, ticks: number): void {
+    // Such an entry must not pass for the end of a broken download.
+    if (size > MAX_PACKET_BYTES) throw new AudioError('damaged');
     this.bytes += size;
     this.isBrokenOff = offset < 0 || Math.max(offset + size, this.bytes) > this.fileSize;
     if (this.isBrokenOff) return;
-    this.sizes.push(size);
+    if (this.ticks < this.minTicks) this.firstTick += ticks;
+    else {
+      this.sizes.push(size);
+      appendRange(this.ranges, offset, offset + size);
+    }
+    this.count++;
     this.ticks += ticks;
-    appendRange(this.ranges, offset, offset + size);
   }
 }
 

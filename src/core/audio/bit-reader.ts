@@ -8,6 +8,11 @@ export class BitReader {
     return this.position > this.bytes.length * 8;
   }
 
+  /** A byte that is begun counts. */
+  get bytesRead(): number {
+    return Math.ceil(this.position / 8);
+  }
+
   /** The next 32 bits. */
   peek(): number {
     const { bytes, position } = this;
@@ -24,6 +29,25 @@ export class BitReader {
     const value = this.peek() >>> (32 - count);
     this.position += count;
     return value;
+  }
+
+  /** Counts the zeros before the next one. */
+  readUnary(): number {
+    for (let count = 0; ; count += 32) {
+      const zeros = Math.clz32(this.peek());
+      this.position += zeros < 32 ? zeros + 1 : 32;
+      if (zeros < 32 || this.isPastEnd) return count + zeros;
+    }
+  }
+
+  /** A count of zeros for the high part, then the low bits. Nearly always one look sees both. */
+  readRice(lowBits: number): number {
+    const word = this.peek();
+    const zeros = Math.clz32(word);
+    const width = zeros + 1 + lowBits;
+    if (width > 32) return (this.readUnary() << lowBits) | (lowBits && this.read(lowBits));
+    this.position += width;
+    return (zeros << lowBits) | ((word >>> (32 - width)) & ((1 << lowBits) - 1));
   }
 
   readSigned(count: number): number {
