@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TamaguiProvider } from 'tamagui';
 
 import { colors } from '@/constants/theme';
+import { useStageReturn } from '@/features/sets/stage/use-stage-return';
 import { Toasts } from '@/screens/toasts';
 import { useAppReady } from '@/screens/use-app-ready';
 
@@ -17,13 +18,24 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
+function Screens() {
+  useStageReturn();
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+      <Stack.Screen name="(tabs)" />
+      {/* A swipe there goes back one song, and must not leave the stage. */}
+      <Stack.Screen name="stage/[id]" options={{ gestureEnabled: false, animation: 'fade' }} />
+    </Stack>
+  );
+}
+
 export default function RootLayout() {
   if (!useAppReady()) return null;
   return (
     <GestureHandlerRootView>
       <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
         <ThemeProvider value={navigationTheme}>
-          <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+          <Screens />
           <Toasts />
           <StatusBar style="light" />
         </ThemeProvider>

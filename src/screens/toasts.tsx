@@ -5,25 +5,55 @@ import { DOCK_ROOM } from '@/components/ui/dock';
 import { Floating } from '@/components/ui/floating';
 import { NotSavedToast } from '@/components/ui/not-saved-toast';
 import { Toast } from '@/components/ui/toast';
+import { removalsStore, undoRemoval } from '@/data/sets/entry-removal';
+import { setStore } from '@/data/sets/set-store';
 import { songStore } from '@/data/songs/song-store';
+import { describeHolders } from '@/features/sets/describe-set';
+import { STAGE_BUTTONS_ROOM } from '@/features/sets/stage-buttons';
 import { useStore } from '@/hooks/use-store';
 import { watchWrite } from '@/lib/failed-write';
+import type { WriteResult } from '@/lib/write-result';
 
-/** An undo for each song that is about to be purged, and word of a change that was not stored. */
+const ROOM_UNDER: Partial<Record<string, number>> = { '(tabs)': DOCK_ROOM, set: STAGE_BUTTONS_ROOM };
+
+/** An undo for each deletion that is about to be final, and word of a change that was not stored. */
 export function Toasts() {
   const { t } = useTranslation();
-  const { discarded } = useStore(songStore);
-  const overTabs = useSegments()[0] === '(tabs)';
+  const songs = useStore(songStore);
+  const sets = useStore(setStore);
+  const removals = useStore(removalsStore);
+  const screen: string = useSegments()[0];
+  // There they would lie over Next.
+  if (screen === 'stage') return null;
+
+  const undoProps = (undo: () => Promise<WriteResult>) => ({
+    lines: 1,
+    actionLabel: t('songs.undo'),
+    onAction: () => void watchWrite(undo()),
+  });
 
   return (
-    <Floating above={overTabs ? DOCK_ROOM : 0}>
-      {[...discarded.values()].map(({ id, title }) => (
+    <Floating above={ROOM_UNDER[screen] ?? 0}>
+      {[...songs.discarded.values()].map(({ id, title }) => (
         <Toast
           key={id}
-          lines={1}
           message={t('songs.deleted', { title })}
-          actionLabel={t('songs.undo')}
-          onAction={() => void watchWrite(songStore.undoDiscard(id))}
+          detail={describeHolders(id, 'heldBy', t)}
+          {...undoProps(() => songStore.undoDiscard(id))}
+        />
+      ))}
+      {[...sets.discarded.values()].map(({ id, name }) => (
+        <Toast
+          key={id}
+          message={t('sets.deleted', { name })}
+          {...undoProps(() => setStore.undoDiscard(id))}
+        />
+      ))}
+      {removals.map((removal) => (
+        <Toast
+          key={removal.entry.id}
+          message={t('sets.removed', { title: songs.items.get(removal.entry.songId)?.title })}
+          {...undoProps(() => undoRemoval(removal))}
         />
       ))}
       <NotSavedToast />

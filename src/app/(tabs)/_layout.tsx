@@ -12,6 +12,7 @@ if (!screensEnabled()) enableScreens();
 
 const TABS = [
   { route: 'index', title: 'songs.title', icon: 'musical-notes' },
+  { route: 'sets', title: 'sets.title', icon: 'list' },
   { route: 'pedal', title: 'pedal.title', icon: 'footsteps' },
   { route: 'settings', title: 'settings.title', icon: 'settings' },
 ] as const;
@@ -34,7 +35,7 @@ function TabsFoot({ state, navigation }: BottomTabBarProps) {
     <>
       <DockShade />
       <Floating>
-        <AnalyzePill />
+        {(current === 'index' || current === 'sets') && <AnalyzePill />}
         <Dock
           tabs={TABS.map(({ route, title, icon }) => ({
             label: t(title),

@@ -1,3 +1,4 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -103,6 +104,19 @@ export function BottomSheet({ title, hint, tall = false, footer, onClose, childr
         </Sheet>
       </View>
     </Cover>
+  );
+}
+
+/** The list of a tall sheet. */
+export function SheetList<Item>(props: FlashListProps<Item>) {
+  return (
+    <FlashList
+      indicatorStyle="white"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={120}
+      {...props}
+    />
   );
 }
 

@@ -15,7 +15,7 @@ export const DOCK_ROOM = size.dock + size.pill + 2 * space.sm;
 
 export interface DockTab {
   label: string;
-  icon: 'musical-notes' | 'footsteps' | 'settings';
+  icon: 'musical-notes' | 'list' | 'footsteps' | 'settings';
   chosen: boolean;
   onPress: () => void;
 }

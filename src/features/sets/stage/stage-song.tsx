@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { XStack, YStack } from 'tamagui';
+
+import { describeParts } from '@/components/pattern/describe-reasons';
+import { space } from '@/constants/theme';
+import type { Song } from '@/data/songs/song';
+import { currentRhythm } from '@/data/songs/song-rhythm';
+import { useSetup } from '@/data/songs/use-setup';
+
+import { BeatLamps } from './beat-lamps';
+import { stageBeat } from './stage-beat';
+import { StageNumbers } from './stage-numbers';
+import { useStageScale } from './stage-scale';
+import { StageText } from './stage-text';
+
+const LONG_TITLE = 28;
+
+export function StageSong({ song, blinking }: { song: Song; blinking: boolean }) {
+  const { t } = useTranslation();
+  const { sideways, fit } = useStageScale();
+  const setup = useSetup(song);
+  const rhythm = currentRhythm(song);
+  const parts = setup.match && describeParts(setup.match.partCues, t);
+  const note = song.notes.trim();
+  const textAlign = sideways ? 'left' : 'center';
+  const pattern = setup.status === 'suggested' ? t('setup.suggestion', { name: setup.name }) : setup.name;
+
+  const heading = (
+    <YStack aria-live="polite">
+      <StageText
+        testID="stage-title"
+        role="heading"
+        aria-level={1}
+        points={song.title.length > LONG_TITLE ? 30 : 40}
+        numberOfLines={3}
+        textAlign={textAlign}>
+        {song.title}
+      </StageText>
+      <StageText
+        testID="stage-pattern"
+        points={20}
+        kind="strong"
+        tone="onWash"
+        numberOfLines={2}
+        textAlign={textAlign}>
+        {`${pattern} · ${rhythm.timeSig}`}
+      </StageText>
+    </YStack>
+  );
+
+  const numbers = (
+    <YStack gap={fit(12)}>
+      <StageNumbers setup={setup} />
+      <BeatLamps key={song.id} {...stageBeat(rhythm, setup)} blinking={blinking} height={fit(32)} />
+    </YStack>
+  );
+
+  const reminders = (
+    <YStack gap={space.xs}>
+      {note !== '' && (
+        <StageText testID="stage-note" points={26} textAlign={textAlign}>
+          {note}
+        </StageText>
+      )}
+      {parts !== null && (
+        <StageText testID="stage-parts" points={22} kind="strong" tone="onWash" textAlign={textAlign}>
+          {parts}
+        </StageText>
+      )}
+    </YStack>
+  );
+
+  return sideways ? (
+    <XStack flexGrow={1} gap={space.md}>
+      <YStack flex={2} gap={space.sm}>
+        {heading}
+        {reminders}
+      </YStack>
+      <YStack flex={3}>{numbers}</YStack>
+    </XStack>
+  ) : (
+    <YStack flexGrow={1} justifyContent="space-evenly" gap={space.sm}>
+      {heading}
+      {numbers}
+      {reminders}
+    </YStack>
+  );
+}
