@@ -1,36 +1,104 @@
-/** Every `stride`-th sample of a shared buffer, from `offset`: one band at its own, lower rate. */
-export interface Subband {
-  readonly buffer: Float32Array;
-  readonly offset: number;
-  readonly stride: number;
+// Each split is a fifth-order Butterworth made of two all-pass sections, which gives both halves of a band at
+// half its rate, and twice as loud. The upper half comes out with its spectrum mirrored.
+const LATE = 0.10557281;
+const EARLY = 0.52786405;
+/** Digital silence would decay into denormal numbers, which are slow. */
+const HUM = 1e-18;
+
+/** What a split remembers from one stretch of its input to the next. */
+export const newMemory = (splits: number): Float64Array => new Float64Array(4 * splits);
+
+/** The lower half as samples, and both as each frame's sum of squares. */
+export interface Halves {
+  readonly lower: Float32Array;
+  readonly lowerEnergy: Float32Array;
+  readonly upperEnergy: Float32Array;
 }
 
-/** A fifth-order Butterworth made of two all-pass sections, which gives both halves at once. */
-function filterInPlace(buffer: Float32Array, offset: number, stride: number) {
-  const step = 2 * stride;
-  const end = buffer.length - stride;
-  let lastLate = 0;
-  let lastEarly = 0;
-  let lateOut = 0;
-  let earlyOut = 0;
-  for (let i = offset; i < end; i += step) {
-    // Digital silence would decay into slow denormal numbers, and one NaN would spoil the rest.
-    const early = buffer[i] || 1e-18;
-    const late = buffer[i + stride] || 1e-18;
-    lateOut = 0.10557281 * (late - lateOut) + lastLate;
-    earlyOut = 0.52786405 * (early - earlyOut) + lastEarly;
-    lastLate = late;
-    lastEarly = early;
-    buffer[i] = 0.5 * (lateOut + earlyOut);
-    buffer[i + stride] = 0.5 * (lateOut - earlyOut);
+/** Splits a band in two, over all the frames that the energies have room for. */
+export function splitInTwo(input: Float32Array, out: Halves, memory: Float64Array): void {
+  const { lower, lowerEnergy, upperEnergy } = out;
+  const frames = upperEnergy.length;
+  const perFrame = lower.length / frames;
+  let lastEarly = memory[0];
+  let lastLate = memory[1];
+  let early = memory[2];
+  let late = memory[3];
+  for (let frame = 0, to = 0, from = 0; frame < frames; frame++) {
+    let lowerSum = 0;
+    let upperSum = 0;
+    for (const end = to + perFrame; to < end; to++, from += 2) {
+      const first = input[from] + HUM;
+      const second = input[from + 1] + HUM;
+      early = EARLY * (first - early) + lastEarly;
+      late = LATE * (second - late) + lastLate;
+      lastEarly = first;
+      lastLate = second;
+      const low = late + early;
+      const high = late - early;
+      lower[to] = low;
+      lowerSum += low * low;
+      upperSum += high * high;
+    }
+    lowerEnergy[frame] = lowerSum;
+    upperEnergy[frame] = upperSum;
   }
+  memory.set([lastEarly, lastLate, early, late]);
 }
 
-/** Splits a band into halves at half its rate, in place. The upper half comes out with its spectrum mirrored. */
-export function splitBand({ buffer, offset, stride }: Subband): [lower: Subband, upper: Subband] {
-  filterInPlace(buffer, offset, stride);
-  return [
-    { buffer, offset, stride: 2 * stride },
-    { buffer, offset: offset + stride, stride: 2 * stride },
-  ];
+/** The two lower quarters as samples, and the two upper ones as each frame's sum of squares. */
+export interface Quarters {
+  readonly first: Float32Array;
+  readonly second: Float32Array;
+  readonly thirdEnergy: Float32Array;
+  readonly fourthEnergy: Float32Array;
+}
+
+/**
+ * Three splits in one pass. This is the only loop over every sample of a song, and on Hermes storing a
+ * number costs as much as ten multiplications, so the halves in between are never stored.
+ */
+export function splitInFour(input: Float32Array, out: Quarters, memory: Float64Array): void {
+  const { first, second, thirdEnergy, fourthEnergy } = out;
+  const frames = thirdEnergy.length;
+  const perFrame = first.length / frames;
+  let [lastEarly, lastLate, early, late] = memory;
+  let [lastLowEarly, lastLowLate, lowEarly, lowLate] = memory.subarray(4);
+  let [lastHighEarly, lastHighLate, highEarly, highLate] = memory.subarray(8);
+  for (let frame = 0, to = 0, from = 0; frame < frames; frame++) {
+    let thirdSum = 0;
+    let fourthSum = 0;
+    for (const end = to + perFrame; to < end; to++, from += 4) {
+      // One NaN would spoil the rest of the song.
+      const a = input[from] || HUM;
+      const b = input[from + 1] || HUM;
+      early = EARLY * (a - early) + lastEarly;
+      late = LATE * (b - late) + lastLate;
+      lowEarly = EARLY * (late + early - lowEarly) + lastLowEarly;
+      highEarly = EARLY * (late - early - highEarly) + lastHighEarly;
+      lastLowEarly = late + early;
+      lastHighEarly = late - early + HUM;
+
+      lastEarly = input[from + 2] || HUM;
+      lastLate = input[from + 3] || HUM;
+      early = EARLY * (lastEarly - early) + a;
+      late = LATE * (lastLate - late) + b;
+      lowLate = LATE * (late + early - lowLate) + lastLowLate;
+      highLate = LATE * (late - early - highLate) + lastHighLate;
+      lastLowLate = late + early;
+      lastHighLate = late - early + HUM;
+
+      first[to] = lowLate + lowEarly;
+      second[to] = lowLate - lowEarly;
+      const third = highLate - highEarly;
+      const fourth = highLate + highEarly;
+      thirdSum += third * third;
+      fourthSum += fourth * fourth;
+    }
+    thirdEnergy[frame] = thirdSum;
+    fourthEnergy[frame] = fourthSum;
+  }
+  memory.set([lastEarly, lastLate, early, late]);
+  memory.set([lastLowEarly, lastLowLate, lowEarly, lowLate], 4);
+  memory.set([lastHighEarly, lastHighLate, highEarly, highLate], 8);
 }

@@ -1,21 +1,22 @@
 import { ANALYSIS_RATE } from '@/core/audio/mono-audio';
 
-import type { Subband } from './filter-bank';
+import type { Subband } from './bands';
 import { shortTimeFft } from './short-time-fft';
 import { SAMPLES_PER_FRAME } from './timebase';
 import type { Sliced } from '../types';
 
 export const FRAMES_PER_CHROMA = 8;
-const PITCH_CLASSES = 12;
+export const PITCH_CLASSES = 12;
 const FFT_SIZE = 512;
 const LOWEST_HZ = 60;
 const HIGHEST_HZ = 1200;
 const STEPS_PER_SLICE = 64;
 
-function foldPartials(bins: number[], binHz: number, chroma: Float32Array, at: number) {
+/** Adds the spectrum's peaks, up to a pitch, to their pitch classes. */
+export function foldPartials(bins: number[], binHz: number, chroma: Float32Array, at: number, topHz = HIGHEST_HZ) {
   let below = Infinity;
   let here = Infinity;
-  for (let bin = Math.floor(LOWEST_HZ / binHz), end = HIGHEST_HZ / binHz; bin < end; bin++) {
+  for (let bin = Math.floor(LOWEST_HZ / binHz), end = topHz / binHz; bin < end; bin++) {
     const above = bins[2 * bin] * bins[2 * bin] + bins[2 * bin + 1] * bins[2 * bin + 1];
     if (here > below && here > above) {
       const semitone = Math.round(PITCH_CLASSES * Math.log2(((bin - 1) * binHz) / 27.5));

@@ -43,9 +43,8 @@ function filterRange(
   }
 }
 
-/** A copy at the analysis rate, which later stages may overwrite. */
 export function* resample({ samples, sampleRate }: MonoAudio): Sliced<Float32Array> {
-  if (sampleRate === ANALYSIS_RATE) return samples.slice();
+  if (sampleRate === ANALYSIS_RATE) return samples;
   const step = sampleRate / ANALYSIS_RATE;
   const filters = designFilters(step);
   const output = new Float32Array(Math.floor((samples.length - filters[0].length) / step));

@@ -1,5 +1,5 @@
+import { measureBands, OCTAVES, POWER_SCALES } from './bands';
 import type { Excerpt } from './excerpts';
-import { splitBand, type Subband } from './filter-bank';
 import { measureChroma } from './harmony';
 import { resample } from './resample';
 import { shortTimeFft } from './short-time-fft';
@@ -25,20 +25,12 @@ export interface Spectrum {
   readonly chroma: Float32Array;
 }
 
-function measureTreble(band: Subband, power: number, levels: Float32Array, rises: Float32Array) {
-  const { buffer, offset, stride } = band;
-  const scale = stride / (2 * SAMPLES_PER_FRAME * BAND_FLOOR * power);
-  let previous = 0;
-  for (let frame = 0, i = offset; frame < levels.length; frame++) {
-    let energy = 0;
-    for (const end = (frame + 1) * SAMPLES_PER_FRAME; i < end; i += stride) {
-      const sample = buffer[i];
-      energy += sample * sample;
-    }
-    // One frame early, to line up with the longer window of the FFT bands.
-    if (frame > 0) levels[frame - 1] = Math.log(1 + (energy + previous) * scale);
-    if (frame > 2) rises[frame - 1] = Math.max(0, levels[frame - 1] - levels[frame - 3]);
-    previous = energy;
+function measureTreble(energy: Float32Array, scale: number, levels: Float32Array, rises: Float32Array) {
+  // Two frames from this one on, to line up with the longer window of the FFT bands.
+  for (let frame = 0, tick = 0; frame < levels.length - 1; frame++, tick += 2) {
+    const level = Math.log(1 + (energy[tick] + energy[tick + 1] + energy[tick + 2] + energy[tick + 3]) * scale);
+    levels[frame] = level;
+    if (frame > 1 && level > levels[frame - 2]) rises[frame] = level - levels[frame - 2];
   }
 }
 
@@ -82,17 +74,11 @@ export function* measureSpectrum({ audio, rms }: Excerpt): Sliced<Spectrum> {
   const out = { levels: curves(), rises: curves() };
   const power = rms * rms;
 
-  const [below5k, above5k] = splitBand({ buffer, offset: 0, stride: 1 });
-  yield 'spectrum';
-  const [body, presence] = splitBand(below5k);
-  for (const [octave, band] of [presence, above5k].entries()) {
-    yield 'spectrum';
-    splitBand(band)
-      .reverse()
-      .forEach((half, i) => {
-        const index = FFT_BANDS + 2 * octave + i;
-        measureTreble(half, power, out.levels[index], out.rises[index]);
-      });
+  const { energies, body, notes } = yield* measureBands(buffer);
+  for (let band = FFT_BANDS; band < BAND_COUNT; band++) {
+    const source = OCTAVES + band - FFT_BANDS;
+    const scale = POWER_SCALES[source] / (4 * BAND_FLOOR * power);
+    measureTreble(energies[source], scale, out.levels[band], out.rises[band]);
   }
 
   const binsAround = shortTimeFft(body, FFT_SIZE);
@@ -101,5 +87,5 @@ export function* measureSpectrum({ audio, rms }: Excerpt): Sliced<Spectrum> {
     if (frame % FRAMES_PER_SLICE === 0) yield 'spectrum';
     measureBins(binsAround(frame * SAMPLES_PER_FRAME), power, histories[frame % 2], frame, out);
   }
-  return { ...out, chroma: yield* measureChroma(splitBand(body)[0], frames) };
+  return { ...out, chroma: yield* measureChroma(notes, frames) };
 }

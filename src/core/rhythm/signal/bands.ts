@@ -1,0 +1,59 @@
+import { newMemory, splitInFour, splitInTwo } from './filter-bank';
+import { SAMPLES_PER_TICK } from './timebase';
+import type { Sliced } from '../types';
+
+/** Six bands that end at 86, 172, 345, 690, 1,380 and 2,760 Hz. */
+export const OCTAVES = 6;
+/** Then four bands that end at 4.1, 5.5, 8.3 and 11 kHz. */
+export const FILTER_BANDS = OCTAVES + 4;
+/** Three seconds, about 5 ms on Hermes. */
+const TICKS_PER_SLICE = 512;
+
+/** The low end of a signal at a lower rate: `stride` times fewer samples, each `stride` times too loud. */
+export interface Subband {
+  readonly samples: Float32Array;
+  readonly stride: number;
+}
+
+export interface Bands {
+  /** For each band and tick, the sum of squares. `POWER_SCALES` turns it into the mean power. */
+  readonly energies: readonly Float32Array[];
+  /** Under 2,760 Hz. */
+  readonly body: Subband;
+  /** Under 1,380 Hz. */
+  readonly notes: Subband;
+}
+
+/** How many of the song's samples each band's sample stands for. */
+const STRIDES = [128, 128, 64, 32, 16, 8, 8, 8, 4, 4];
+export const POWER_SCALES = STRIDES.map((stride) => 1 / (stride * SAMPLES_PER_TICK));
+
+/** Filters a stretch at a time, so that only the two low subbands are held for the whole song. */
+export function* measureBands(samples: Float32Array): Sliced<Bands> {
+  const ticks = Math.floor(samples.length / SAMPLES_PER_TICK);
+  const samplesOf = (stride: number, count: number) => new Float32Array((count * SAMPLES_PER_TICK) / stride);
+  const energies = STRIDES.map(() => new Float32Array(ticks));
+  const [body, notes] = [4, 8].map((stride) => ({ samples: samplesOf(stride, ticks), stride }));
+  const memories = STRIDES.map(() => newMemory(3));
+  // A split may write over its own input, since it writes behind where it reads.
+  const scratch = samplesOf(4, TICKS_PER_SLICE);
+  for (let from = 0; from < ticks; from += TICKS_PER_SLICE) {
+    yield 'spectrum';
+    const to = Math.min(ticks, from + TICKS_PER_SLICE);
+    const energy = energies.map((band) => band.subarray(from, to));
+    const stretch = ({ samples: whole, stride }: Subband) =>
+      whole.subarray((from * SAMPLES_PER_TICK) / stride, (to * SAMPLES_PER_TICK) / stride);
+    const spare = (stride: number) => scratch.subarray(0, ((to - from) * SAMPLES_PER_TICK) / stride);
+
+    let lower = stretch(body);
+    const quarters = { first: lower, second: spare(4), thirdEnergy: energy[8], fourthEnergy: energy[9] };
+    splitInFour(stretch({ samples, stride: 1 }), quarters, memories[9]);
+    splitInTwo(spare(4), { lower: spare(8), lowerEnergy: energy[7], upperEnergy: energy[6] }, memories[6]);
+    for (let band = OCTAVES - 1; band > 0; band--) {
+      const input = lower;
+      lower = STRIDES[band] === notes.stride ? stretch(notes) : spare(STRIDES[band]);
+      splitInTwo(input, { lower, lowerEnergy: energy[band - 1], upperEnergy: energy[band] }, memories[band]);
+    }
+  }
+  return { energies, body, notes };
+}
