@@ -35,15 +35,15 @@ interface Steps {
 export function moveLevels(levels: readonly number[], from: Steps, to: Steps, recount: Recount): number[] {
   const beats = to.bars * recount.beatsPerBar;
   const loopsPerOldLoop = (from.bars * recount.barsPerOldBar) / to.bars;
-  const lead = 1 - ((recount.downbeatShift / beats) % 1);
+  const lead = (1 - ((recount.downbeatShift / beats) % 1)) % 1;
   const moved = to.positions.map(() => 0);
   for (let repeat = 0; repeat * loopsPerOldLoop < 1; repeat++) {
     from.positions.forEach((oldPosition, step) => {
-      const at = ((repeat + oldPosition) * loopsPerOldLoop + lead + ROUNDING) % 1;
-      const distances = to.positions.map((position) => Math.abs(position - at + ROUNDING) * beats);
+      const turned = ((repeat + oldPosition) * loopsPerOldLoop + lead) % 1;
+      const at = turned > 1 - ROUNDING ? 0 : turned;
+      const distances = to.positions.map((position) => Math.abs(position - at) * beats);
       const nearest = Math.min(...distances);
-      if (nearest <= SNAP_BEATS)
-        moved[distances.findIndex((d) => d < nearest + ROUNDING)] += levels[step] ?? 0;
+      if (nearest <= SNAP_BEATS) moved[distances.indexOf(nearest)] += levels[step] ?? 0;
     });
   }
   return moved;
