@@ -1,0 +1,131 @@
+import { beatsFromDownbeat } from '@/core/preview/beat-grid';
+import type { Excerpt } from '@/core/preview/excerpt';
+import type { Song } from '@/data/songs/song';
+import { songStore } from '@/data/songs/song-store';
+import { createPacer } from '@/lib/pacer';
+import { createStore } from '@/lib/store';
+import { sameJson } from '@/lib/stored-data';
+
+import { readExcerpts } from './excerpt-cache';
+import type { Mixer } from './mixer';
+import { createOutput } from './output';
+import { planSound, type Plan, type Wish } from './plan-sound';
+import { renderPlan, startSecond, type Rendered } from './render-plan';
+
+const EVEN_BALANCE = 0.5;
+
+export interface Listening {
+  readonly songId: string;
+  readonly wish: Wish;
+  /** From 0, the song alone, to 1, the drums alone. */
+  readonly balance: number;
+  /** What sounds. It follows the wish by a moment, and is null until the first sound. */
+  readonly plan: Plan | null;
+}
+
+/** From the first tap on a song until the sound stops. */
+interface Session {
+  song: Song;
+  readonly excerpts: Promise<Excerpt[]>;
+  readonly opened: Promise<Mixer | null>;
+  readonly unsubscribe: () => void;
+  preparing?: AbortController;
+  sounding?: Rendered & { readonly mixer: Mixer };
+}
+
+export const listeningStore = createStore<Listening | null>(null);
+/** The song whose sound the system refused to start. */
+export const refusedSongStore = createStore<string | null>(null);
+
+const output = createOutput(() => endSession(true));
+let session: Session | null = null;
+
+const update = (change: Partial<Listening>) => listeningStore.set({ ...listeningStore.get()!, ...change });
+
+function endSession(atOnce: boolean) {
+  refusedSongStore.set(null);
+  if (!session) return;
+  session.preparing?.abort();
+  session.unsubscribe();
+  session = null;
+  output.close(atOnce);
+  listeningStore.set(null);
+}
+
+export const stopListening = () => endSession(false);
+
+function applyBalance() {
+  if (!session?.sounding) return;
+  const { mixer, plan } = session.sounding;
+  const { balance } = listeningStore.get()!;
+  mixer.setDrumShare(!plan.excerpt ? 1 : plan.drums === 'click' ? EVEN_BALANCE : balance);
+}
+
+async function prepare(current: Session, wish: Wish, signal: AbortSignal) {
+  const excerpts = await current.excerpts;
+  const pace = createPacer(signal);
+  await pace();
+  const rendered = await renderPlan(planSound(current.song, wish, excerpts), current.sounding ?? null, pace);
+  const mixer = await current.opened;
+  if (signal.aborted) return;
+  if (!mixer) throw new Error('The system will not play');
+  const before = current.sounding?.plan;
+  mixer.play(rendered, (positionSec) => startSecond(rendered.plan, before, positionSec));
+  current.sounding = { ...rendered, mixer };
+  applyBalance();
+  update({ plan: rendered.plan });
+}
+
+/** Changes what is heard. The latest wish wins, and the sound goes on until it is ready. */
+export function changeWish(change: Partial<Wish>) {
+  if (!session) return;
+  const current = session;
+  current.preparing?.abort();
+  const { signal } = (current.preparing = new AbortController());
+  const wish = { ...listeningStore.get()!.wish, ...change };
+  update({ wish });
+  prepare(current, wish, signal).catch(() => {
+    if (signal.aborted) return;
+    endSession(true);
+    refusedSongStore.set(current.song.id);
+  });
+}
+
+function followSong() {
+  if (!session) return;
+  const before = session.song;
+  const song = songStore.get().items.get(before.id);
+  if (!song || !sameJson(song.analysis, before.analysis)) return stopListening();
+  session.song = song;
+  if (!sameJson([song.correction, song.source], [before.correction, before.source])) changeWish({});
+}
+
+/** Plays a pattern over a song, or with null the click. The section and the balance stay as they are. */
+export function listenTo(songId: string, pattern: Wish['pattern'], pedalBpm?: number) {
+  if (session?.song.id !== songId) {
+    stopListening();
+    const song = songStore.get().items.get(songId);
+    if (!song) return;
+    session = {
+      song,
+      opened: output.open(),
+      excerpts: readExcerpts(song),
+      unsubscribe: songStore.subscribe(followSong),
+    };
+    listeningStore.set({ songId, wish: { pattern }, balance: EVEN_BALANCE, plan: null });
+  }
+  changeWish({ pattern, pedalBpm, part: undefined });
+}
+
+export function setBalance(balance: number) {
+  if (!session) return;
+  update({ balance });
+  applyBalance();
+}
+
+/** How many of the song's beats have passed since the loop's first bar line. Null while nothing sounds. */
+export function beatsPlayed(): number | null {
+  if (!session?.sounding) return null;
+  const { mixer, plan } = session.sounding;
+  return beatsFromDownbeat(plan.grid, mixer.position() ?? 0);
+}
