@@ -8,33 +8,21 @@ import { PillButton } from '@/components/ui/pill-button';
 import { StateMessage } from '@/components/ui/state-message';
 import { TopBar } from '@/components/ui/top-bar';
 import { space } from '@/constants/theme';
-import { MAX_FILE_GB, MIN_SECONDS } from '@/core/audio/limits';
-import { runStore, saveAndOpen, stopRun, type AnalysisRun } from '@/features/analyze/analysis-run';
-import { AnalyzePill } from '@/features/analyze/analyze-pill';
+import { cancelRun, endRun, runStore } from '@/features/analyze/analysis-run';
+import { PickPill } from '@/features/analyze/analyze-pill';
 import { PulsingDisc } from '@/features/analyze/pulsing-disc';
+import { RunFailure } from '@/features/analyze/run-failure';
 import { StageList } from '@/features/analyze/stage-list';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStore } from '@/hooks/use-store';
-import { goBack } from '@/lib/navigation';
-
-function cancel() {
-  stopRun();
-  goBack();
-}
-
-function forgetRun() {
-  stopRun();
-  runStore.set(null);
-}
 
 export function AnalyzeScreen() {
   const { t } = useTranslation();
   const run = useStore(runStore);
-  useEffect(() => forgetRun, []);
+  useEffect(() => endRun, []);
 
   return (
     <Page glow>
-      <TopBar onBack={cancel}>
+      <TopBar onBack={cancelRun}>
         <Heading level={1} kind="heading" flex={1}>
           {t('analyze.title')}
         </Heading>
@@ -42,54 +30,26 @@ export function AnalyzeScreen() {
       <PageScroll>
         {run === null ? (
           <StateMessage icon="musical-notes-outline" title={t('analyze.idle')} hint={t('songs.emptyHint')}>
-            <AnalyzePill />
+            <PickPill />
           </StateMessage>
-        ) : 'stage' in run ? (
+        ) : run.state.status === 'failed' ? (
+          <RunFailure run={run} problem={run.state.problem} />
+        ) : (
           <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={space.lg}>
             <PulsingDisc />
             <Copy kind="heading" textAlign="center" numberOfLines={2}>
-              {run.fileName}
+              {run.file.name}
             </Copy>
-            <StageList current={run.stage} />
+            <StageList current={run.state.status === 'running' ? run.state.stage : 'matching'} />
             <PillButton
               look="plain"
               label={t('common.cancel')}
-              onPress={cancel}
+              onPress={cancelRun}
               style={{ paddingHorizontal: space.xl }}
             />
           </YStack>
-        ) : (
-          <Failure run={run} />
         )}
       </PageScroll>
     </Page>
-  );
-}
-
-function Failure({ run }: { run: Extract<AnalysisRun, { problem: string }> }) {
-  const { t } = useTranslation();
-  const limits = { seconds: MIN_SECONDS, gigabytes: MAX_FILE_GB };
-  const title = t(`analyze.problems.${run.problem}.title`, limits);
-  useAnnouncement(title);
-
-  return (
-    <StateMessage
-      icon="alert-circle-outline"
-      tone="danger"
-      title={title}
-      hint={t(`analyze.problems.${run.problem}.hint`, limits)}>
-      <Copy kind="label" textAlign="center" numberOfLines={2}>
-        {run.fileName}
-      </Copy>
-      {run.problem === 'notSaved' ? (
-        <PillButton
-          look="primary"
-          label={t('common.tryAgain')}
-          onPress={() => void saveAndOpen(run.unsaved, run.fileName)}
-        />
-      ) : (
-        <AnalyzePill label={t('analyze.another')} />
-      )}
-    </StateMessage>
   );
 }

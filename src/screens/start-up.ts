@@ -1,6 +1,7 @@
 import { startBackups } from '@/data/backup/backup-scheduler';
 import { COLLECTIONS } from '@/data/backup/collections';
 import { readAiKey } from '@/features/ai/ai-key';
+import { loadUnfinishedQueue } from '@/features/analyze/file-queue';
 import { discardLeftoverCopies } from '@/lib/cached-copies';
 
 /** Also the way to try again when the storage was `unreadable`. */
@@ -9,7 +10,7 @@ export const loadStores = () =>
 
 async function start(): Promise<void> {
   discardLeftoverCopies();
-  await loadStores();
+  await Promise.all([loadStores(), loadUnfinishedQueue()]);
   startBackups();
 }
 

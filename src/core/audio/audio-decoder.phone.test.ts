@@ -6,7 +6,7 @@ import * as picker from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { decodeAudioData } from 'react-native-audio-api';
 
-import { pickSong } from '@/features/analyze/pick-song';
+import { pickSongs } from '@/features/analyze/pick-songs';
 import { adoptCopy, discardCopy, discardLeftoverCopies } from '@/lib/cached-copies';
 
 import { audioDecoder } from './audio-decoder';
@@ -35,9 +35,9 @@ const onAndroid = process.env.EXPO_OS === 'android';
 /** Only iOS copies a file as it is picked. */
 const PICKED_COPIES = onAndroid ? 0 : 1;
 
-function pick(path = GOOD_FILES['M4A named .mp3']()) {
+async function pick(path = GOOD_FILES['M4A named .mp3']()) {
   phone.nextPickedFile = { path: ownCopy(path), name: 'Träume 100%.MP3' };
-  return pickSong();
+  return (await pickSongs(false))[0];
 }
 
 beforeEach(() => {
@@ -59,7 +59,7 @@ test('a picked song is decoded under its true extension, and no copy stays', asy
 
 test('closing the picker gives no song, and only Android is shown more than audio', async () => {
   const open = jest.spyOn(picker, 'getDocumentAsync');
-  expect(await pickSong()).toBeNull();
+  expect(await pickSongs(true)).toEqual([]);
   expect(open.mock.calls[0][0].type).toContain('audio/*');
   expect(open.mock.calls[0][0].type.includes('video/mp4')).toBe(onAndroid);
 });

@@ -1,79 +1,63 @@
 import { router } from 'expo-router';
 
-import { analyzeSong } from '@/core/analysis/analyze-song';
-import type { AnalysisProblem, AnalysisStage } from '@/core/analysis/types';
-import { audioDecoder } from '@/core/audio/audio-decoder';
 import type { SongFile } from '@/core/audio/types';
-import { ENGINE_VERSION } from '@/core/music/rhythm';
-import { songFromFile, type NewSong } from '@/data/songs/new-song';
-import { saveSong } from '@/data/songs/song-store';
 import { discardCopy } from '@/lib/cached-copies';
-import { plainLine } from '@/lib/plain-text';
+import { goBack } from '@/lib/navigation';
 import { createStore } from '@/lib/store';
 
-import { pickSong } from './pick-song';
+import { fileToSong, takeBack, type FileState, type Target } from './file-to-song';
 
-export type AnalysisRun =
-  | { readonly fileName: string; readonly stage: AnalysisStage }
-  | { readonly fileName: string; readonly problem: Exclude<AnalysisProblem, 'cancelled'> }
-  | { readonly fileName: string; readonly problem: 'notSaved'; readonly unsaved: NewSong };
+export interface AnalysisRun {
+  readonly file: SongFile;
+  readonly target?: Target;
+  readonly state: FileState;
+}
 
-/** What the Analyze screen shows. */
+/** The one file that the Analyze screen shows. */
 export const runStore = createStore<AnalysisRun | null>(null);
 
-export const pickingStore = createStore(false);
+/** The title of a song that a picked file turned out to be. */
+export const knownTitleStore = createStore<string | null>(null);
 
 let controller = new AbortController();
 
-export async function saveAndOpen(song: NewSong, fileName: string): Promise<void> {
-  const { signal } = controller;
-  runStore.set({ fileName, stage: 'matching' });
-  const saved = await saveSong(song);
-  if (signal.aborted) return;
-  if (!saved.ok) runStore.set({ fileName, problem: saved.problem, unsaved: song });
-  else router.replace({ pathname: '/song/[id]', params: { id: song.id } });
-}
-
-async function analyze(file: SongFile): Promise<void> {
-  const { signal } = controller;
-  const fileName = plainLine(file.name);
-  const outcome = await analyzeSong(audioDecoder, file, {
+/** From one file to its song's Result. */
+export async function runFile(file: SongFile, target?: Target): Promise<void> {
+  const { signal } = (controller = new AbortController());
+  const show = (state: FileState) => runStore.set({ file, target, state });
+  show({ status: 'running', stage: 'decoding' });
+  const outcome = await fileToSong(file, {
     signal,
-    onStage: (stage) => runStore.set({ fileName, stage }),
-  }).catch(() => ({ ok: false, problem: 'unreadable' }) as const);
-  discardCopy(file.uri);
+    target,
+    onStage: (stage) => show({ status: 'running', stage }),
+  });
   if (signal.aborted) return;
-  if (outcome.ok) {
-    const { durationSec, fingerprint } = outcome.audio;
-    await saveAndOpen(
-      songFromFile(
-        { fileName, durationSec, fingerprint },
-        { engineVersion: ENGINE_VERSION, rhythm: outcome.rhythm },
-      ),
-      fileName,
-    );
-  } else if (outcome.problem !== 'cancelled') runStore.set({ fileName, problem: outcome.problem });
+  show(outcome);
+  if (outcome.status !== 'saved') return;
+  if (outcome.songId === target?.songId) return goBack();
+  knownTitleStore.set(outcome.before?.title ?? null);
+  router.replace({ pathname: '/song/[id]', params: { id: outcome.songId } });
 }
 
-/** From the picker to the saved song's Result. Closing the picker changes nothing. */
-export async function pickAndAnalyze(): Promise<void> {
+export function retryRun(): void {
   const run = runStore.get();
-  if (pickingStore.get() || (run && 'stage' in run)) return;
-  pickingStore.set(true);
-  const file = await pickSong().catch(() => 'unreadable' as const);
-  pickingStore.set(false);
-  if (file === null) return;
-
-  controller = new AbortController();
-  runStore.set(
-    file === 'unreadable'
-      ? { fileName: '', problem: file }
-      : { fileName: plainLine(file.name), stage: 'decoding' },
-  );
-  router.navigate('/analyze');
-  if (file !== 'unreadable') await analyze(file);
+  if (run?.state.status !== 'failed') return;
+  const confirmed = run.target?.confirmed || run.state.problem === 'otherRecording';
+  void runFile(run.file, run.target && { ...run.target, confirmed });
 }
 
-export function stopRun(): void {
+/** Stops a run that is under way, and lets go of its file. */
+export function endRun(): void {
   controller.abort();
+  const run = runStore.get();
+  if (run) discardCopy(run.file.uri);
+  runStore.set(null);
+}
+
+/** The button stays in reach while the Result slides in, and then still means that nothing is kept. */
+export function cancelRun(): void {
+  controller.abort();
+  const run = runStore.get();
+  if (run) void takeBack(run.state);
+  if (run?.state.status !== 'saved' || !run.target) goBack();
 }
