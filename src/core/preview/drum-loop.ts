@@ -6,7 +6,7 @@ import { toSamples } from './excerpt';
 import { strokeSound } from './kit/stroke-sound';
 import type { KitVoice } from './kit/voices';
 import type { PlacedHit } from './place-hits';
-import { addToLoop, fadedOut, peakOf, writeScaled } from './samples';
+import { addToLoop, fadedOut, inBlocks, peakOf, saturate } from './samples';
 
 const HI_HAT: readonly KitVoice[] = ['closedHat', 'openHat', 'pedalHat'];
 /** By then a drum's later strokes hide it, and mixing it on would only cost time. */
@@ -17,8 +17,8 @@ const DAMPING = toSamples(0.012);
 /** How far a drummer's strokes stray from the written loudness. */
 const UNEVENNESS = 0.07;
 const GOLDEN_RATIO = 0.618034;
-/** Brushes and shakers are raised to be heard, but stay softer than a rock beat. */
-const MOST_GAIN = 2.5;
+/** A softer pattern is raised no further than one with this peak: brushes stay quieter than a rock beat. */
+const FAINTEST_PEAK = 0.3;
 
 /** How long a hit may ring. The hi-hat is one instrument, so closing it ends its open sound. */
 function ringSeconds(hits: readonly PlacedHit[], index: number, lengthSec: number): number {
@@ -49,8 +49,8 @@ export async function drumLoop({ grid, hits }: Arrangement, pace: Pace): Promise
     addToLoop(loop, at + ring, fadedOut(sound.subarray(ring, ring + DAMPING)), gain);
     await pace();
   }
-  const level = Math.min(MOST_GAIN, 1 / peakOf(loop));
-  await pace();
-  writeScaled(loop, 0, loop, level);
+  let peak = FAINTEST_PEAK;
+  await inBlocks(loop, pace, (block) => (peak = Math.max(peak, peakOf(block))));
+  await inBlocks(loop, pace, (block) => saturate(block, 1 / peak));
   return loop;
 }

@@ -31,9 +31,10 @@ export async function previewWav(
   const drums = bars && patternToPlay(match, bars.section);
   if (!drums) return null;
   const arrangement = arrangePreview(drums, { detected: song.rhythm, corrected: song.rhythm }, bars);
+  const pace = createPacer();
   const loops = [
-    songLoop(cutExcerpt(audio, bars), loopSeconds(arrangement.grid)),
-    await drumLoop(arrangement, createPacer()),
+    await songLoop(cutExcerpt(audio, bars), loopSeconds(arrangement.grid), pace),
+    await drumLoop(arrangement, pace),
   ];
   return encodeWav(loops.map(repeated), PREVIEW_RATE);
 }

@@ -15,8 +15,8 @@ export async function renderPlan(plan: Plan, before: Rendered | null, pace: Pace
   const drums = await drumLoop(plan, pace);
   const { excerpt, grid } = plan;
   const songFits = before?.plan.excerpt === excerpt && before.drums.length === drums.length;
-  await pace();
-  return { plan, drums, song: songFits ? before.song : excerpt && songLoop(excerpt, loopSeconds(grid)) };
+  const song = songFits ? before.song : excerpt && (await songLoop(excerpt, loopSeconds(grid), pace));
+  return { plan, drums, song };
 }
 
 /** Just before the downbeat, except that drums alone take over on the beat that the last had reached. */

@@ -1,5 +1,5 @@
 import { PREVIEW_RATE, toSamples } from '../excerpt';
-import { fadedOut, peakOf, writeScaled } from '../samples';
+import { peakOf, writeScaled } from '../samples';
 
 /** A head's, shell's or bell's own tone. */
 export type Mode = readonly [hz: number, gain: number, decaySec: number];
@@ -28,10 +28,10 @@ export interface Timbre {
 }
 
 const TWO_PI = 2 * Math.PI;
-/** A sound is followed until it is 39 dB down, and then faded. */
-const DECAYS_HEARD = 4.5;
+/** A sound is followed until it is 43 dB down. That much is taken off its level, so that it ends on zero. */
+const DECAYS_HEARD = 5;
+const LAST_SHARE = Math.exp(-DECAYS_HEARD);
 const BEND_SEC = 0.022;
-const RELEASE = toSamples(0.005);
 /** With no common divisor, so that their products' overtones lie dense and out of tune. */
 const METAL_HZ = [317, 1153, 463, 1621, 739, 2087];
 const [METAL_A, METAL_B, METAL_C, METAL_D, METAL_E, METAL_F] = METAL_HZ.map((hz) =>
@@ -46,10 +46,11 @@ function addMode(sound: Float32Array, [hz, gain, decaySec]: Mode, bend: number):
   const turn = 2 * Math.sin((Math.PI * hz) / PREVIEW_RATE);
   const fall = fallPerSample(decaySec);
   const bendFall = fallPerSample(BEND_SEC);
+  const floor = gain * LAST_SHARE;
   let sine = 0;
   let cosine = 1;
   for (let i = 0, end = heardLength(decaySec), level = gain, sharp = turn * bend; i < end; i++) {
-    sound[i] += sine * level;
+    sound[i] += sine * (level - floor);
     sine += (turn + sharp) * cosine;
     cosine -= (turn + sharp) * sine;
     sharp *= bendFall;
@@ -88,9 +89,10 @@ function addHiss(sound: Float32Array, hiss: Hiss, from: number, seed: number): v
   const rise = fallPerSample(hiss.attackSec ?? 0.0002);
   // A narrow band passes less of the noise, which its gain should not depend on.
   let level = hiss.gain / Math.sqrt(feed);
+  const floor = level * LAST_SHARE;
   for (let i = 0, last = 0, before = 0, hush = 1; i < source.length; i++) {
     const now = feed * source[i] + back1 * last + back2 * before;
-    sound[from + i] += (now - before) * level * (1 - hush);
+    sound[from + i] += (now - before) * (level - floor) * (1 - hush);
     before = last;
     last = now;
     level *= fall;
@@ -118,7 +120,6 @@ export function synthesize(
     const duller = { ...hiss, hz: hiss.hz * (0.8 + 0.2 * force), gain: hiss.gain * (0.5 + 0.5 * force) };
     addHiss(sound, duller, from, 16 * seed + index);
   });
-  sound.set(fadedOut(sound.subarray(-RELEASE)), sound.length - RELEASE);
   writeScaled(sound, 0, sound, level / peakOf(sound));
   return sound;
 }

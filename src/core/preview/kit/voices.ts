@@ -38,7 +38,7 @@ export const VOICES: Record<KitVoice, Timbre> = {
   },
   rim: {
     level: 0.7, modes: [[470, 0.8, 0.016], [1090, 0.7, 0.011], [1730, 1, 0.009]],
-    hisses: [band(3200, 0.8, 0.7, 0.004)],
+    hisses: [band(3200, 0.8, 0.9, 0.005), band(4200, 0.5, 0.12, 0.04)],
   },
   brush: {
     level: 0.55, modes: [[190, 0.35, 0.03]],
@@ -56,16 +56,16 @@ export const VOICES: Record<KitVoice, Timbre> = {
     level: 0.75, modes: [[265, 0.6, 0.02], [590, 0.45, 0.014]],
     hisses: [band(1900, 0.8, 1, 0.01), band(4600, 0.8, 0.35, 0.035)],
   },
-  closedHat: { level: 0.42, hisses: [bronze(8200, 0.9, 1, 0.018), band(4200, 1.5, 0.35, 0.004)] },
+  closedHat: { level: 0.42, hisses: [bronze(8200, 0.8, 1, 0.026), band(3000, 0.5, 0.4, 0.008)] },
   openHat: { level: 0.42, hisses: [bronze(7400, 0.8, 1, 0.17), band(4200, 1.5, 0.6, 0.006)] },
   pedalHat: { level: 0.3, hisses: [bronze(5800, 0.9, 1, 0.014, 0.002), band(900, 2, 0.3, 0.008)] },
   ride: {
-    level: 0.34, modes: [[3170, 0.16, 0.12], [4730, 0.2, 0.09]],
+    level: 0.34, modes: [[3170, 0.07, 0.1], [3890, 0.06, 0.12], [4730, 0.08, 0.08]],
     hisses: [bronze(5600, 0.7, 0.3, 0.27), band(7200, 1, 1, 0.008)],
   },
   rideBell: {
-    level: 0.42, modes: [[735, 0.3, 0.16], [2410, 1, 0.2], [3130, 0.7, 0.16], [5280, 0.5, 0.08]],
-    hisses: [bronze(6400, 0.8, 0.5, 0.04)],
+    level: 0.42, modes: [[735, 0.2, 0.14], [2410, 0.6, 0.16], [3130, 0.55, 0.14], [3710, 0.4, 0.1], [5280, 0.45, 0.08]],
+    hisses: [bronze(6400, 0.8, 0.5, 0.09)],
   },
   crash: { level: 0.55, hisses: [bronze(4800, 0.4, 1, 0.3, 0.003), band(1500, 0.7, 0.7, 0.04)] },
   shaker: { level: 0.3, hisses: [band(6800, 1.1, 1, 0.024, { attackSec: 0.008 })] },
