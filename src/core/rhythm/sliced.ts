@@ -1,6 +1,4 @@
-import type { Sliced } from './types';
-
-export function runToEnd<Result>(work: Sliced<Result>): Result {
+export function runToEnd<Result>(work: Generator<unknown, Result, void>): Result {
   for (;;) {
     const step = work.next();
     if (step.done) return step.value;
