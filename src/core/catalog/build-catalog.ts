@@ -33,17 +33,22 @@ export function buildCatalog(source: Catalog['source'], listed: readonly ListedF
       addressCertainty,
       songCount: songs.length,
     });
-    songs.forEach(({ name, facts }, index) =>
-      patterns.push({
-        ...(facts ? { ...facts, role: roleOf(folder, name, facts) } : { role: 'unread' }),
+    songs.forEach(({ name, facts }, index) => {
+      const { msb, lsb, pc } = midiAddress({ folderNumber, songNumber: index + 1 });
+      const place = {
         id: ids[patterns.length],
         name,
         folder,
         folderId,
         addressCertainty,
-        ...midiAddress({ folderNumber, songNumber: index + 1 }),
-      }),
-    );
+        msb,
+        lsb,
+        pc,
+      } as const;
+      patterns.push(
+        facts ? { ...facts, ...place, role: roleOf(folder, name, facts) } : { ...place, role: 'unread' },
+      );
+    });
   }
   return { source, folders, patterns };
 }

@@ -19,9 +19,8 @@ const placesOf = (numbers, catalog = bundledCatalog) =>
 const questionAfter = (numbers) => nextFolderQuestion(placeFolders(bundledCatalog, numbers));
 
 /** Answers truthfully for a pedal that has these folders, and checks every address on the way. */
-function answerAll(pedal) {
+function answerAll(pedal, numbers = {}) {
   const numberOf = ({ folder }) => pedal.indexOf(folder.id) + 1 || null;
-  let numbers = {};
   for (let questions = 0; questions <= IDS.length + 1; questions++) {
     const { patterns } = applyFolderNumbers(bundledCatalog, numbers);
     const sure = patterns.filter(({ addressCertainty }) => addressCertainty === 'sure');
@@ -47,6 +46,16 @@ function answerAll(pedal) {
 
 const without = (id) => IDS.filter((other) => other !== id);
 
+const change = fc.tuple(fc.constantFrom('add', 'remove', 'move'), fc.nat(99), fc.nat(99));
+const changed = fc.array(change, { maxLength: 8 }).map((changes) => {
+  const pedal = [...IDS];
+  for (const [kind, from, to] of changes) {
+    const [folder] = kind === 'add' ? ['own'] : pedal.splice(from % pedal.length, 1);
+    if (kind !== 'remove') pedal.splice(to % (pedal.length + 1), 0, folder);
+  }
+  return pedal;
+});
+
 describe('the folder questions', () => {
   it.each([
     ['is untouched', IDS, 2],
@@ -61,15 +70,6 @@ describe('the folder questions', () => {
   ])('settle a pedal that %s', (_, pedal, questions) => expect(answerAll(pedal)).toBe(questions));
 
   it('end whatever was added, removed or moved, with no wrong address sure and one question a break in the order', () => {
-    const change = fc.tuple(fc.constantFrom('add', 'remove', 'move'), fc.nat(99), fc.nat(99));
-    const changed = fc.array(change, { maxLength: 8 }).map((changes) => {
-      const pedal = [...IDS];
-      for (const [kind, from, to] of changes) {
-        const [folder] = kind === 'add' ? ['own'] : pedal.splice(from % pedal.length, 1);
-        if (kind !== 'remove') pedal.splice(to % (pedal.length + 1), 0, folder);
-      }
-      return pedal;
-    });
     fc.assert(
       fc.property(fc.oneof(changed, fc.shuffledSubarray(IDS, { minLength: 1 })), (pedal) => {
         const kept = IDS.filter((id) => pedal.includes(id));
@@ -78,6 +78,19 @@ describe('the folder questions', () => {
         expect(answerAll(pedal)).toBeLessThanOrEqual(IDS.length - kept.length + breaks.length + 4);
       }),
       { seed: 4, numRuns: 100 },
+    );
+  });
+
+  it('do the same when a settled pedal changes, once the player has corrected one folder', () => {
+    fc.assert(
+      fc.property(changed, changed, (before, now) => {
+        const settled = Object.fromEntries(IDS.map((id) => [id, before.indexOf(id) + 1 || null]));
+        const pedal = now.filter((id) => before.includes(id));
+        const moved = IDS.find((id) => pedal.indexOf(id) !== before.indexOf(id));
+        fc.pre(moved !== undefined);
+        answerAll(pedal, withFolderNumber(bundledCatalog, settled, moved, pedal.indexOf(moved) + 1 || null));
+      }),
+      { seed: 5, numRuns: 30 },
     );
   });
 });
@@ -115,6 +128,11 @@ it('doubts the other folders again when a settled one gets another number', () =
     rock: [23, 'sure'],
     world: [null, 'absent'],
   });
+  expect(placesOf(withFolderNumber(bundledCatalog, settled, 'techno', 30))).toMatchObject({
+    pop: [19, 'unconfirmed'],
+    rock: [22, 'unconfirmed'],
+    'voice-beatbox': [31, 'unconfirmed'],
+  });
 });
 
 it("trusts a card's own numbers until one of them is changed", () => {
@@ -143,7 +161,10 @@ it('refuses a number that no pedal shows', () => {
 });
 
 it('never shows two folders at one number, and can store them all, whatever numbers were stored', () => {
-  const number = fc.oneof(fc.integer({ min: 1, max: 30 }), fc.constantFrom(null, MAX_FOLDER_NUMBER));
+  const number = fc.oneof(
+    fc.integer({ min: 1, max: 30 }),
+    fc.constantFrom(null, MAX_FOLDER_NUMBER, { was: 5 }),
+  );
   fc.assert(
     fc.property(fc.dictionary(fc.constantFrom(...IDS, 'gone'), number), (numbers) => {
       const shown = placeFolders(bundledCatalog, numbers).flatMap((place) => place.number ?? []);

@@ -11,14 +11,18 @@ export const ROCK_FOLDER_ID = 'rock';
 
 export const folderNumberSchema = z.int().min(1).max(MAX_FOLDER_NUMBER);
 
-/** The numbers that the player read off the pedal, by folder id. Null for a folder that is not on it. */
+const bankNumberSchema = z
+  .int()
+  .min(1)
+  .max(MIDI_VALUES ** 2);
+
+/**
+ * By folder id: the number that the player read off the pedal, null for a folder that is not on it, or the number
+ * that it had before the pedal changed, which is only a guess.
+ */
 export const folderNumbersSchema = z.record(
   z.string(),
-  z
-    .int()
-    .min(1)
-    .max(MIDI_VALUES ** 2)
-    .nullable(),
+  z.union([bankNumberSchema, z.null(), z.object({ was: bankNumberSchema })]),
 );
 
 export type FolderNumbers = Readonly<z.infer<typeof folderNumbersSchema>>;
@@ -35,26 +39,35 @@ export interface FolderPlace {
 }
 
 /** Leaves out what no pedal could show: a number held twice, or not one folder with a song. */
-function usableAnswers(folders: readonly CatalogFolder[], numbers: FolderNumbers) {
+function usableNumbers(folders: readonly CatalogFolder[], numbers: FolderNumbers) {
   const stored = new Map(Object.entries(numbers));
   const answers = new Map<CatalogFolder, number | null>();
+  const earlier = new Map<CatalogFolder, number>();
   const holders = new Map<number, CatalogFolder>();
   if (folders.every(({ id, songCount }) => songCount === 0 || stored.get(id) === null)) stored.clear();
   for (const folder of folders) {
-    const number = stored.get(folder.id);
-    if (number === undefined || (number !== null && holders.has(number))) continue;
-    answers.set(folder, number);
-    if (number !== null) holders.set(number, folder);
+    const entry = stored.get(folder.id);
+    if (entry === null) answers.set(folder, null);
+    else if (typeof entry === 'object') earlier.set(folder, entry.was);
+    else if (entry !== undefined && !holders.has(entry)) {
+      answers.set(folder, entry);
+      holders.set(entry, folder);
+    }
   }
-  return { answers, holders };
+  return { answers, earlier, holders };
 }
 
 /** Owners put their own folders first, so that is the likeliest reason why Rock has a higher number. */
-function foldersInFront(answers: ReadonlyMap<CatalogFolder, number | null>): number {
+function foldersInFront(
+  folders: readonly CatalogFolder[],
+  numberOf: (folder: CatalogFolder) => number | undefined,
+) {
   let fewest = Infinity;
-  for (const [folder, number] of answers) {
-    if (number !== null) fewest = Math.min(fewest, number - folder.number);
-    if (folder.id === ROCK_FOLDER_ID && number !== null) return Math.max(0, fewest);
+  for (const folder of folders) {
+    const number = numberOf(folder);
+    if (number === undefined) continue;
+    fewest = Math.min(fewest, number - folder.number);
+    if (folder.id === ROCK_FOLDER_ID) return Math.max(0, fewest);
   }
   return 0;
 }
@@ -64,18 +77,23 @@ function foldersInFront(answers: ReadonlyMap<CatalogFolder, number | null>): num
  * number follows from its neighbours'. The others are expected right after the folder before them.
  */
 export function placeFolders({ source, folders }: Catalog, numbers: FolderNumbers): FolderPlace[] {
-  const { answers, holders } = usableAnswers(folders, numbers);
-  if (answers.size === 0)
+  const { answers, earlier, holders } = usableNumbers(folders, numbers);
+  if (answers.size + earlier.size === 0)
     return folders.map((folder) => ({ folder, certainty: folder.addressCertainty, number: folder.number }));
 
   const passed = new Set<number>();
-  let last = source === 'bundled' ? foldersInFront(answers) : 0;
+  let last =
+    source === 'bundled' ? foldersInFront(folders, (each) => answers.get(each) ?? earlier.get(each)) : 0;
   let highest = last;
+  const expected = (was: number | undefined) => {
+    if (was !== undefined && !passed.has(was) && !holders.has(was)) return was;
+    // After a folder that was moved forward, the count goes on from where that folder left.
+    return (passed.has(last + 1) ? highest : last) + 1;
+  };
   return folders.map((folder): FolderPlace => {
     const answer = answers.get(folder);
     if (answer === null) return { folder, certainty: 'absent', number: null };
-    // After a folder that was moved forward, the count goes on from where that folder left.
-    const number = answer ?? (passed.has(last + 1) ? highest : last) + 1;
+    const number = answer ?? expected(earlier.get(folder));
     last = number;
     highest = Math.max(highest, number);
     passed.add(number);

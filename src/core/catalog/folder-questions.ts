@@ -33,6 +33,21 @@ export function nextFolderQuestion(places: readonly FolderPlace[]): FolderQuesti
     : { kind: 'compare', places: inDoubt };
 }
 
+/** The fewest guesses from which the same numbers follow, so that the folders between them can shift. */
+function asGuesses(catalog: Catalog, settled: readonly FolderPlace[]): FolderNumbers {
+  const guesses: Record<string, FolderNumbers[string]> = {};
+  const guess = ({ folder, number }: FolderPlace) =>
+    (guesses[folder.id] = number === null ? null : { was: number });
+  settled.filter(({ folder }) => folder.id === ROCK_FOLDER_ID && catalog.source === 'bundled').forEach(guess);
+  let following = placeFolders(catalog, guesses);
+  settled.forEach((place, index) => {
+    if (following[index].number === place.number) return;
+    guess(place);
+    following = placeFolders(catalog, guesses);
+  });
+  return guesses;
+}
+
 /**
  * Takes the number that the pedal shows for a folder, or null when it has no such folder. If all were accounted
  * for, another number means that the pedal has changed, and the other folders are in doubt again.
@@ -43,14 +58,14 @@ export function withFolderNumber(
   folderId: string,
   number: number | null,
 ): FolderNumbers {
+  const answer = { [folderId]: folderNumberSchema.nullable().parse(number) };
   const places = placeFolders(catalog, numbers);
-  const wasSettled = !places.some(isInDoubt);
-  if (wasSettled && places.some((place) => place.folder.id === folderId && place.number === number))
-    return numbers;
-  const kept = Object.entries(numbers).filter(
-    ([, held]) => held === null || (!wasSettled && held !== number),
-  );
-  return { ...Object.fromEntries(kept), [folderId]: folderNumberSchema.nullable().parse(number) };
+  if (places.some(isInDoubt)) {
+    const others = Object.entries(numbers).filter(([, held]) => held === null || held !== number);
+    return { ...Object.fromEntries(others), ...answer };
+  }
+  const isAsBefore = places.some((place) => place.folder.id === folderId && place.number === number);
+  return isAsBefore ? numbers : { ...asGuesses(catalog, places), ...answer };
 }
 
 /** The player has compared the list with the pedal. */

@@ -1,4 +1,5 @@
 import type { Bar } from '@/core/music/bar';
+import { memoize } from '@/lib/memoize';
 
 /** Letter case, spacing and ASCII punctuation do not tell two names apart. */
 export function nameKey(name: string): string {
@@ -6,8 +7,10 @@ export function nameKey(name: string): string {
   return words?.join('-') ?? 'unnamed';
 }
 
+const folderKey = memoize(nameKey);
+
 export function patternKey(folder: string, name: string): string {
-  return `${nameKey(folder)}--${nameKey(name)}`;
+  return `${folderKey(folder)}--${nameKey(name)}`;
 }
 
 /** Turns keys into distinct ids: a repeat gets `_2`, `_3` and so on, which no key ends in. */

@@ -5,7 +5,9 @@ import { FAULT_CAUSES, type Card } from '@/core/catalog/card/types';
 import { patternFactsSchema } from '@/core/catalog/facts-schema';
 import { folderNumbersSchema, type FolderNumbers } from '@/core/catalog/folder-numbers';
 import { MIDI_VALUES } from '@/core/catalog/midi';
+import type { PatternFacts } from '@/core/catalog/types';
 import { createRecord, type StoredRecord } from '@/data/collection/record';
+import { memoize } from '@/lib/memoize';
 import { timeSchema } from '@/lib/stored-data';
 
 /** There is one card at a time. */
@@ -19,8 +21,9 @@ export interface ImportedCard extends Card {
 
 const countSchema = z.int().min(0);
 
-// On Hermes, zod mistakes a rest schema passed as `tuple`'s second argument for options.
-const songRowSchema = z.tuple([z.string()]).rest(z.unknown());
+type SongRow = readonly [name: string, ...facts: unknown[]];
+
+const songRowSchema = z.custom<SongRow>((row) => Array.isArray(row) && typeof row[0] === 'string');
 
 const faultSchema = z.object({
   cause: z.enum(FAULT_CAUSES),
@@ -48,12 +51,33 @@ export function packCard({ folders, ...rest }: ImportedCard): PackedCard {
   const columns = patternFactsSchema.keyof().options;
   const packedFolders = folders.map(({ name, songs }) => ({
     name,
-    songs: songs.map(({ name, facts }): z.infer<typeof songRowSchema> => [
+    songs: songs.map(({ name, facts }): SongRow => [
       name,
       ...(facts ? columns.map((column) => facts[column]) : []),
     ]),
   }));
   return { ...rest, columns, folders: packedFolders };
+}
+
+/** A card's songs share most values, so each is checked once: on Hermes that is most of the time of loading. */
+function factsReader(columns: readonly string[], context: z.RefinementCtx) {
+  const fields = Object.entries<z.ZodType>(patternFactsSchema.shape).map(([name, schema]) => ({
+    name,
+    column: columns.indexOf(name),
+    check: memoize((value: unknown) => {
+      const checked = schema.safeParse(value);
+      if (!checked.success) context.addIssue(`Damaged ${name}`);
+      return checked.data ?? null;
+    }),
+  }));
+  return (row: readonly unknown[]) => {
+    const facts: Record<string, unknown> = {};
+    for (let index = 0; index < fields.length; index++) {
+      const { name, column, check } = fields[index];
+      facts[name] = check(column < 0 ? undefined : row[column + 1]);
+    }
+    return facts as unknown as PatternFacts;
+  };
 }
 
 /** `packed` is for writing it back with whatever a later release has stored in it. */
@@ -62,13 +86,7 @@ function unpackCard(
   context: z.RefinementCtx,
 ): ImportedCard & { readonly packed: PackedCard } {
   const { columns, folders, ...rest } = packed;
-  const unpackFacts = (row: readonly unknown[]) => {
-    const facts: Record<string, unknown> = {};
-    for (let index = 0; index < columns.length; index++) facts[columns[index]] = row[index + 1];
-    const checked = patternFactsSchema.safeParse(facts);
-    if (!checked.success) context.addIssue('Damaged facts');
-    return checked.data ?? null;
-  };
+  const unpackFacts = factsReader(columns, context);
   const unpacked = folders.map(({ name, songs }) => ({
     name,
     songs: songs.map((row) => ({ name: row[0], facts: row.length > 1 ? unpackFacts(row) : null })),

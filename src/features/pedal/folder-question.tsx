@@ -11,7 +11,7 @@ import { folderPlacesStore, setFolderNumber } from '@/data/pedal/catalog-store';
 import { useStore } from '@/hooks/use-store';
 import { watchWrite } from '@/lib/failed-write';
 
-import { CompareFoldersDialog } from './compare-folders-dialog';
+import { CompareFoldersSheet } from './compare-folders-sheet';
 import { describeMissingNumber } from './describe-place';
 import { FolderNumberDialog } from './folder-number-dialog';
 
@@ -74,7 +74,7 @@ export function FolderQuestion() {
         />
       )}
       {numbering && <FolderNumberDialog place={numbering} onClose={() => setNumbering(null)} />}
-      {comparing && <CompareFoldersDialog onClose={() => setComparing(false)} />}
+      {comparing && <CompareFoldersSheet onClose={() => setComparing(false)} />}
     </>
   );
 }

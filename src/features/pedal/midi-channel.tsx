@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
+import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { radioGroupProps, radioProps } from '@/components/ui/choice';
 import { Copy } from '@/components/ui/copy';
-import { Dialog } from '@/components/ui/dialog';
 import { ActionRow, Group } from '@/components/ui/group';
 import { Icon } from '@/components/ui/icon';
 import { PillButton } from '@/components/ui/pill-button';
@@ -19,20 +19,17 @@ const CHANNELS = Array.from({ length: MIDI_CHANNELS }, (_, index) => index + 1);
 export function MidiChannel() {
   const { t } = useTranslation();
   const { midiChannel } = useStore(settingsStore);
-  const [picked, setPicked] = useState<number | null>(null);
+  const [choosing, setChoosing] = useState(false);
 
   const save = (channel: number) => {
-    setPicked(null);
+    setChoosing(false);
     void watchWrite(changeSettings({ midiChannel: channel }));
   };
 
   return (
     <>
       <Group>
-        <ActionRow
-          label={t('pedal.channel')}
-          hint={t('pedal.channelUse')}
-          onPress={() => setPicked(midiChannel)}>
+        <ActionRow label={t('pedal.channel')} hint={t('pedal.channelUse')} onPress={() => setChoosing(true)}>
           <XStack alignItems="center" gap={space.sm}>
             <Copy testID="midi-channel" kind="heading">
               {midiChannel}
@@ -41,25 +38,23 @@ export function MidiChannel() {
           </XStack>
         </ActionRow>
       </Group>
-      {picked !== null && (
-        <Dialog
+      {choosing && (
+        <BottomSheet
           title={t('pedal.channel')}
           hint={t('pedal.channelHint')}
-          confirmLabel={t('common.save')}
-          onConfirm={() => save(picked)}
-          onCancel={() => setPicked(null)}>
+          onClose={() => setChoosing(false)}>
           <XStack {...radioGroupProps(t('pedal.channel'))} flexWrap="wrap" gap={space.sm}>
             {CHANNELS.map((channel) => (
               <PillButton
                 key={channel}
-                look={channel === picked ? 'primary' : 'plain'}
+                look={channel === midiChannel ? 'primary' : 'plain'}
                 label={String(channel)}
                 style={{ flexGrow: 1, flexBasis: '20%', paddingHorizontal: 0 }}
-                {...radioProps(channel === picked, () => setPicked(channel))}
+                {...radioProps(channel === midiChannel, () => save(channel))}
               />
             ))}
           </XStack>
-        </Dialog>
+        </BottomSheet>
       )}
     </>
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Copy } from '@/components/ui/copy';
-import { Dialog } from '@/components/ui/dialog';
 import { Group } from '@/components/ui/group';
 import { PillButton } from '@/components/ui/pill-button';
 import { FieldError, TextField } from '@/components/ui/text-field';
@@ -32,7 +32,7 @@ function FolderCorrection({ place, onClose }: { place: FolderPlace; onClose: () 
   );
 }
 
-export function CompareFoldersDialog({ onClose }: { onClose: () => void }) {
+export function CompareFoldersSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const places = useStore(folderPlacesStore);
   const [correctingId, setCorrectingId] = useState<string | null>(null);
@@ -51,12 +51,7 @@ export function CompareFoldersDialog({ onClose }: { onClose: () => void }) {
   };
 
   return (
-    <Dialog
-      title={t('folders.compareTitle')}
-      hint={t('folders.compareHint')}
-      confirmLabel={t('folders.allMatch')}
-      onConfirm={() => void confirm()}
-      onCancel={onClose}>
+    <BottomSheet title={t('folders.compareTitle')} hint={t('folders.compareHint')} onClose={onClose}>
       <Group>
         {places.map((place) =>
           place.folder.id === correctingId ? (
@@ -72,6 +67,8 @@ export function CompareFoldersDialog({ onClose }: { onClose: () => void }) {
         )}
       </Group>
       <FieldError message={problem && t(problem)} />
-    </Dialog>
+      {/* Not in the footer: it confirms the whole list, so it comes after the whole list. */}
+      <PillButton look="primary" label={t('folders.allMatch')} onPress={() => void confirm()} />
+    </BottomSheet>
   );
 }
