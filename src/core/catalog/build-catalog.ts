@@ -1,6 +1,7 @@
 import { isCover } from './cover-name';
 import { midiAddress } from './midi';
 import { createIdMaker, nameKey, patternIds, patternKey } from './pattern-id';
+import { tempoRange } from './tempo-range';
 import type { Catalog, CatalogFolder, Pattern, PatternFacts } from './types';
 
 export interface ListedFolder {
@@ -8,9 +9,12 @@ export interface ListedFolder {
   readonly songs: readonly { readonly name: string; readonly facts: PatternFacts | null }[];
 }
 
-/** Covers are told here and not by the reader, so that the rule also holds for a card that is already stored. */
-const roleOf = (folder: string, name: string, { role }: PatternFacts) =>
-  role === 'groove' && isCover(folder, name) ? 'song' : role;
+/** Judged here and not by the reader, so that the rules also hold for a card that is already stored. */
+function judgeUse(folder: string, name: string, facts: PatternFacts) {
+  const role = facts.role === 'groove' && isCover(folder, name) ? 'song' : facts.role;
+  const { bpmMin, bpmMax } = tempoRange(role, facts);
+  return { role, bpmMin, bpmMax };
+}
 
 /** Gives folders and songs, listed in pedal order, their ids and addresses. */
 export function buildCatalog(source: Catalog['source'], listed: readonly ListedFolder[]): Catalog {
@@ -46,7 +50,7 @@ export function buildCatalog(source: Catalog['source'], listed: readonly ListedF
         pc,
       } as const;
       patterns.push(
-        facts ? { ...facts, ...place, role: roleOf(folder, name, facts) } : { ...place, role: 'unread' },
+        facts ? { ...facts, ...place, ...judgeUse(folder, name, facts) } : { ...place, role: 'unread' },
       );
     });
   }

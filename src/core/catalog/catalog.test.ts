@@ -65,6 +65,18 @@ it('keeps the ids of songs that differ only in punctuation or in their beat, whe
 });
 
 it.each([
+  ['Beat', { groove: 'eighth' }, [60, 200]],
+  ['Beat', { groove: 'sixteenth' }, [60, 160]],
+  ['Beat', { groove: 'sixteenth', bpmMax: 190 }, [60, 190]],
+  ['Beat', { defaultBpm: 200, bpmMin: 200, bpmMax: 200 }, [120, 300]],
+  ['Proud Mary- CCR', {}, [75, 135]],
+])("estimates the tempo range of a card's %s with %j", (name, changes, [bpmMin, bpmMax]) => {
+  const facts = { ...bundledPatterns[0], defaultBpm: 100, bpmMin: 100, bpmMax: 100, ...changes };
+  const { patterns } = buildCatalog('card', [{ name: 'Mine', songs: [{ name, facts }] }]);
+  expect(patterns[0]).toMatchObject({ bpmMin, bpmMax });
+});
+
+it.each([
   [1, 1, [0, 0, 0]],
   [128, 128, [0, 127, 127]],
   [129, 5, [1, 0, 4]],

@@ -35,7 +35,7 @@ it("takes no factory beat for a cover, nor its copy in the player's folder", () 
 });
 
 it('tells the covers of a card that was stored with them as general beats', () => {
-  const songs = ['Proud Mary- CCR Copy', 'Rock 1 Copy'].map((name) => ({ name, facts: { role: 'groove' } }));
+  const songs = ['Proud Mary- CCR Copy', 'Rock 1 Copy'].map((name) => ({ name, facts: bundledPatterns[0] }));
   expect(buildCatalog('card', [{ name: 'Mine', songs }]).patterns.map(({ role }) => role)).toEqual([
     'song',
     'groove',

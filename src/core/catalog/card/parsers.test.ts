@@ -77,8 +77,8 @@ describe('a song file', () => {
       feel: 'straight',
       swingUnit: null,
       hatsPerQuarter: 2,
-      bpmMin: 65,
-      bpmMax: 115,
+      bpmMin: 84,
+      bpmMax: 84,
       role: 'groove',
       listedSongs: 0,
       loops: expect.any(String),
@@ -109,8 +109,8 @@ describe('a song file', () => {
       defaultBpm: 160,
       feel: 'swing',
       listedSongs: 159,
-      bpmMin: 70,
-      bpmMax: 215,
+      bpmMin: 60,
+      bpmMax: 200,
     });
   });
 

@@ -1,6 +1,4 @@
-import { PEDAL_MAX_BPM, PEDAL_MIN_BPM } from '@/core/music/pedal-tempo';
 import { SIXTEENTH_HATS } from '@/core/music/rules';
-import { clamp } from '@/lib/numbers';
 
 import { findBundledPattern } from '../catalog';
 import { patternFactsSchema } from '../facts-schema';
@@ -10,15 +8,10 @@ import { gridLoop } from './grid-loop';
 import { measureBar, measureFeel } from './measure-loop';
 import type { Loop, SongFile } from './song-file';
 
-/** The pedal stores no tempo range, so it is estimated from the default, as for the bundled catalog. */
-const SLOWEST_SHARE = 0.75;
-const FASTEST_SHARE = 1.35;
 /** A main loop longer than this is a whole song, played through with one press. */
 const LONGEST_LOOP_BARS = 24;
 const SOUND_CHECK = /metronome|sound ?check|version check|test (beats|drumset)|drumset v\d/i;
 const ONE_PRESS = /autopilot|one.?press|\bOPB?\b/i;
-
-const toPedalStep = (bpm: number) => clamp(Math.round(bpm / 5) * 5, PEDAL_MIN_BPM, PEDAL_MAX_BPM);
 
 function guessRole(folder: string, name: string, loops: readonly Loop[]): PatternFacts['role'] {
   if (loops.every(({ hits }) => hits.length === 0) || SOUND_CHECK.test(`${folder}/${name}`)) return 'utility';
@@ -53,8 +46,8 @@ export function songFacts(folder: string, name: string, file: SongFile | null): 
     ...measured,
     groove: isSixteenth ? 'sixteenth' : 'eighth',
     feel: measured.swingUnit === null ? 'straight' : 'swing',
-    bpmMin: Math.min(toPedalStep(defaultBpm * SLOWEST_SHARE), known?.bpmMin ?? Infinity),
-    bpmMax: Math.max(toPedalStep(defaultBpm * FASTEST_SHARE), known?.bpmMax ?? 0),
+    bpmMin: Math.min(defaultBpm, known?.bpmMin ?? defaultBpm),
+    bpmMax: Math.max(defaultBpm, known?.bpmMax ?? defaultBpm),
     defaultBpm,
     role: bundled?.role ?? guessRole(folder, name, loops),
     listedSongs: bundled?.listedSongs ?? 0,

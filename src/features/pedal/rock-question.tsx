@@ -1,1 +1,0 @@
-export { FolderQuestion as RockQuestion } from './folder-question';
