@@ -31,19 +31,33 @@ export const PLACE_INPUTS: InputBlocks<Source> = {
   habit: { size: CUES.length, measure: ({ habits, step }) => habits[step] },
   offbeats: {
     size: 2 * NEAR_CUES.length,
-    measure: ({ habits, step, grid }) => around(habits, step, [grid.offbeat - grid.places.length, grid.offbeat], NEAR_CUES),
+    measure: ({ habits, step, grid }) =>
+      around(habits, step, [grid.offbeat - grid.places.length, grid.offbeat], NEAR_CUES),
   },
-  neighbours: { size: 2 * NEAR_CUES.length, measure: ({ habits, step }) => around(habits, step, [-1, 1], NEAR_CUES) },
+  neighbours: {
+    size: 2 * NEAR_CUES.length,
+    measure: ({ habits, step }) => around(habits, step, [-1, 1], NEAR_CUES),
+  },
   beats: {
     size: 4 * FAR_CUES.length,
-    measure: ({ habits, step, grid: { places: { length } } }) =>
-      around(habits, step, [-2 * length, -length, length, 2 * length], FAR_CUES),
+    measure: ({
+      habits,
+      step,
+      grid: {
+        places: { length },
+      },
+    }) => around(habits, step, [-2 * length, -length, length, 2 * length], FAR_CUES),
   },
   song: { size: FAR_CUES.length + 3, measure: ({ song }) => song },
 };
 
 /** Gives the network's inputs for any step. */
-export function* describePlaces(steps: Steps, strokes: Table, changes: Table, grid: BarGrid): Sliced<(step: number) => number[]> {
+export function* describePlaces(
+  steps: Steps,
+  strokes: Table,
+  changes: Table,
+  grid: BarGrid,
+): Sliced<(step: number) => number[]> {
   const count = strokes.length;
   const cues = yield* inSlices('bars', count, (step) =>
     STRUCK.map((name) => sigmoid(strokes[step][STROKE[name]])).concat(steps.strengths[step], changes[step]),
@@ -54,6 +68,11 @@ export function* describePlaces(steps: Steps, strokes: Table, changes: Table, gr
     minus(meanRow([cues[step - bar] ?? cues[step], cues[step], cues[step + bar] ?? cues[step]]), usual),
   );
   const beatSec = ((steps.due[count - 1] - steps.due[0]) / count) * grid.places.length;
-  const song = [...FAR_CUES.map((cue) => usual[cue]), Math.min(4, bar / grid.places.length), grid.places.length, beatSec];
+  const song = [
+    ...FAR_CUES.map((cue) => usual[cue]),
+    Math.min(4, bar / grid.places.length),
+    grid.places.length,
+    beatSec,
+  ];
   return (step) => measureInputs(PLACE_INPUTS, { cues, habits, song, grid, step });
 }

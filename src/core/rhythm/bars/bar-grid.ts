@@ -13,7 +13,11 @@ export interface BarGrid {
   /** The beat's main offbeat, in steps: the eighth that follows it, or the one that leads to the next. */
   readonly offbeat: number;
   /** The even grid that the steps are written on, and each step's place on it within its beat. */
-  readonly written: { readonly stepsPerQuarter: StepGrid['stepsPerQuarter']; readonly slots: readonly number[]; readonly slotsPerBeat: number };
+  readonly written: {
+    readonly stepsPerQuarter: StepGrid['stepsPerQuarter'];
+    readonly slots: readonly number[];
+    readonly slotsPerBeat: number;
+  };
 }
 
 const evenly = (count: number) => Array.from({ length: count }, (_, step) => step);
@@ -21,13 +25,21 @@ const evenly = (count: number) => Array.from({ length: count }, (_, step) => ste
 function beatOf({ timeSig, swingUnit, swingRatio }: Counting): Omit<BarGrid, 'stepsPerBar'> {
   if (isCompound(timeSig)) {
     const slots = evenly(6);
-    return { places: slots.map((step) => step / 6), offbeat: 4, written: { stepsPerQuarter: 4, slots, slotsPerBeat: 6 } };
+    return {
+      places: slots.map((step) => step / 6),
+      offbeat: 4,
+      written: { stepsPerQuarter: 4, slots, slotsPerBeat: 6 },
+    };
   }
   // Half a beat cannot hold triplets, so the eighths of 7/8 are never swung.
   const unit = swingUnit === 'eighth' && !Number.isInteger(readTimeSig(timeSig).beats) ? null : swingUnit;
   const places = sixteenthPlaces(unit, swingRatio);
   if (unit === 'eighth') {
-    return { places: places.slice(0, 3), offbeat: 2, written: { stepsPerQuarter: 3, slots: evenly(3), slotsPerBeat: 3 } };
+    return {
+      places: places.slice(0, 3),
+      offbeat: 2,
+      written: { stepsPerQuarter: 3, slots: evenly(3), slotsPerBeat: 3 },
+    };
   }
   return unit === 'sixteenth'
     ? { places, offbeat: 2, written: { stepsPerQuarter: 6, slots: [0, 2, 3, 5], slotsPerBeat: 6 } }
@@ -43,7 +55,8 @@ export function barGridOf(counting: Counting): BarGrid {
 export function onWrittenGrid(values: readonly number[], { places, written }: BarGrid): number[] {
   const row = Array<number>((values.length / places.length) * written.slotsPerBeat).fill(0);
   values.forEach((value, step) => {
-    row[Math.floor(step / places.length) * written.slotsPerBeat + written.slots[step % places.length]] = value;
+    row[Math.floor(step / places.length) * written.slotsPerBeat + written.slots[step % places.length]] =
+      value;
   });
   return row;
 }

@@ -15,7 +15,8 @@ const JUMP_COST = 30;
 
 export function kindOfPlace(place: number, { places, stepsPerBar, offbeat }: BarGrid): number {
   if (place === 0) return PLACE.first;
-  if (place % places.length === 0) return 2 * place === stepsPerBar && stepsPerBar === 4 * places.length ? PLACE.middle : PLACE.beat;
+  if (place % places.length === 0)
+    return 2 * place === stepsPerBar && stepsPerBar === 4 * places.length ? PLACE.middle : PLACE.beat;
   return place % places.length === offbeat ? PLACE.offbeat : PLACE.between;
 }
 

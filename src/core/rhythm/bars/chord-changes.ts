@@ -34,7 +34,11 @@ function changeAt(sums: Table, first: number, at: number, span: number): number 
 }
 
 /** How far the harmony moves at each step. It is heard once an eighth, or once for three triplets. */
-export function* measureChordChanges({ notes, sampleRate }: Recording, { due }: Steps, grid: BarGrid): Sliced<Table> {
+export function* measureChordChanges(
+  { notes, sampleRate }: Recording,
+  { due }: Steps,
+  grid: BarGrid,
+): Sliced<Table> {
   const stride = grid.places.length % 3 === 0 ? 3 : 2;
   const binsAround = shortTimeFft(notes, FFT_SIZE);
   const binHz = sampleRate / notes.stride / FFT_SIZE;

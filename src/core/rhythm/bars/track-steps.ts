@@ -70,7 +70,11 @@ function nearestOnset(onsets: Float32Array, frame: number, reach: number): numbe
 }
 
 /** Follows the beat from the first sample to the last, and cuts it into steps. */
-export function* trackSteps({ onsets, sampleRate }: Recording, beatBpm: number, grid: BarGrid): Sliced<Steps> {
+export function* trackSteps(
+  { onsets, sampleRate }: Recording,
+  beatBpm: number,
+  grid: BarGrid,
+): Sliced<Steps> {
   const framesPerSec = sampleRate / SAMPLES_PER_FRAME;
   const period = (60 * framesPerSec) / beatBpm;
   yield 'bars';

@@ -4,7 +4,11 @@ import type { RhythmStep, Sliced } from '../types';
 const ITEMS_PER_SLICE = 48;
 
 /** Works out one item for each index, a few at a time. */
-export function* inSlices<Item>(step: RhythmStep, count: number, itemAt: (index: number) => Item): Sliced<Item[]> {
+export function* inSlices<Item>(
+  step: RhythmStep,
+  count: number,
+  itemAt: (index: number) => Item,
+): Sliced<Item[]> {
   const items: Item[] = [];
   for (let index = 0; index < count; index++) {
     if (index % ITEMS_PER_SLICE === 0) yield step;

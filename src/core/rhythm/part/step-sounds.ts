@@ -76,7 +76,16 @@ export function* measureSteps(recording: Recording, { struck }: Steps): Sliced<S
     noiseOf(binsAround(struck[step] * sampleRate + FFT_DELAY_SAMPLES), power),
   );
   // Silence before and after the music must not lower what is usual.
-  const usualNoise = meanRow(noise, noise.map((levels) => Math.min(1, Math.max(...levels))));
-  const shares = means.map((energy, band) => Math.log(((energy + floors[band]) * POWER_SCALES[band]) / power));
-  return { envelopes, noise: noise.map((levels) => minus(levels, usualNoise)), tone: [...shares, ...usualNoise] };
+  const usualNoise = meanRow(
+    noise,
+    noise.map((levels) => Math.min(1, Math.max(...levels))),
+  );
+  const shares = means.map((energy, band) =>
+    Math.log(((energy + floors[band]) * POWER_SCALES[band]) / power),
+  );
+  return {
+    envelopes,
+    noise: noise.map((levels) => minus(levels, usualNoise)),
+    tone: [...shares, ...usualNoise],
+  };
 }

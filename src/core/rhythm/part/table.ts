@@ -19,11 +19,17 @@ export function meanRow(rows: Table, weights?: readonly number[]): number[] {
 }
 
 /** The chosen columns of the rows at these distances from a step. Past the song's ends, a row is all zeros. */
-export function around(rows: Table, step: number, offsets: readonly number[], columns: readonly number[]): number[] {
+export function around(
+  rows: Table,
+  step: number,
+  offsets: readonly number[],
+  columns: readonly number[],
+): number[] {
   const values = zeros(offsets.length * columns.length);
   for (let i = 0, to = 0; i < offsets.length; i++, to += columns.length) {
     const row = rows[step + offsets[i]];
-    if (row) for (let column = 0; column < columns.length; column++) values[to + column] = row[columns[column]];
+    if (row)
+      for (let column = 0; column < columns.length; column++) values[to + column] = row[columns[column]];
   }
   return values;
 }

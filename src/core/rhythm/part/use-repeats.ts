@@ -50,18 +50,34 @@ interface BarContext {
 function atPlaces(bar: readonly number[], place: number, offsets: readonly number[]): number[] {
   const values = zeros(offsets.length * DRUMS.length);
   for (let i = 0; i < values.length; i++) {
-    values[i] = bar[((place + offsets[(i / DRUMS.length) | 0]) * DRUMS.length + (i % DRUMS.length) + bar.length) % bar.length];
+    values[i] =
+      bar[
+        ((place + offsets[(i / DRUMS.length) | 0]) * DRUMS.length + (i % DRUMS.length) + bar.length) %
+          bar.length
+      ];
   }
   return values;
 }
 
 export const PART_INPUTS: InputBlocks<Source> = {
-  heard: { size: STROKE.timekeeper, measure: ({ strokes, step }) => strokes[step].slice(0, STROKE.timekeeper) },
-  neighbours: { size: 2 * DRUMS.length, measure: ({ chances, step }) => around(chances, step, [-1, 1], DRUM_COLUMNS) },
+  heard: {
+    size: STROKE.timekeeper,
+    measure: ({ strokes, step }) => strokes[step].slice(0, STROKE.timekeeper),
+  },
+  neighbours: {
+    size: 2 * DRUMS.length,
+    measure: ({ chances, step }) => around(chances, step, [-1, 1], DRUM_COLUMNS),
+  },
   likeBars: {
     size: 8 * DRUMS.length,
-    measure: ({ bar, place, grid: { places: { length }, offbeat } }) =>
-      atPlaces(bar.alike, place, [0, -1, 1, offbeat - length, offbeat, -length, length, 2 * length]),
+    measure: ({
+      bar,
+      place,
+      grid: {
+        places: { length },
+        offbeat,
+      },
+    }) => atPlaces(bar.alike, place, [0, -1, 1, offbeat - length, offbeat, -length, length, 2 * length]),
   },
   phrase: { size: DRUMS.length, measure: ({ bar, place }) => atPlaces(bar.inPhrase, place, [0]) },
   bar: { size: 2 * DRUMS.length + 1, measure: ({ bar }) => bar.summary },
@@ -69,7 +85,13 @@ export const PART_INPUTS: InputBlocks<Source> = {
   ownSounds: { size: OWN_SOUND_SIZE, measure: ({ ownSounds, step }) => ownSounds(step) },
   place: {
     size: 6,
-    measure: ({ place, grid: { places: { length }, offbeat } }) => [
+    measure: ({
+      place,
+      grid: {
+        places: { length },
+        offbeat,
+      },
+    }) => [
       Number(place === 0),
       Number(place % length === 0),
       Number(place % length === offbeat),
@@ -87,28 +109,42 @@ function summarize(chances: readonly number[]): number[] {
     totals[i % DRUMS.length] += chances[i];
     squares[i % DRUMS.length] += chances[i] * chances[i];
   }
-  return totals.flatMap((total, drum) => [(DRUMS.length * total) / chances.length, squares[drum] / (total + 0.01)]);
+  return totals.flatMap((total, drum) => [
+    (DRUMS.length * total) / chances.length,
+    squares[drum] / (total + 0.01),
+  ]);
 }
 
 function contextOf(runs: readonly Run[], index: number): BarContext {
   const run = runs[index];
   const near = runs.slice(Math.max(0, index - REACH_BARS), index + REACH_BARS + 1);
-  const likeness = near.map(({ chances }) => Math.exp(-squaredDistance(chances, run.chances) / LIKENESS_STROKES));
+  const likeness = near.map(({ chances }) =>
+    Math.exp(-squaredDistance(chances, run.chances) / LIKENESS_STROKES),
+  );
   const inPhrase = [-4, -2, 2, 4].map((away) => (runs[index + away] ?? runs[index - away] ?? run).chances);
   return {
-    alike: meanRow(near.map(({ odds }) => odds), likeness),
+    alike: meanRow(
+      near.map(({ odds }) => odds),
+      likeness,
+    ),
     inPhrase: meanRow(inPhrase),
     summary: [...summarize(run.chances), likeness.reduce((total, share) => total + share) / near.length],
   };
 }
 
 /** Gives the network's inputs for any step. The voice and the chords change from bar to bar, and the drums repeat. */
-export function* describePart(strokes: Table, sounds: StepSounds, places: readonly number[], grid: BarGrid): Sliced<(step: number) => number[]> {
+export function* describePart(
+  strokes: Table,
+  sounds: StepSounds,
+  places: readonly number[],
+  grid: BarGrid,
+): Sliced<(step: number) => number[]> {
   const runs: { odds: number[]; chances: number[] }[] = [];
   const runOfStep = zeros(places.length);
   const chances = yield* inSlices('drumPart', places.length, (step) => {
     const size = grid.stepsPerBar * DRUMS.length;
-    if (step === 0 || places[step] <= places[step - 1]) runs.push({ odds: zeros(size).fill(-SUREST), chances: zeros(size) });
+    if (step === 0 || places[step] <= places[step - 1])
+      runs.push({ odds: zeros(size).fill(-SUREST), chances: zeros(size) });
     const run = runs[(runOfStep[step] = runs.length - 1)];
     return DRUM_COLUMNS.map((drum) => {
       run.odds[places[step] * DRUMS.length + drum] = clamp(strokes[step][drum], -SUREST, SUREST);
@@ -118,7 +154,20 @@ export function* describePart(strokes: Table, sounds: StepSounds, places: readon
   const bars = yield* inSlices('drumPart', runs.length, (index) => contextOf(runs, index));
   yield 'drumPart';
   const ownSounds = learnOwnSounds(strokes, sounds);
-  const song = [...summarize(chances.flat()), grid.places.length, Math.min(4, grid.stepsPerBar / grid.places.length)];
+  const song = [
+    ...summarize(chances.flat()),
+    grid.places.length,
+    Math.min(4, grid.stepsPerBar / grid.places.length),
+  ];
   return (step) =>
-    measureInputs(PART_INPUTS, { strokes, chances, ownSounds, bar: bars[runOfStep[step]], song, grid, step, place: places[step] });
+    measureInputs(PART_INPUTS, {
+      strokes,
+      chances,
+      ownSounds,
+      bar: bars[runOfStep[step]],
+      song,
+      grid,
+      step,
+      place: places[step],
+    });
 }

@@ -28,6 +28,19 @@ export interface Bands {
 const STRIDES = [128, 128, 64, 32, 16, 8, 8, 8, 4, 4];
 export const POWER_SCALES = STRIDES.map((stride) => 1 / (stride * SAMPLES_PER_TICK));
 
+/** A recording's offset from zero is followed this slowly, under 1 Hz, and is no part of its bass. */
+const OFFSET_RATE = 0.02;
+
+/** The lowest band has one sample a tick. Gives the offset to go on from. */
+function measureLowest(samples: Float32Array, energy: Float32Array, offset: number): number {
+  for (let tick = 0; tick < samples.length; tick++) {
+    const swing = samples[tick] - offset;
+    offset += OFFSET_RATE * swing;
+    energy[tick] = swing * swing;
+  }
+  return offset;
+}
+
 /** Filters a stretch at a time, so that only the two low subbands are held for the whole song. */
 export function* measureBands(samples: Float32Array): Sliced<Bands> {
   const ticks = Math.floor(samples.length / SAMPLES_PER_TICK);
@@ -37,7 +50,7 @@ export function* measureBands(samples: Float32Array): Sliced<Bands> {
   const memories = STRIDES.map(() => newMemory(3));
   // A split may write over its own input, since it writes behind where it reads.
   const scratch = samplesOf(4, TICKS_PER_SLICE);
-  for (let from = 0; from < ticks; from += TICKS_PER_SLICE) {
+  for (let from = 0, offset = 0; from < ticks; from += TICKS_PER_SLICE) {
     yield 'spectrum';
     const to = Math.min(ticks, from + TICKS_PER_SLICE);
     const energy = energies.map((band) => band.subarray(from, to));
@@ -54,6 +67,7 @@ export function* measureBands(samples: Float32Array): Sliced<Bands> {
       lower = STRIDES[band] === notes.stride ? stretch(notes) : spare(STRIDES[band]);
       splitInTwo(input, { lower, lowerEnergy: energy[band - 1], upperEnergy: energy[band] }, memories[band]);
     }
+    offset = measureLowest(lower, energy[0], offset);
   }
   return { energies, body, notes };
 }

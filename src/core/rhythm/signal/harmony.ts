@@ -13,7 +13,13 @@ const HIGHEST_HZ = 1200;
 const STEPS_PER_SLICE = 64;
 
 /** Adds the spectrum's peaks, up to a pitch, to their pitch classes. */
-export function foldPartials(bins: number[], binHz: number, chroma: Float32Array, at: number, topHz = HIGHEST_HZ) {
+export function foldPartials(
+  bins: number[],
+  binHz: number,
+  chroma: Float32Array,
+  at: number,
+  topHz = HIGHEST_HZ,
+) {
   let below = Infinity;
   let here = Infinity;
   for (let bin = Math.floor(LOWEST_HZ / binHz), end = topHz / binHz; bin < end; bin++) {

@@ -11,7 +11,10 @@ function applyWindow(frame: number[], window: number[], samples: Float32Array, f
 /** Gives the band's spectrum around one of the song's samples, as re, im pairs that the next call overwrites. */
 export function shortTimeFft({ samples, stride }: Subband, size: number): (centre: number) => number[] {
   const fft = new FFT(size);
-  const hann = Array.from({ length: size }, (_, i) => (2 - 2 * Math.cos((2 * Math.PI * i) / size)) / size / stride);
+  const hann = Array.from(
+    { length: size },
+    (_, i) => (2 - 2 * Math.cos((2 * Math.PI * i) / size)) / size / stride,
+  );
   const frame = zeros(size);
   const spectrum = zeros(2 * size);
   return (centre) => {

@@ -28,7 +28,9 @@ export interface Spectrum {
 function measureTreble(energy: Float32Array, scale: number, levels: Float32Array, rises: Float32Array) {
   // Two frames from this one on, to line up with the longer window of the FFT bands.
   for (let frame = 0, tick = 0; frame < levels.length - 1; frame++, tick += 2) {
-    const level = Math.log(1 + (energy[tick] + energy[tick + 1] + energy[tick + 2] + energy[tick + 3]) * scale);
+    const level = Math.log(
+      1 + (energy[tick] + energy[tick + 1] + energy[tick + 2] + energy[tick + 3]) * scale,
+    );
     levels[frame] = level;
     if (frame > 1 && level > levels[frame - 2]) rises[frame] = level - levels[frame - 2];
   }

@@ -1,0 +1,31 @@
+import { barGridOf } from './bar-grid';
+import { barsOf, countSteps, kindOfPlace, PLACE } from './bar-lines';
+import { upTo } from '../part/table';
+import { runToEnd } from '../sliced';
+
+const gridOf = (timeSig) => barGridOf({ timeSig, swingUnit: null, swingRatio: 0.5 });
+const FOUR_FOUR = gridOf('4/4');
+const bars = (count, steps = 16) => upTo(count * steps).map((step) => step % steps);
+const scoresOf = (places, grid) =>
+  places.map((place) => Object.values(PLACE).map((kind) => (kind === kindOfPlace(place, grid) ? 3 : 0)));
+
+test.each(['4/4', '3/4', '6/8', '5/4', '7/8'])(
+  'a song in %s that starts within a bar is counted from its bar lines',
+  (timeSig) => {
+    const grid = gridOf(timeSig);
+    const places = bars(8, grid.stepsPerBar).slice(5);
+    expect(runToEnd(countSteps(scoresOf(places, grid), grid))).toEqual(places);
+  },
+);
+
+test('two bars that sound turned around do not turn the count', () => {
+  const heard = [...bars(8), ...bars(2).map((place) => (place + 8) % 16), ...bars(8)];
+  expect(runToEnd(countSteps(scoresOf(heard, FOUR_FOUR), FOUR_FOUR))).toEqual(bars(18));
+});
+
+test('a bar of two beats moves every bar line after it', () => {
+  const places = runToEnd(countSteps(scoresOf([...bars(16), ...upTo(8), ...bars(16)], FOUR_FOUR), FOUR_FOUR));
+  const found = barsOf(places, FOUR_FOUR);
+  expect(found.slice(-16).map(({ firstStep }) => firstStep)).toEqual(upTo(16).map((bar) => 264 + 16 * bar));
+  expect(found.filter(({ isWhole }) => !isWhole)).toHaveLength(1);
+});

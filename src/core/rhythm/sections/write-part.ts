@@ -1,0 +1,133 @@
+import {
+  DRUMS,
+  SNARE_VOICES,
+  toRow,
+  type Accompaniment,
+  type Drum,
+  type DrumLoop,
+  type DrumPart,
+  type Section,
+} from '@/core/music/drum-part';
+import { indexOfMax, mean, roundTo, sigmoid, softmax, sum } from '@/lib/numbers';
+
+import type { Figure, HeardBar } from './assign-bars';
+import { findFigures, isOneBar, type Form } from './find-figures';
+import { onWrittenGrid, type BarGrid } from '../bars/bar-grid';
+import type { Bar } from '../bars/bar-lines';
+import type { HeardSteps } from '../part/hear-steps';
+import { HEARD_TIMEKEEPERS, STROKE } from '../part/hear-strokes';
+import { inSlices } from '../part/in-slices';
+import { meanRow, upTo } from '../part/table';
+import { PART } from '../part/use-repeats';
+import type { Sliced } from '../types';
+
+/** Scales a drum's chances, so that a hi-hat stroke counts half as much as a kick when bars are compared. */
+const SCALES: Record<Drum, number> = { kick: 1, snare: 1, hat: Math.SQRT1_2 };
+/** With fewer strokes than this in a bar, nothing keeps the time. */
+const FEWEST_TIMEKEEPER_STROKES = 1.5;
+
+export interface HeardSong extends HeardSteps {
+  readonly grid: BarGrid;
+  readonly bars: readonly Bar[];
+  readonly barStarts: readonly number[];
+  readonly durationSec: number;
+}
+
+function hearBar({ chances, grid }: HeardSong, { firstStep, isWhole }: Bar): HeardBar {
+  const rows = chances.slice(firstStep, firstStep + grid.stepsPerBar);
+  return {
+    shape: isWhole ? DRUMS.flatMap((drum) => rows.map((row) => SCALES[drum] * row[PART[drum]])) : null,
+    playing: mean(rows.map((row) => row[PART.playing])),
+  };
+}
+
+/** Which kind a drum mostly is, over the steps where it is struck. */
+function usualKind<Kind>(
+  { strokes, chances }: HeardSong,
+  steps: readonly number[],
+  drum: Drum,
+  first: number,
+  kinds: readonly Kind[],
+): Kind {
+  const struck = steps.filter((step) => chances[step][PART[drum]] > 0.5);
+  const votes = struck.map((step) => softmax(strokes[step].slice(first, first + kinds.length)));
+  return kinds[votes.length > 0 ? indexOfMax(meanRow(votes)) : 0];
+}
+
+function writeLoop(song: HeardSong, figure: Figure, bars: readonly Bar[]): DrumLoop {
+  const { grid } = song;
+  const shapes = isOneBar(figure) ? [figure[0]] : figure;
+  const [kick, snare, hat] = DRUMS.map((drum, index) =>
+    shapes
+      .flatMap((shape) => shape.slice(index * grid.stepsPerBar, (index + 1) * grid.stepsPerBar))
+      .map((value) => value / SCALES[drum]),
+  );
+  const steps = bars.flatMap(({ firstStep, isWhole }) =>
+    isWhole ? upTo(grid.stepsPerBar).map((step) => firstStep + step) : [],
+  );
+  const keepsTime = sum(hat) / shapes.length >= FEWEST_TIMEKEEPER_STROKES;
+  return {
+    bars: isOneBar(figure) ? 1 : 2,
+    stepsPerQuarter: grid.written.stepsPerQuarter,
+    kick: toRow(onWrittenGrid(kick, grid)),
+    snare: toRow(onWrittenGrid(snare, grid)),
+    hat: toRow(onWrittenGrid(hat, grid)),
+    timekeeper: keepsTime ? usualKind(song, steps, 'hat', STROKE.timekeeper, HEARD_TIMEKEEPERS) : 'none',
+    snareVoice: usualKind(song, steps, 'snare', STROKE.snareVoice, SNARE_VOICES),
+  };
+}
+
+function writeSections(
+  { barStarts, durationSec }: HeardSong,
+  { figures, turns }: Form,
+  order: readonly number[],
+): Section[] {
+  const starts = upTo(turns.length).filter((bar) => {
+    const { figure, startsSection } = turns[bar];
+    const goesOn = figure === turns[bar - 1]?.figure && (figure === null || isOneBar(figures[figure]));
+    return startsSection && !goesOn;
+  });
+  const times = [...starts.map((bar) => barStarts[bar]), durationSec].map((sec) => roundTo(sec, 1));
+  return starts.map((bar, i) => {
+    const { figure } = turns[bar];
+    return { fromSec: times[i], toSec: times[i + 1], loop: figure === null ? null : order.indexOf(figure) };
+  });
+}
+
+function writeAccompaniment({ strokes, places, grid }: HeardSong): Accompaniment {
+  const [bass, strum] = [STROKE.bass, STROKE.strum].map((column) =>
+    upTo(grid.stepsPerBar).map((place) =>
+      mean(strokes.filter((_, step) => places[step] === place).map((row) => sigmoid(row[column]))),
+    ),
+  );
+  return {
+    bars: 1,
+    stepsPerQuarter: grid.written.stepsPerQuarter,
+    bass: toRow(onWrittenGrid(bass, grid)),
+    strum: toRow(onWrittenGrid(strum, grid)),
+  };
+}
+
+/** Boils a song's steps down to the loops and sections that its record keeps. */
+export function* writePart(song: HeardSong): Sliced<Omit<DrumPart, 'drive'>> {
+  const form = yield* findFigures(
+    yield* inSlices('sections', song.bars.length, (bar) => hearBar(song, song.bars[bar])),
+  );
+  const played = form.figures.map((_, figure) =>
+    song.bars.filter((__, bar) => form.turns[bar].figure === figure),
+  );
+  const order = upTo(played.length)
+    .filter((figure) => played[figure].length > 0)
+    .sort((a, b) => played[b].length - played[a].length);
+  const loops: DrumLoop[] = [];
+  for (const figure of order) {
+    yield 'sections';
+    loops.push(writeLoop(song, form.figures[figure], played[figure]));
+  }
+  yield 'sections';
+  return {
+    loops,
+    sections: writeSections(song, form, order),
+    accompaniment: loops.length > 0 ? null : writeAccompaniment(song),
+  };
+}
