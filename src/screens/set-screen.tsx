@@ -57,11 +57,11 @@ export function SetScreen({ set, setSongs }: { set: SongSet; setSongs: readonly 
             onMove={({ entry }, before) => watchWrite(moveEntry(set.id, entry.id, before?.entry.id ?? null))}
             header={
               <YStack gap={12} paddingVertical={space.sm}>
-                <Copy testID="set-summary" kind="figure">
+                <Copy testID="set-summary" kind="strong">
                   {describeSet(setSongs, t)}
                 </Copy>
                 <XStack flexWrap="wrap" gap={space.sm}>
-                  <PillButton {...addProps} look="plain" style={{ flexGrow: 1 }} />
+                  <PillButton {...addProps} label={t('sets.add')} look="plain" style={{ flexGrow: 1 }} />
                   <PillButton
                     look="plain"
                     icon="print-outline"

@@ -45,7 +45,7 @@ export function Cover({ label, onRequestClose, children }: CoverProps) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   toast: {
     position: 'absolute',
     left: space.md,

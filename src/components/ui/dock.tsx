@@ -21,8 +21,8 @@ export interface DockTab {
 }
 
 /** Fades the content out under the dock, which would otherwise merge with the cards that pass it. */
-export function DockShade() {
-  const height = useSafeAreaInsets().bottom + DOCK_ROOM;
+export function DockShade({ room = DOCK_ROOM }: { room?: number }) {
+  const height = useSafeAreaInsets().bottom + room;
   return (
     <LinearGradient
       colors={[colors.pageClear, colors.page]}
@@ -50,7 +50,7 @@ export function Dock({ tabs }: { tabs: readonly DockTab[] }) {
         borderColor={colors.hairline}
         backgroundColor={colors.dock}
       />
-      <XStack role="tablist" flex={1}>
+      <XStack role="tablist" flex={1} paddingHorizontal={space.xs}>
         {tabs.map(({ label, icon, chosen, onPress }) => (
           <Touchable key={icon} role="tab" aria-selected={chosen} onPress={onPress} style={styles.tab}>
             <Icon name={chosen ? icon : `${icon}-outline`} size={22} tone={chosen ? 'accent' : 'quiet'} />
@@ -71,5 +71,6 @@ export function Dock({ tabs }: { tabs: readonly DockTab[] }) {
 const styles = StyleSheet.create({
   shade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   glass: { position: 'absolute', inset: 0, borderRadius: corner.dock, overflow: 'hidden' },
-  tab: { flex: 1, alignItems: 'center', gap: 2, borderRadius: corner.dock },
+  // As wide as its label needs, so that a long one is not cut beside three short ones.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, borderRadius: corner.dock },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { XStack } from 'tamagui';
 
+import { DockShade } from '@/components/ui/dock';
 import { Floating } from '@/components/ui/floating';
 import { PillButton } from '@/components/ui/pill-button';
 import { colors, floatShadow, size, space } from '@/constants/theme';
@@ -18,25 +19,28 @@ export function StageButtons({ setId, setSongs }: { setId: string; setSongs: rea
   const { t } = useTranslation();
   const index = indexOfPlace(setSongs, useStore(stagePlaces).items.get(setId));
   return (
-    <Floating>
-      <XStack maxWidth="100%" gap={space.sm}>
-        {index > 0 && (
+    <>
+      <DockShade room={2 * STAGE_BUTTONS_ROOM} />
+      <Floating>
+        <XStack maxWidth="100%" gap={space.sm}>
+          {index > 0 && (
+            <PillButton
+              look="plain"
+              label={t('stage.restart')}
+              onPress={() => openStage(setId, 'top')}
+              style={[styles.button, styles.solid]}
+            />
+          )}
           <PillButton
-            look="plain"
-            label={t('stage.restart')}
-            onPress={() => openStage(setId, 'top')}
-            style={[styles.button, styles.solid]}
+            look="primary"
+            icon="play"
+            label={index > 0 ? t('stage.resume', { number: index + 1 }) : t('stage.start')}
+            onPress={() => openStage(setId)}
+            style={styles.button}
           />
-        )}
-        <PillButton
-          look="primary"
-          icon="play"
-          label={index > 0 ? t('stage.resume', { number: index + 1 }) : t('stage.start')}
-          onPress={() => openStage(setId)}
-          style={styles.button}
-        />
-      </XStack>
-    </Floating>
+        </XStack>
+      </Floating>
+    </>
   );
 }
 

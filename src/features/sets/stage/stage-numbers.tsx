@@ -1,9 +1,11 @@
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { UnconfirmedMark } from '@/components/pattern/address-badge';
 import { describeSpeed } from '@/components/pattern/describe-reasons';
 import { describeNoAddress } from '@/components/pattern/describe-setup';
-import { space, type Tone } from '@/constants/theme';
+import { colors, corner, space, type Tone } from '@/constants/theme';
 import type { SongSetup } from '@/data/songs/song-setup';
 
 import { useStageScale } from './stage-scale';
@@ -11,19 +13,25 @@ import { StageText } from './stage-text';
 
 interface FigureProps {
   testID: string;
-  label: string;
+  label: ReactNode;
   value: number | string;
   points: number;
   tone?: Tone;
 }
 
-function Figure({ testID, label, value, points, tone }: FigureProps) {
+function Figure({ testID, label, value, points, tone = 'text' }: FigureProps) {
   return (
-    <YStack accessible flexGrow={1} alignItems="center">
+    <YStack
+      accessible
+      flexGrow={1}
+      alignItems="center"
+      paddingTop={space.xs}
+      borderRadius={corner.row}
+      backgroundColor={colors.page}>
       <StageText points={17} tone="quiet" numberOfLines={1}>
         {label}
       </StageText>
-      <StageText testID={testID} points={points} tone={tone ?? 'text'} letterSpacing={-2}>
+      <StageText testID={testID} points={points} tone={tone} letterSpacing={-2}>
         {value}
       </StageText>
     </YStack>
@@ -31,13 +39,13 @@ function Figure({ testID, label, value, points, tone }: FigureProps) {
 }
 
 /** What to dial in: folder, song and tempo, as large as the screen allows, and the MIDI address under them. */
-export function StageNumbers({ setup }: { setup: SongSetup }) {
+export function StageNumbers({ setup, crowded }: { setup: SongSetup; crowded: boolean }) {
   const { t } = useTranslation();
   const { sideways } = useStageScale();
   const { address, pedalBpm, match } = setup;
   const speed = match && describeSpeed(match.speed, t);
-  const digits = `${address?.folderNumber}${address?.songNumber}`.length;
-  const points = (sideways ? 88 : 104) * (digits > 4 ? 0.8 : 1);
+  const manyDigits = address !== null && `${address.folderNumber}${address.songNumber}`.length > 4;
+  const points = (sideways ? 86 : 104) * (manyDigits || (crowded && !sideways) ? 0.75 : 1);
 
   const tempo = (
     <Figure
@@ -50,13 +58,18 @@ export function StageNumbers({ setup }: { setup: SongSetup }) {
   );
 
   return (
-    <YStack gap={space.xs}>
-      <XStack flexWrap="wrap" alignItems="center" columnGap={space.md}>
+    <YStack gap={space.sm}>
+      <XStack gap={space.sm}>
         {address ? (
           <>
             <Figure
               testID="stage-folder"
-              label={t('cue.columns.folderNumber')}
+              label={
+                <>
+                  {t('cue.columns.folderNumber')}
+                  {!address.confirmed && <UnconfirmedMark kind="heading" maxFontSizeMultiplier={1} />}
+                </>
+              }
               value={address.folderNumber}
               points={points}
               tone={address.confirmed ? 'text' : 'amber'}
@@ -69,23 +82,30 @@ export function StageNumbers({ setup }: { setup: SongSetup }) {
             />
           </>
         ) : (
-          <StageText points={28} tone="amber" flex={1} textAlign="center" paddingVertical={space.md}>
+          <StageText
+            points={28}
+            tone="amber"
+            flex={1}
+            alignSelf="center"
+            textAlign="center"
+            paddingVertical={space.md}>
             {describeNoAddress(setup, t).label}
           </StageText>
         )}
         {sideways && tempo}
       </XStack>
-      {address?.confirmed === false && (
-        <StageText points={14} kind="strong" tone="amber" textAlign="center">
-          {t('cue.unconfirmed')}
-        </StageText>
-      )}
       {!sideways && tempo}
       {address && (
-        <StageText testID="stage-midi" points={18} tone="quiet" textAlign="center">
-          MSB <StageText points={30}>{address.msb}</StageText> · LSB{' '}
-          <StageText points={30}>{address.lsb}</StageText> · PC{' '}
-          <StageText points={30}>{address.pc}</StageText>
+        <StageText testID="stage-midi" points={34} textAlign="center">
+          {(['msb', 'lsb', 'pc'] as const).map((part, index) => (
+            <Fragment key={part}>
+              <StageText
+                points={18}
+                lineHeight={undefined}
+                tone="quiet">{`${index > 0 ? ' · ' : ''}${part.toUpperCase()} `}</StageText>
+              {address[part]}
+            </Fragment>
+          ))}
         </StageText>
       )}
     </YStack>

@@ -13,7 +13,9 @@ import { StageNumbers } from './stage-numbers';
 import { useStageScale } from './stage-scale';
 import { StageText } from './stage-text';
 
+// In characters. Past these the type is smaller, so that all of it shows without scrolling.
 const LONG_TITLE = 28;
+const MUCH_TEXT = 80;
 
 export function StageSong({ song, blinking }: { song: Song; blinking: boolean }) {
   const { t } = useTranslation();
@@ -22,6 +24,7 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
   const rhythm = currentRhythm(song);
   const parts = setup.match && describeParts(setup.match.partCues, t);
   const note = song.notes.trim();
+  const crowded = [song.title, note, parts].join('').length > MUCH_TEXT;
   const textAlign = sideways ? 'left' : 'center';
   const pattern = setup.status === 'suggested' ? t('setup.suggestion', { name: setup.name }) : setup.name;
 
@@ -31,7 +34,7 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
         testID="stage-title"
         role="heading"
         aria-level={1}
-        points={song.title.length > LONG_TITLE ? 30 : 40}
+        points={crowded || song.title.length > LONG_TITLE ? 30 : 40}
         numberOfLines={3}
         textAlign={textAlign}>
         {song.title}
@@ -50,7 +53,7 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
 
   const numbers = (
     <YStack gap={fit(12)}>
-      <StageNumbers setup={setup} />
+      <StageNumbers setup={setup} crowded={crowded} />
       <BeatLamps key={song.id} {...stageBeat(rhythm, setup)} blinking={blinking} height={fit(32)} />
     </YStack>
   );
@@ -58,12 +61,17 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
   const reminders = (
     <YStack gap={space.xs}>
       {note !== '' && (
-        <StageText testID="stage-note" points={26} textAlign={textAlign}>
+        <StageText testID="stage-note" points={crowded ? 22 : 26} textAlign={textAlign}>
           {note}
         </StageText>
       )}
       {parts !== null && (
-        <StageText testID="stage-parts" points={22} kind="strong" tone="onWash" textAlign={textAlign}>
+        <StageText
+          testID="stage-parts"
+          points={crowded ? 19 : 22}
+          kind="strong"
+          tone="onWash"
+          textAlign={textAlign}>
           {parts}
         </StageText>
       )}
@@ -76,7 +84,9 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
         {heading}
         {reminders}
       </YStack>
-      <YStack flex={3}>{numbers}</YStack>
+      <YStack flex={3} justifyContent="center">
+        {numbers}
+      </YStack>
     </XStack>
   ) : (
     <YStack flexGrow={1} justifyContent="space-evenly" gap={space.sm}>
