@@ -105,8 +105,8 @@ export function* findFigures(bars: readonly HeardBar[]): Sliced<Form> {
   let best = yield* fit(bars, []);
   while (best.figures.length < MAX_LOOPS && guesses.length > 0) {
     const { turns, costs } = best;
-    const costsNow = turns.map(({ figure, half }, bar) =>
-      costs[bar].at(figure === null ? -1 : 2 * figure + half)!,
+    const costsNow = turns.map(
+      ({ figure, half }, bar) => costs[bar][figure === null ? costs[bar].length - 1 : 2 * figure + half],
     );
     const guess = guesses[indexOfMax(guessCosts.map((each) => gainOf(each, costsNow)))];
     const richer = yield* fit(bars, [...best.figures, guess]);
