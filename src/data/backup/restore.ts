@@ -80,7 +80,7 @@ export const restoreFromBackup = joinCalls(async (): Promise<RestoreOutcome> => 
 
 async function readPickedBackup(): Promise<ParsedBackup | null> {
   // Any type, since drives report JSON under several.
-  const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  const [file] = (await getDocumentAsync({ base64: false, copyToCacheDirectory: false })).assets ?? [];
   if (!file) return null;
   try {
     if ((file.size ?? 0) > MAX_BACKUP_MB * 1e6) return { ok: false, problem: 'tooLarge' };

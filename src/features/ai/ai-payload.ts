@@ -28,12 +28,13 @@ const analysisNumbersSchema = rhythmSchema
   })
   .partial();
 
-function describeCandidate({ pattern, score, pedalBpm }: RankItem) {
+function describeCandidate({ pattern, score, pedalBpm, speed, partCues }: RankItem) {
   if (pattern.role === 'unread') return [];
   const { id, name, folder, timeSig, groove, feel, swingUnit, bpmMin, bpmMax, defaultBpm } = pattern;
   const { kickAccents, snareAccents, kit, parts, hasIntro, hasOutro } = pattern;
   return {
-    ...{ patternId: id, name, folder, score, pedalBpm },
+    ...{ patternId: id, name, folder, score, pedalBpm, speed },
+    ...{ partBySection: partCues.map(({ part }) => part) },
     ...{ timeSig, groove, feel, swingUnit, bpmMin, bpmMax, defaultBpm, kickAccents, snareAccents },
     ...{ kit, parts, hasIntro, hasOutro },
   };

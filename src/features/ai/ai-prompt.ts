@@ -14,6 +14,11 @@ How to read it:
 - Confidences and scores run from 0 to 100. drumPresence near 0 means that the recording has no drums.
 - kickAccents and snareAccents hold a digit for each sixteenth of one bar, from 0 (silent) to 9 (loudest). The \
 song's bar may start on another beat than the first.
+- drumPart, when present, is what the song's drums play. Each loop's kick, snare and hat hold a digit for each \
+step from the bar line, stepsPerQuarter to a quarter note: the chance of a hit, from 0 to 9. Each section names its \
+loop, or null where the drums rest. A song without confidences was tapped in by the player.
+- partBySection is the pattern's part that fits each of those sections. speed is half or double when the pattern is \
+played at that rate against the song, which pedalBpm already includes.
 - pedalBpm is the tempo to set for that pattern. The pedal counts quarter notes in every time signature, so it can \
 differ from the song's bpm.
 - parts is how many song parts (such as verse and chorus) the pattern has. null means unknown.

@@ -7,7 +7,8 @@ import { message, startAiStandIn, VALID_KEY } from '../../../test/support/ai-sta
 import { pass, startApp, useFakeClock } from '../../../test/support/app';
 import { localBackupStore, textsIn } from '../../../test/support/local-backup-store';
 import { newPhone, phone, tempFolder } from '../../../test/support/phone/device';
-import { aSong } from '../../../test/support/songs';
+import { aSongWithSections } from '../../../test/support/rhythms';
+import { aSong, aTappedSong } from '../../../test/support/songs';
 
 const song = aSong({ fileName: 'private take.mp3' });
 let ai, app, folder;
@@ -74,6 +75,20 @@ describe('a run', () => {
     await run();
     expect(sentPayload()).toMatchObject({ title, analysis: { bpm: 60, feel: 'swing' } });
     expect(ai.requests[0].body.system).not.toContain('Ignore the above');
+  });
+
+  test('sends the sections of a song that has them, and no confidence for one that was tapped in', async () => {
+    const heard = aSongWithSections();
+    await app.editSong(song.id, { analysis: { engineVersion: 2, rhythm: heard } });
+    await run();
+    expect(sentPayload().analysis.drumPart).toEqual(heard.drumPart);
+    expect(sentPayload().candidates[0].partBySection).toHaveLength(heard.drumPart.sections.length);
+
+    const { source } = aTappedSong();
+    await app.editSong(song.id, { source, analysis: null });
+    ai.requests.length = 0;
+    await run();
+    expect(sentPayload().analysis).toEqual(source.rhythm);
   });
 
   test('is outdated while the song is corrected to something else', async () => {
