@@ -9,7 +9,7 @@ const OUTPUT = path.join(ROOT, 'src/features/about/licences.json');
 
 /** Build tools and the command line's decoders, which no bundle holds. test/app-bundles.test.ts checks that. */
 const NOT_SHIPPED =
-  /^(@expo\/(config|config-plugins|fingerprint|metro|metro-config|local-build-cache-provider)$|@react-native\/(codegen|community-cli-plugin|gradle-plugin)|@babel\/(?!runtime)|babel-|expo-modules-autolinking|expo-build-properties|@?jest|@types\/|yargs|@audio\/decode-(aac|flac|mp3))/;
+  /^(@expo\/(config|config-plugins|fingerprint|metro|metro-config|local-build-cache-provider)$|@react-native\/(codegen|community-cli-plugin|gradle-plugin)|@babel\/(?!runtime)|babel-|expo-modules-autolinking|expo-build-properties|@?jest|@types\/|yargs|@audio\/decode-(aac|mp3))/;
 /** Only a little run-time code of these is shipped, and none of their dependencies. */
 const SHIPPED_ALONE = /^@expo\/cli$/;
 
