@@ -3,6 +3,7 @@ import { findBundledPattern } from './catalog';
 import { locateChoice, snapshotOf } from './chosen-pattern';
 
 const [ROCK, BLUES] = [findBundledPattern('Rock', 'Rock 1'), findBundledPattern('Blues', 'Blues 4 - 6/8')];
+const EDITED = { ...ROCK, kickAccents: '9090909090909090' };
 
 const card = (folders) =>
   buildCatalog(
@@ -52,6 +53,9 @@ test.each(
       },
       'ambiguous',
     ],
+    ['was edited', { Mine: [['Song +', EDITED]] }, 'found', [0, 0]],
+    ['gave its name to a beat in another time', { Mine: [['Song +', BLUES]] }, 'ambiguous'],
+    ['left its folder to a namesake', { Mine: [['Song +', EDITED]], Gigs: [['Song +', ROCK]] }, 'ambiguous'],
     ['left a near namesake', { Mine: [['Song -', ROCK]] }, 'missing'],
     ['left another beat of its name', { Other: [['Song +', BLUES]] }, 'missing'],
   ].map(([what, folders, status, address = null]) => [what, status, folders, address]),

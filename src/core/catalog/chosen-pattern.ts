@@ -54,10 +54,24 @@ const playsBeat = (pattern: Pattern, beat: ChosenPattern['beat']) =>
   sameAccents(pattern.kickAccents, beat.kickAccents) &&
   sameAccents(pattern.snareAccents, beat.snareAccents);
 
+/** Owners edit their songs, so other accents alone do not make another song of one. */
+function isReplacement(
+  pattern: Pattern,
+  beat: ChosenPattern['beat'],
+  namesakes: readonly Pattern[],
+): boolean {
+  if (beat === null || beat.kickAccents === '' || pattern.role === 'unread' || playsBeat(pattern, beat))
+    return false;
+  return pattern.timeSig !== beat.timeSig || namesakes.some((namesake) => playsBeat(namesake, beat));
+}
+
 export function locateChoice({ folder, name, beat }: ChosenPattern, catalog: Catalog): ChoiceOnPedal {
   const namesakes = patternsByName(catalog).get(spelling(name)) ?? [];
   const inFolder = namesakes.filter((pattern) => spelling(pattern.folder) === spelling(folder));
-  if (inFolder.length === 1) return { status: 'found', pattern: inFolder[0] };
+  if (inFolder.length === 1) {
+    const [pattern] = inFolder;
+    return isReplacement(pattern, beat, namesakes) ? { status: 'ambiguous' } : { status: 'found', pattern };
+  }
   const alike = (inFolder.length > 0 ? inFolder : namesakes).filter((pattern) => playsBeat(pattern, beat));
   if (alike.length === 1) return { status: inFolder.length > 0 ? 'found' : 'moved', pattern: alike[0] };
   return { status: alike.length + inFolder.length > 0 ? 'ambiguous' : 'missing' };
