@@ -3,17 +3,23 @@ import { access, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 
 import { analyzeSong } from '@/core/analysis/analyze-song';
-import type { AnalysisProblem } from '@/core/analysis/types';
+import type { AnalysisProblem, HeardSong } from '@/core/analysis/types';
 import { audioDecoder } from '@/core/audio/audio-decoder';
 import { MAX_FILE_GB, MIN_SECONDS } from '@/core/audio/limits';
 import type { Catalog } from '@/core/catalog/types';
-import type { Rhythm } from '@/core/music/rhythm';
-import { rankPatterns } from '@/core/ranking/rank-patterns';
+import { cardVersions } from '@/core/ranking/card-versions';
+import { adviceStrength, rankPatterns, ratePattern, suggestPattern } from '@/core/ranking/rank-patterns';
+import type { AdviceStrength, RankItem } from '@/core/ranking/types';
+import { titleFromFileName } from '@/data/songs/title';
 
-export interface Report {
-  readonly durationSec: number;
-  readonly rhythm: Rhythm;
-  readonly ranking: ReturnType<typeof rankPatterns>;
+export interface Report extends HeardSong {
+  readonly title: string;
+  readonly ranking: readonly RankItem[];
+  readonly strength: AdviceStrength;
+  /** The card's own songs of this title. */
+  readonly cardVersions: readonly RankItem[];
+  /** What the app would show until the player chooses. */
+  readonly suggestion: RankItem;
   /** Everything after decoding. */
   readonly analysisMs: number;
 }
@@ -40,21 +46,29 @@ async function problemWithPath(path: string): Promise<string | null> {
   }
 }
 
-export async function analyzeFile(path: string, catalog: Catalog): Promise<Report | { error: string }> {
+/** Gives the reason in words for a file that cannot be analyzed. */
+export async function analyzeFile(path: string, catalog: Catalog): Promise<Report | string> {
   const error = await problemWithPath(path);
-  if (error) return { error };
+  if (error) return error;
 
   let decodedAt = 0;
   const onStage = (stage: string) => {
     if (stage === 'tempo') decodedAt ||= performance.now();
   };
   const outcome = await analyzeSong(audioDecoder, { uri: path, name: basename(path) }, { onStage });
-  if (!outcome.ok) return { error: PROBLEMS[outcome.problem] };
-  const ranking = rankPatterns(outcome.rhythm, catalog);
+  if (!outcome.ok) return PROBLEMS[outcome.problem];
+  const { rhythm } = outcome;
+  const title = titleFromFileName(basename(path));
+  const ranking = rankPatterns(rhythm, catalog);
   return {
-    durationSec: outcome.audio.durationSec,
-    rhythm: outcome.rhythm,
+    ...outcome,
+    title,
     ranking,
+    strength: adviceStrength(rhythm, ranking[0]),
+    cardVersions: cardVersions(title, catalog).map((pattern) => ratePattern(rhythm, pattern)),
+    get suggestion() {
+      return suggestPattern(rhythm, title, catalog);
+    },
     analysisMs: performance.now() - decodedAt,
   };
 }

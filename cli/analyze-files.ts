@@ -1,52 +1,47 @@
+import { join } from 'node:path';
+
 import type { Catalog } from '@/core/catalog/types';
 
 import { analyzeFile } from './analyze-file';
-import { formatJson, formatSummary } from './format-report';
-import { printable } from './printable';
+import type { Input } from './list-files';
+import { warn, type Output } from './outputs';
+import { createProgress } from './progress';
+import { writePreview } from './write-preview';
 
 interface BatchOptions {
   readonly catalog: Catalog;
   readonly locate: (file: string) => string;
-  readonly asJson: boolean;
+  readonly output: Output;
+  readonly previewFolder?: string;
 }
 
-const CLEAR_LINE = '\r\x1b[K';
-const LOG_EVERY_MS = 5000;
-
-/** A terminal gets one line that keeps changing; a log gets a line now and then. */
-function createProgress(total: number) {
-  const { stderr } = process;
-  let loggedAt = performance.now();
-  return {
-    show(index: number) {
-      const text = `Analyzing ${index + 1} of ${total}`;
-      if (stderr.isTTY) stderr.write(text);
-      else if (performance.now() - loggedAt >= LOG_EVERY_MS) {
-        stderr.write(`${text}\n`);
-        loggedAt = performance.now();
-      }
-    },
-    clear: () => stderr.isTTY && stderr.write(CLEAR_LINE),
+/** Prints each file's result as it comes, and tells whether all went well. */
+export async function analyzeFiles(
+  inputs: Input[],
+  { catalog, locate, output, previewFolder }: BatchOptions,
+) {
+  const progress = createProgress(inputs.length);
+  let allDone = true;
+  const failed = (tell: typeof warn, file: string, error: string) => {
+    allDone = false;
+    tell(file, error);
+    return null;
   };
-}
 
-/** Prints each file's result as it comes, and tells whether all were analyzed. */
-export async function analyzeFiles(files: string[], { catalog, locate, asJson }: BatchOptions) {
-  const progress = createProgress(files.length);
-  let allAnalyzed = true;
-  for (const [index, file] of files.entries()) {
+  for (const [index, { file, error }] of inputs.entries()) {
     progress.show(index);
-    const result = await analyzeFile(locate(file), catalog).catch((error: Error) => ({
-      error: error.message,
-    }));
+    const report = error ?? (await analyzeFile(locate(file), catalog).catch(({ message }: Error) => message));
     progress.clear();
-    if ('error' in result) {
-      allAnalyzed = false;
-      if (asJson) console.log(printable(JSON.stringify({ file, error: result.error })));
-      else console.error(printable(`${file}: ${result.error}`));
-    } else {
-      console.log(asJson ? formatJson(file, result) : formatSummary(file, result));
+    if (typeof report === 'string') failed(output.failure, file, report);
+    else if (previewFolder === undefined) output.song(file, report);
+    else {
+      const preview = await writePreview(locate(previewFolder), report).then(
+        (name) => join(previewFolder, name),
+        ({ message }: Error) => failed(warn, file, `No preview: ${message}`),
+      );
+      output.song(file, report, preview);
     }
   }
-  return allAnalyzed;
+  output.end?.();
+  return allDone;
 }

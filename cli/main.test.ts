@@ -4,6 +4,7 @@ import { basename, dirname, join } from 'node:path';
 import { bundledCatalog } from '@/core/catalog/catalog';
 
 import { ffmpegFile, rawFile, ROOT, songFile } from '../test/support/audio-files';
+import { ruinedFile } from '../test/support/broken-files';
 import { cardOfSize, writeCard } from '../test/support/card';
 import { jsonLines, run, runCli } from '../test/support/command-line';
 import { tempFolder } from '../test/support/phone/device';
@@ -21,7 +22,7 @@ test('--json gives the rhythm and the whole ranking, in the stated shape', () =>
   expect([status, stderr]).toEqual([0, '']);
   const [line] = jsonLines(stdout);
   expect(Object.keys(line).join()).toBe(
-    'file,durationSec,bpm,bpmConfidence,meter,timeSig,groove,feel,swingRatio,analysisMs,ranking',
+    'file,durationSec,bpm,bpmConfidence,meter,timeSig,groove,feel,swingRatio,analysisMs,ranking,strength,cardVersions,barStarts,sections',
   );
   expect(line).toMatchObject({
     ...{ file: song(), durationSec: expect.closeTo(30, 0), bpm: expect.closeTo(120, 0) },
@@ -30,7 +31,7 @@ test('--json gives the rhythm and the whole ranking, in the stated shape', () =>
   expect(line.analysisMs).toBeGreaterThan(0);
   expect(line.ranking).toHaveLength(bundledCatalog.patterns.length);
   const [top] = line.ranking;
-  expect(Object.keys(top).join()).toBe('patternId,name,folder,score,reasons,msb,lsb,pc,pedalBpm');
+  expect(Object.keys(top).join()).toBe('patternId,name,folder,score,reasons,msb,lsb,pc,pedalBpm,speed,parts');
   const { name, folder, msb, lsb, pc } = bundledCatalog.patterns.find(({ id }) => id === top.patternId);
   expect(top).toMatchObject({ name, folder, msb, lsb, pc, pedalBpm: 120 });
   expect(stdout).not.toContain('reasons.');
@@ -40,6 +41,7 @@ test('the summary gives the rhythm and ten patterns with their addresses', () =>
   const { status, stdout } = runCli([song()]);
   expect(status).toBe(0);
   expect(stdout).toMatch(/Song\.mp3 \(0:30\)\n {2}Tempo +1(19\.9|20\.[01]) BPM/);
+  expect(stdout).toMatch(/Advice +(Close match|Usable match|Only the nearest)\./);
   expect(stdout.match(/\d+ · \d+ · \d+$/gm)).toHaveLength(10);
 });
 
@@ -55,7 +57,9 @@ test('each bad file gets its own message, and the batch goes on in order', () =>
     [copyAs('bought.m4p'), /copy-protected/],
     [huge, /too large.*4 GB/],
     ['missing.mp3', /No such file/],
-    [tempFolder(), /Not a file/],
+    [tempFolder(), /No songs in this folder/],
+    ['/dev/null', /Not a file/],
+    [ruinedFile(), /damaged/],
   ];
   const { status, stdout } = runCli(['--json', ...cases.map(([file]) => file), song()]);
   expect(status).toBe(1);
@@ -84,6 +88,8 @@ test("--card ranks that card's songs at its addresses", () => {
 test.each([
   ['no file', () => [], /Usage/],
   ['an unknown option', () => ['--fast', song()], /Unknown option '--fast'/],
+  ['two formats', () => ['--json', '--csv', song()], /not both/],
+  ['a preview folder that is a file', () => ['--preview', song(), song()], /already exists/],
   ['a folder that is no card', () => ['--card', tempFolder(), song()], /not a BeatBuddy card/],
   ['a card that is not there', () => ['--card', 'missing', song()], /could not be read/],
 ])('%s is a wrong command', (_case, args, message) => {

@@ -1,12 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useSegments } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { closeQueue, queueOpenStore, queueStore } from '@/features/analyze/file-queue';
+import { closeQueue, loadUnfinishedQueue, queueOpenStore, queueStore } from '@/features/analyze/file-queue';
+import { whenSongSaved } from '@/features/analyze/file-to-song';
 import { isPending } from '@/features/analyze/queue-entry';
 import { QueuePanel } from '@/features/analyze/queue-panel';
+import { keepExcerpts } from '@/features/listen/excerpt-cache';
 import { AddToSetSheet } from '@/features/sets/add-to-set-sheet';
 import { useStore } from '@/hooks/use-store';
+
+whenSongSaved((songId, heard) => keepExcerpts(songId, heard.audio, heard));
 
 /** A phone that locks itself would halt the queue. */
 function StayAwake() {
@@ -28,6 +32,7 @@ export function AnalysisQueue() {
   const isOpen = useStore(queueOpenStore);
   const isWorking = useStore(queueStore).some(isPending);
   const overTabs = useSegments()[0] === '(tabs)';
+  useEffect(() => void loadUnfinishedQueue(), []);
   return (
     <>
       {isWorking && <StayAwake />}

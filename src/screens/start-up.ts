@@ -1,7 +1,7 @@
 import { startBackups } from '@/data/backup/backup-scheduler';
 import { COLLECTIONS } from '@/data/backup/collections';
 import { readAiKey } from '@/features/ai/ai-key';
-import { loadUnfinishedQueue } from '@/features/analyze/file-queue';
+import { startExcerptCache } from '@/features/listen/excerpt-cache';
 import { discardLeftoverCopies } from '@/lib/cached-copies';
 
 /** Also the way to try again when the storage was `unreadable`. */
@@ -10,7 +10,8 @@ export const loadStores = () =>
 
 async function start(): Promise<void> {
   discardLeftoverCopies();
-  await Promise.all([loadStores(), loadUnfinishedQueue()]);
+  await loadStores();
+  startExcerptCache();
   startBackups();
 }
 
