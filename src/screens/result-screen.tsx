@@ -1,114 +1,103 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
-import { PatternRow } from '@/components/pattern/pattern-row';
-import { Copy, Heading } from '@/components/ui/copy';
-import { Floating } from '@/components/ui/floating';
-import { RowDivider } from '@/components/ui/group';
+import { RowContext, type RowContextValue } from '@/components/pattern/row-context';
 import { Page } from '@/components/ui/page';
-import { PageList } from '@/components/ui/page-list';
 import { PillButton } from '@/components/ui/pill-button';
 import { TopBar } from '@/components/ui/top-bar';
-import { floatShadow, size, space } from '@/constants/theme';
-import { MAX_SECONDS } from '@/core/audio/limits';
-import type { RankItem } from '@/core/ranking/types';
+import { space } from '@/constants/theme';
 import type { Song } from '@/data/songs/song';
+import { useSetup } from '@/data/songs/use-setup';
 import { AiSection } from '@/features/ai/ai-section';
+import { pickFileFor } from '@/features/analyze/pick-and-analyze';
+import { ClickButton } from '@/features/listen/click-button';
+import { FloatingPlayer } from '@/features/listen/floating-player';
+import { PlayButton } from '@/features/listen/play-button';
+import { Playhead } from '@/features/listen/playhead';
+import { usePlayerRoom, usePlayingPatternId } from '@/features/listen/use-listening';
 import { CardLost } from '@/features/pedal/card-lost';
 import { FolderQuestion } from '@/features/pedal/folder-question';
+import { CardVersionRows } from '@/features/result/card-version-rows';
+import { ChoiceCard } from '@/features/result/choice-card';
+import { ChoiceSheet } from '@/features/result/choice-sheet';
+import { CorrectionsSheet } from '@/features/result/corrections-sheet';
 import { DeleteSongButton } from '@/features/result/delete-song-button';
+import { RankingList } from '@/features/result/ranking-list';
 import { RhythmPanel } from '@/features/result/rhythm-panel';
-import { StyleChips } from '@/features/result/style-chips';
+import { SongSource } from '@/features/result/song-source';
 import { TitleField } from '@/features/result/title-field';
 import { useRanking } from '@/features/result/use-ranking';
-import { minutesAndSeconds } from '@/lib/format';
-
-const SHOWN_FIRST = 10;
+import { AddToSetSheet } from '@/features/sets/add-to-set-sheet';
+import { describeHolders } from '@/features/sets/describe-set';
 
 export function ResultScreen({ song }: { song: Song }) {
   const { t } = useTranslation();
+  const { id } = song;
   const { ranking } = useRanking(song);
-  const [folderId, setFolderId] = useState<string | null>(null);
-  const [expanded, setExpanded] = useState(false);
-  const list = useRef<FlashListRef<RankItem>>(null);
-  const inStyle =
-    folderId === null ? ranking : ranking.filter(({ pattern }) => pattern.folderId === folderId);
-  const hasMore = inStyle.length > SHOWN_FIRST;
+  const setup = useSetup(song);
+  const playingId = usePlayingPatternId(id);
+  const playerRoom = usePlayerRoom();
+  const [sheet, setSheet] = useState<'corrections' | 'choice' | 'sets' | null>(null);
+  const closeSheet = () => setSheet(null);
+  const pickFile = () => void pickFileFor(id);
 
-  const collapse = () => {
-    list.current?.scrollToTop({ animated: false });
-    setExpanded(false);
-  };
+  const patternId = song.chosenPattern && setup.match?.pattern.id;
+  const pedalBpm = song.chosenPattern?.pedalBpm;
+  const shared = useMemo<RowContextValue>(
+    () => ({
+      choice: patternId && pedalBpm ? { patternId, pedalBpm } : null,
+      playingId,
+      renderPlay: (pattern, ownBpm) => <PlayButton songId={id} pattern={pattern} pedalBpm={ownBpm} />,
+      editChoice: () => setSheet('choice'),
+    }),
+    [id, patternId, pedalBpm, playingId],
+  );
 
   return (
     <Page glow>
       <TopBar>
         <TitleField song={song} />
-        <DeleteSongButton song={song} />
+        <PillButton
+          icon="add"
+          label={t('result.set')}
+          aria-label={t('result.addToSet')}
+          onPress={() => setSheet('sets')}
+        />
       </TopBar>
-      <PageList
-        ref={list}
-        testID="ranking"
-        room={expanded ? size.touch : 0}
-        data={expanded ? inStyle : inStyle.slice(0, SHOWN_FIRST)}
-        keyExtractor={({ pattern }) => pattern.id}
-        renderItem={({ item, index }) => <PatternRow songId={song.id} rank={index + 1} item={item} />}
-        ItemSeparatorComponent={RowDivider}
-        ListHeaderComponent={
-          <YStack gap={space.sm}>
-            {song.analysis && <RhythmPanel song={song} detected={song.analysis.rhythm} />}
-            <CardLost />
-            <FolderQuestion />
-            <YStack paddingTop={space.sm}>
-              <Heading>{t('ranking.title')}</Heading>
-              <StyleChips ranking={ranking} folderId={folderId} onChange={setFolderId} />
+      <RowContext value={shared}>
+        <RankingList
+          song={song}
+          room={playerRoom}
+          question={<FolderQuestion />}
+          above={
+            <>
+              <RhythmPanel song={song} onCorrect={() => setSheet('corrections')} />
+              <CardLost />
+              <ChoiceCard song={song} setup={setup} onPress={shared.editChoice} />
+              <CardVersionRows song={song} />
+            </>
+          }
+          below={
+            <YStack gap={space.md}>
+              <AiSection song={song} ranking={ranking} />
+              <SongSource song={song} onPickFile={pickFile} />
+              <DeleteSongButton song={song} describeSets={() => describeHolders(id, 'willLeave', t)} />
             </YStack>
-          </YStack>
-        }
-        ListFooterComponent={
-          <YStack gap={space.md} paddingTop={space.sm}>
-            {hasMore && !expanded && (
-              <PillButton
-                icon="chevron-down"
-                label={t('ranking.showAll', { total: inStyle.length })}
-                onPress={() => setExpanded(true)}
-              />
-            )}
-            <AiSection song={song} ranking={ranking} />
-            <Source song={song} />
-          </YStack>
-        }
-      />
-      {hasMore && expanded && (
-        <Floating>
-          <PillButton
-            look="primary"
-            icon="chevron-up"
-            label={t('ranking.showTop', { total: SHOWN_FIRST })}
-            onPress={collapse}
-            style={{ boxShadow: floatShadow }}
-          />
-        </Floating>
+          }
+        />
+      </RowContext>
+      {sheet === 'corrections' && (
+        <CorrectionsSheet
+          song={song}
+          click={<ClickButton songId={id} />}
+          renderPlayhead={(beats) => <Playhead songId={id} beats={beats} />}
+          onClose={closeSheet}
+        />
       )}
+      {sheet === 'choice' && <ChoiceSheet song={song} onClose={closeSheet} />}
+      {sheet === 'sets' && <AddToSetSheet songIds={[id]} onClose={closeSheet} />}
+      <FloatingPlayer songId={id} onPickFile={pickFile} />
     </Page>
-  );
-}
-
-function Source({ song }: { song: Song }) {
-  const { t } = useTranslation();
-  if (song.source.kind !== 'file') return null;
-  const { fileName, durationSec } = song.source;
-  return (
-    <YStack>
-      <Copy kind="note" tone="quiet" textAlign="center" numberOfLines={2}>
-        {fileName} · {minutesAndSeconds(durationSec)}
-      </Copy>
-      <Copy kind="note" tone="quiet" textAlign="center">
-        {t('result.analyzedOn', { date: new Date(song.createdAt) })}
-        {durationSec > MAX_SECONDS && ` · ${t('result.firstMinutes', { minutes: MAX_SECONDS / 60 })}`}
-      </Copy>
-    </YStack>
   );
 }

@@ -1,6 +1,8 @@
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { CapsuleSwitcher } from '@/components/ui/capsule-switcher';
 import { Heading } from '@/components/ui/copy';
@@ -16,6 +18,7 @@ import { changeSettings, settingsStore } from '@/data/settings/settings-store';
 import { useLanguage } from '@/data/settings/use-language';
 import type { Song } from '@/data/songs/song';
 import { songStore } from '@/data/songs/song-store';
+import { pickingStore } from '@/features/analyze/pick-and-analyze';
 import { BackupPaused } from '@/features/backup/backup-paused';
 import { filterByTitle, sortSongs } from '@/features/songs/song-list';
 import { SongRow } from '@/features/songs/song-row';
@@ -48,11 +51,21 @@ export function SongsScreen() {
   );
 }
 
-function SongsHeading() {
+function SongsHeading({ onTapIn }: { onTapIn?: () => void }) {
   const { t } = useTranslation();
   return (
     <>
-      <Heading level={1}>{t('songs.title')}</Heading>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap={space.sm}>
+        <Heading level={1}>{t('songs.title')}</Heading>
+        <PillButton
+          icon="add"
+          label={t('songs.tapIn')}
+          onPress={() => {
+            onTapIn?.();
+            router.navigate('/song/new');
+          }}
+        />
+      </XStack>
       <StorageNotices onRetry={() => void loadStores()} />
       <BackupPaused />
     </>
@@ -65,9 +78,18 @@ function SearchableSongs({ songs }: { songs: readonly Song[] }) {
   const [query, setQuery] = useState('');
   // Not deferred: FlashList changes its layouts while it renders, and throws if that render is interrupted.
   const matches = filterByTitle(songs, query);
+  const list = useRef<FlashListRef<Song>>(null);
+
+  // Neither a search nor the list's place may hide the song that is about to be added.
+  const showNewest = useCallback(() => {
+    setQuery('');
+    list.current?.scrollToTop({ animated: false });
+  }, []);
+  useEffect(() => pickingStore.subscribe(showNewest), [showNewest]);
 
   return (
     <PageList
+      ref={list}
       room={DOCK_ROOM}
       data={matches}
       // Each keystroke of a search draws every row again.
@@ -76,7 +98,7 @@ function SearchableSongs({ songs }: { songs: readonly Song[] }) {
       renderItem={({ item }) => <SongRow song={item} />}
       ListHeaderComponent={
         <YStack gap={12} paddingBottom={space.sm}>
-          <SongsHeading />
+          <SongsHeading onTapIn={showNewest} />
           <SearchField label={t('songs.search')} value={query} onChange={setQuery} />
           <CapsuleSwitcher
             label={t('songs.sort')}

@@ -1,131 +1,128 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { colors, corner, space } from '@/constants/theme';
-import type { BarHit, BarPicture } from '@/core/music/bar';
 
+import type { DrawnHit, DrumPicture } from './drum-picture';
 import { Copy } from '../ui/copy';
 
-const DRUMS = ['snare', 'kick'] as const;
 const COUNT_HEIGHT = 16;
-// Fainter hits are bleed from other instruments, and would only clutter the picture.
-const isDrawn = ({ strength }: BarHit) => strength >= 0.2;
+const ROOMY_BEATS = 5;
+/** The diameter of the loudest hit: the song's dot, and the pattern's ring around it. */
+const ROOMY = { dot: 14, ring: 24 };
+const CROWDED = { dot: 10, ring: 17 };
 
 interface BarDrawingProps {
   label: string;
-  song: BarPicture;
-  /** Drawn as rings over the song's dots. */
-  pattern?: BarPicture;
+  picture: DrumPicture;
+  /** Said in place of the hits when there are none. */
+  blankLabel?: string;
+  /** Lies over the lanes, which span this many beats. */
+  renderPlayhead?: (beats: number) => ReactNode;
 }
 
-/** A bar as on a drum chart: snare above kick, a dot for each hit, larger when louder. */
-export function BarDrawing({ label, song, pattern }: BarDrawingProps) {
+/** Bars as on a drum chart: a dot for each of the song's hits and a ring for the pattern's, larger when firmer. */
+export function BarDrawing({ label, picture, blankLabel, renderPlayhead }: BarDrawingProps) {
   const { t } = useTranslation();
-  const laneHeight = pattern ? 40 : 22;
-  const { beats } = pattern ?? song;
-  const blank = !pattern && ![...song.kick, ...song.snare].some(isDrawn);
+  const { bars, beatsPerBar, lanes } = picture;
+  const span = bars * beatsPerBar;
+  const overlaid = lanes.some(({ pattern }) => pattern.length > 0);
+  const blank = !overlaid && lanes.every(({ song }) => song.length === 0);
+  const blankText = blankLabel ?? t('bar.blank');
+  const height = overlaid ? 34 : 22;
+  const largest = span <= ROOMY_BEATS ? ROOMY : CROWDED;
+  const counts = Array.from({ length: bars }, (_, bar) =>
+    Array.from({ length: Math.ceil(beatsPerBar) }, (_beat, count) => ({
+      count,
+      beat: bar * beatsPerBar + count,
+    })),
+  ).flat();
 
   return (
-    <XStack
-      accessible
-      role="img"
-      aria-label={blank ? t('bar.blank') : label}
-      gap={space.md}
-      paddingRight={space.xs}>
+    <XStack accessible role="img" aria-label={blank ? blankText : label} gap={space.md}>
       <YStack paddingTop={COUNT_HEIGHT}>
-        {DRUMS.map((drum) => (
-          <YStack key={drum} height={laneHeight} justifyContent="center">
-            <Copy kind="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
-              {t(`bar.${drum}`)}
-            </Copy>
-          </YStack>
+        {lanes.map(({ name }) => (
+          <Copy
+            key={name}
+            testID="lane"
+            kind="caption"
+            tone="quiet"
+            lineHeight={height}
+            maxFontSizeMultiplier={1}>
+            {t(`bar.lanes.${name}`)}
+          </Copy>
         ))}
       </YStack>
       <YStack flex={1} paddingTop={COUNT_HEIGHT}>
-        {beats.map((position, beat) => (
-          <YStack
-            key={position}
-            position="absolute"
-            top={0}
-            bottom={0}
-            left={`${position * 100}%`}
-            width={24}
-            marginLeft={-12}
-            alignItems="center">
-            <Copy kind="caption" tone="quiet" maxFontSizeMultiplier={1}>
-              {beat + 1}
+        {counts.map(({ count, beat }) => (
+          <View key={beat} style={[styles.count, { left: `${(100 * beat) / span}%` }]}>
+            <Copy kind="caption" tone={count === 0 ? 'text' : 'quiet'} maxFontSizeMultiplier={1}>
+              {count + 1}
             </Copy>
-            <YStack flex={1} width={1} backgroundColor={colors.hairline} />
-          </YStack>
+            <View style={[styles.beatLine, count === 0 && styles.barLine]} />
+          </View>
         ))}
-        {DRUMS.map((drum) => (
-          <YStack key={drum} height={laneHeight} justifyContent="center">
+        {lanes.map(({ line, song, pattern }) => (
+          <YStack key={line} testID={`lane-${line}`} height={height} justifyContent="center">
             <YStack height={1} backgroundColor={colors.hairline} />
-            <Hits hits={song[drum]} largest={16} />
-            {pattern && <Hits rings hits={pattern[drum]} largest={28} />}
+            <Hits hits={song} span={span} largest={largest.dot * (line === 'time' ? 0.6 : 1)} />
+            <Hits rings hits={pattern} span={span} largest={largest.ring * (line === 'time' ? 0.7 : 1)} />
           </YStack>
         ))}
         {blank && (
-          <YStack
-            position="absolute"
-            top={COUNT_HEIGHT}
-            bottom={0}
-            left={0}
-            right={0}
-            alignItems="center"
-            justifyContent="center">
-            <Copy
-              kind="note"
-              tone="quiet"
-              textAlign="center"
-              paddingHorizontal={space.sm}
-              backgroundColor={colors.panel}>
-              {t('bar.blank')}
+          <View style={styles.blank}>
+            <Copy kind="note" tone="quiet" paddingHorizontal={space.sm} backgroundColor={colors.panel}>
+              {blankText}
             </Copy>
-          </YStack>
+          </View>
         )}
+        {renderPlayhead?.(span)}
       </YStack>
     </XStack>
   );
 }
 
-function Hits({
-  hits,
-  largest,
-  rings = false,
-}: {
-  hits: readonly BarHit[];
+interface HitsProps {
+  hits: readonly DrawnHit[];
+  span: number;
   largest: number;
   rings?: boolean;
-}) {
-  return hits.filter(isDrawn).map(({ position, strength }) => {
-    const diameter = 2 * Math.round((largest * (0.2 + 0.8 * strength)) / 2);
+}
+
+function Hits({ hits, span, largest, rings = false }: HitsProps) {
+  return hits.map(({ beat, strength }, index) => {
+    const diameter = 2 * Math.round((largest * (0.45 + 0.55 * strength)) / 2);
+    const place = {
+      left: `${(100 * beat) / span}%`,
+      margin: -diameter / 2,
+      opacity: 0.4 + 0.6 * strength,
+    } as const;
     return (
-      <YStack key={position} position="absolute" top="50%" left={`${position * 100}%`} margin={-diameter / 2}>
-        <HitMark ring={rings} diameter={diameter} opacity={0.35 + 0.65 * strength} />
-      </YStack>
+      <View key={index} testID={rings ? 'pattern-hit' : 'song-hit'} style={[styles.hit, place]}>
+        <HitMark ring={rings} diameter={diameter} />
+      </View>
     );
   });
 }
 
-export function HitMark({
-  ring = false,
-  diameter,
-  opacity,
-}: {
-  ring?: boolean;
-  diameter: number;
-  opacity?: number;
-}) {
-  return (
-    <YStack
-      width={diameter}
-      height={diameter}
-      opacity={opacity}
-      borderRadius={corner.pill}
-      borderWidth={ring ? 2 : 0}
-      borderColor={colors.text}
-      backgroundColor={ring ? 'transparent' : colors.accent}
-    />
-  );
+export function HitMark({ ring, diameter }: { ring: boolean; diameter: number }) {
+  return <View style={[ring ? styles.ring : styles.dot, { width: diameter, height: diameter }]} />;
 }
+
+const styles = StyleSheet.create({
+  count: { position: 'absolute', top: 0, bottom: 0, width: 24, marginLeft: -12, alignItems: 'center' },
+  beatLine: { flex: 1, width: 1, backgroundColor: colors.hairline },
+  barLine: { backgroundColor: colors.quiet },
+  hit: { position: 'absolute', top: '50%' },
+  dot: { borderRadius: corner.pill, backgroundColor: colors.accent },
+  ring: { borderRadius: corner.pill, borderWidth: 1.5, borderColor: colors.text },
+  blank: {
+    position: 'absolute',
+    inset: 0,
+    top: COUNT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -10,11 +10,14 @@ import { Touchable } from './touchable';
 
 interface SearchFieldProps {
   label: string;
+  /** Shorter than the label, where there is little room. */
+  placeholder?: string;
   value: string;
+  onFocus?: () => void;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, placeholder = label, value, onChange, onFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   return (
@@ -31,12 +34,15 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       <BareInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         enterKeyHint="search"
         autoCapitalize="none"
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setFocused(false)}
         style={{ flex: 1, outlineStyle: 'solid', outlineWidth: 0 }}
       />

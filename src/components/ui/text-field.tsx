@@ -20,6 +20,15 @@ export function BareInput({ style, ...props }: TextInputProps) {
   );
 }
 
+/** For the eye alone: the control under it carries the same name. */
+export function FieldLabel({ children }: { children: string }) {
+  return (
+    <Copy aria-hidden kind="label" tone="quiet">
+      {children}
+    </Copy>
+  );
+}
+
 export function FieldError({ message }: { message: string | null }) {
   useAnnouncement(message);
   return (
@@ -38,12 +47,10 @@ export function TextField({
 }: TextInputProps & { label: string; error: string | null }) {
   return (
     <YStack gap={space.xs}>
-      <Copy aria-hidden kind="label" tone="quiet">
-        {label}
-      </Copy>
+      <FieldLabel>{label}</FieldLabel>
       <BareInput
         aria-label={label}
-        style={[styles.framed, !!error && { borderColor: colors.danger }]}
+        style={[styles.framed, props.multiline && styles.lines, !!error && { borderColor: colors.danger }]}
         {...props}
       />
       <FieldError message={error} />
@@ -53,6 +60,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   bare: { minHeight: size.touch, minWidth: 0, color: colors.text, fontFamily: fonts.medium, fontSize: 16 },
+  lines: { minHeight: 72, paddingVertical: space.sm, textAlignVertical: 'top' },
   framed: {
     minHeight: size.field,
     paddingHorizontal: 12,

@@ -14,20 +14,6 @@ export interface Bar {
   readonly snareAccents: string;
 }
 
-export interface BarHit {
-  /** From 0, the downbeat, to just under 1. */
-  readonly position: number;
-  /** From just over 0 to 1. */
-  readonly strength: number;
-}
-
-export interface BarPicture {
-  /** Where each beat starts, as a share of the bar. */
-  readonly beats: readonly number[];
-  readonly kick: readonly BarHit[];
-  readonly snare: readonly BarHit[];
-}
-
 export function songBar({ timeSig, swingUnit, features }: Rhythm): Bar {
   return { timeSig, swingUnit, kickAccents: features.kickAccents, snareAccents: features.snareAccents };
 }
@@ -46,18 +32,4 @@ export function digitPositions(timeSig: string, swingUnit: SwingUnit | null): nu
 export function toAccents(levels: readonly number[]): string {
   const loudest = Math.max(...levels) || 1;
   return levels.map((level) => Math.round((level / loudest) * LOUDEST_DIGIT)).join('');
-}
-
-export function barPicture({ timeSig, swingUnit, kickAccents, snareAccents }: Bar): BarPicture {
-  const { beats } = readTimeSig(timeSig);
-  const positions = digitPositions(timeSig, swingUnit);
-  const hits = (accents: string) =>
-    positions
-      .map((position, digit) => ({ position, strength: Number(accents.charAt(digit)) / LOUDEST_DIGIT }))
-      .filter(({ strength }) => strength > 0);
-  return {
-    beats: Array.from({ length: Math.ceil(beats) }, (_, beat) => beat / beats),
-    kick: hits(kickAccents),
-    snare: hits(snareAccents),
-  };
 }

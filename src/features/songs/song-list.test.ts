@@ -8,6 +8,7 @@ const titles = (list) => list.map(({ title }) => title);
 test.each([
   ['ETE', ['L’été indien']],
   ["l'été", ['L’été indien']],
+  ['lete', ['L’été indien']],
   ['indien ete', ['L’été indien']],
   ['strasse', ['Die Straße']],
   ['COEUR', ['Cœur (live)']],

@@ -1,39 +1,13 @@
 import type { Sort } from '@/data/settings/settings';
 import type { Song } from '@/data/songs/song';
+import { memoize } from '@/lib/memoize';
+import { foldText } from '@/lib/search-words';
 
-// Letters that have no accent to strip, and the apostrophes that phone keyboards type.
-const PLAIN_SPELLINGS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-  '’': "'",
-  '‘': "'",
-};
-const RESPELLED = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g');
+const foldedTitle = memoize((song: Song) => foldText(song.title), new WeakMap());
 
-const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(RESPELLED, (letter) => PLAIN_SPELLINGS[letter]);
-
-const foldedTitles = new WeakMap<Song, string>();
-
-function foldedTitle(song: Song): string {
-  const title = foldedTitles.get(song) ?? fold(song.title);
-  foldedTitles.set(song, title);
-  return title;
-}
-
-/** The songs whose title holds every word of the query, whatever the case and accents. */
+/** The songs whose title holds every word of the query, whatever the case, accents and apostrophes. */
 export function filterByTitle(songs: readonly Song[], query: string): readonly Song[] {
-  const words = fold(query).match(/\S+/g);
+  const words = foldText(query).match(/\S+/g);
   return words ? songs.filter((song) => words.every((word) => foldedTitle(song).includes(word))) : songs;
 }
 

@@ -1,23 +1,41 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
+import { XStack } from 'tamagui';
 
+import { SetupSummary } from '@/components/pattern/setup-summary';
 import { Copy } from '@/components/ui/copy';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
-import { colors, corner, size, space } from '@/constants/theme';
-import { topPattern } from '@/core/ranking/rank-patterns';
-import { catalogStore } from '@/data/pedal/catalog-store';
+import { colors, corner, space } from '@/constants/theme';
 import type { Song } from '@/data/songs/song';
 import { currentRhythm } from '@/data/songs/song-rhythm';
 import { songStore } from '@/data/songs/song-store';
-import { useStore } from '@/hooks/use-store';
+import { useSetup } from '@/data/songs/use-setup';
 import { watchWrite } from '@/lib/failed-write';
 
-export function SongRow({ song }: { song: Song }) {
+export const SongRow = memo(function SongRow({ song }: { song: Song }) {
   const { t } = useTranslation();
-  const catalog = useStore(catalogStore);
-  const rhythm = currentRhythm(song);
-  const pattern = topPattern(rhythm, catalog);
+  const { bpm, timeSig } = currentRhythm(song);
+
+  const heading = (
+    <XStack alignItems="center" gap={space.sm}>
+      <Copy testID="song-title" kind="strong" flex={1} numberOfLines={1}>
+        {song.title}
+      </Copy>
+      {song.aiResult && (
+        <Copy
+          kind="caption"
+          tone="amber"
+          overflow="hidden"
+          paddingHorizontal={space.sm}
+          paddingVertical={2}
+          borderRadius={corner.tile}
+          backgroundColor={colors.amberWash}>
+          {t('ai.badge')}
+        </Copy>
+      )}
+    </XStack>
+  );
 
   return (
     <SwipeToDelete
@@ -26,42 +44,13 @@ export function SongRow({ song }: { song: Song }) {
       deleteLabel={t('songs.delete', { title: song.title })}
       onPress={() => router.navigate({ pathname: '/song/[id]', params: { id: song.id } })}
       onDelete={() => watchWrite(songStore.discard(song.id))}>
-      <XStack alignItems="center" gap={12} paddingVertical={10}>
-        <YStack
-          minWidth={size.row}
-          minHeight={size.row}
-          alignItems="center"
-          justifyContent="center"
-          paddingHorizontal={space.xs}
-          borderRadius={corner.tile}
-          backgroundColor={colors.accentWash}>
-          <Copy kind="figure" lineHeight={20}>
-            {Math.round(rhythm.bpm)}
-          </Copy>
-          <Copy kind="caption" tone="onWash">
-            {t('rhythm.bpm')}
-          </Copy>
-        </YStack>
-        <YStack flex={1} gap={2}>
-          <Copy testID="song-title" kind="strong" numberOfLines={1}>
-            {song.title}
-          </Copy>
-          <Copy kind="note" tone="quiet" numberOfLines={1}>
-            {rhythm.timeSig} · {pattern.name}
-          </Copy>
-        </YStack>
-        {song.aiResult && (
-          <YStack
-            paddingHorizontal={space.sm}
-            paddingVertical={2}
-            borderRadius={corner.pill}
-            backgroundColor={colors.amberWash}>
-            <Copy kind="caption" tone="amber">
-              {t('ai.badge')}
-            </Copy>
-          </YStack>
-        )}
+      <XStack paddingVertical={10}>
+        <SetupSummary
+          heading={heading}
+          setup={useSetup(song)}
+          detail={`${timeSig} · ${Math.round(bpm)} ${t('rhythm.bpm')}`}
+        />
       </XStack>
     </SwipeToDelete>
   );
-}
+});
