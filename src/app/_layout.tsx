@@ -6,6 +6,7 @@ import { TamaguiProvider } from 'tamagui';
 
 import { colors } from '@/constants/theme';
 import { useStageReturn } from '@/features/sets/stage/use-stage-return';
+import { AnalysisQueue } from '@/screens/analysis-queue';
 import { Toasts } from '@/screens/toasts';
 import { useAppReady } from '@/screens/use-app-ready';
 
@@ -36,6 +37,7 @@ export default function RootLayout() {
       <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
         <ThemeProvider value={navigationTheme}>
           <Screens />
+          <AnalysisQueue />
           <Toasts />
           <StatusBar style="light" />
         </ThemeProvider>

@@ -8,6 +8,8 @@ import { Toast } from '@/components/ui/toast';
 import { removalsStore, undoRemoval } from '@/data/sets/entry-removal';
 import { setStore } from '@/data/sets/set-store';
 import { songStore } from '@/data/songs/song-store';
+import { KnownFileToast } from '@/features/analyze/known-file-toast';
+import { usePlayerRoom } from '@/features/listen/use-listening';
 import { describeHolders } from '@/features/sets/describe-set';
 import { STAGE_BUTTONS_ROOM } from '@/features/sets/stage-buttons';
 import { useStore } from '@/hooks/use-store';
@@ -22,6 +24,7 @@ export function Toasts() {
   const songs = useStore(songStore);
   const sets = useStore(setStore);
   const removals = useStore(removalsStore);
+  const playerRoom = usePlayerRoom();
   const screen: string = useSegments()[0];
   // There they would lie over Next.
   if (screen === 'stage') return null;
@@ -33,7 +36,7 @@ export function Toasts() {
   });
 
   return (
-    <Floating above={ROOM_UNDER[screen] ?? 0}>
+    <Floating above={ROOM_UNDER[screen] ?? playerRoom}>
       {[...songs.discarded.values()].map(({ id, title }) => (
         <Toast
           key={id}
@@ -56,6 +59,7 @@ export function Toasts() {
           {...undoProps(() => undoRemoval(removal))}
         />
       ))}
+      <KnownFileToast />
       <NotSavedToast />
     </Floating>
   );
