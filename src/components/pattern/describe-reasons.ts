@@ -2,19 +2,27 @@ import type { TFunction } from 'i18next';
 
 import type { Pattern } from '@/core/catalog/types';
 import type { Speed } from '@/core/music/pedal-tempo';
-import { isMiss, type Reason } from '@/core/ranking/reasons';
+import { kindOfReason, type Reason } from '@/core/ranking/reasons';
 import type { AdviceStrength, PartCue } from '@/core/ranking/types';
 import { minutesAndSeconds } from '@/lib/format';
 
-/** One line: what matched, then what did not. Given the pattern, a matching meter is named, which is shorter. */
+const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/**
+ * One line: what is the pattern's own, what matched, and what did not. Given the pattern, a matching meter is
+ * named, which is shorter.
+ */
 export function describeReasons(reasons: readonly Reason[], t: TFunction, pattern?: Pattern): string {
   const word = (reason: Reason) =>
     reason === 'sameMeter' && pattern && pattern.role !== 'unread' ? pattern.timeSig : t(`reasons.${reason}`);
-  const phrase = (chosen: readonly Reason[]) => chosen.map(word).join(', ');
-  const matches = phrase(reasons.filter((reason) => !isMiss(reason)));
-  const misses = phrase(reasons.filter(isMiss));
-  const line = matches && misses ? t('advice.but', { matches, misses }) : matches || misses;
-  return line.charAt(0).toUpperCase() + line.slice(1);
+  const [traits, matches, misses] = ['trait', 'match', 'miss'].map((kind) =>
+    reasons
+      .filter((reason) => kindOfReason(reason) === kind)
+      .map(word)
+      .join(', '),
+  );
+  const compared = matches && misses ? t('advice.but', { matches, misses }) : matches || misses;
+  return [traits, compared].filter(Boolean).map(capitalize).join('. ');
 }
 
 export const describeSpeed = (speed: Speed, t: TFunction): string | null =>

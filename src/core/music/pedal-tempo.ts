@@ -8,6 +8,7 @@ export const PEDAL_MAX_BPM = 300;
 export const SPEED_FACTORS = { same: 1, half: 1 / 2, double: 2 } as const;
 
 export type Speed = keyof typeof SPEED_FACTORS;
+export const SPEEDS = Object.keys(SPEED_FACTORS) as Speed[];
 export type SongTempo = Pick<Rhythm, 'bpm' | 'beatUnit' | 'timeSig'>;
 
 /** The tempo of the bar's own beat, also where a slow 6/8 is given in quarter notes. */

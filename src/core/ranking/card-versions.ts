@@ -1,14 +1,15 @@
 import { findBundledPattern } from '@/core/catalog/catalog';
+import { readCoverName } from '@/core/catalog/cover-name';
 import type { Catalog, Pattern } from '@/core/catalog/types';
 import { memoize } from '@/lib/memoize';
 import { foldedWords } from '@/lib/search-words';
 
 /** What stands between a title and an artist or a remark: "Proud Mary- CCR", "Too Sweet (live)". */
-const SEPARATOR = /_-_|\s[-–—]|[-–—]\s|[()[\]|]/;
+const SEPARATOR = /_-_| by (?=[A-Z])|\s[-–—]|[-–—]\s|[()[\]|]/;
 const TRACK_NUMBER = /^\s*(?:\d[-.])?\d{1,3}(?:[\s._-]+|\))/;
-const FILLERS = new Set(['the', 'a', 'and', 'n', 'copy']);
+const FILLERS = new Set(['the', 'a', 'and', 'n']);
 /** In letters. A title this long is no part of another by chance, as "One" is of "One Love". */
-const DISTINCT_TITLE = 10;
+const DISTINCT_TITLE = 9;
 /** In letters. From here one wrong letter is a slip, as in "Run Trough The Jungle". */
 const FORGIVEN_TITLE = 14;
 
@@ -16,6 +17,8 @@ interface Version {
   readonly pattern: Pattern;
   readonly title: string;
   readonly artist: readonly string[];
+  /** Whether the title may really be the artist, and the artist the title. */
+  readonly maySwap: boolean;
 }
 
 /** "Believin'" and "Believing" are one word. */
@@ -24,16 +27,17 @@ const wordsOf = (text: string) =>
     .filter((word) => !FILLERS.has(word))
     .map((word) => (word.endsWith('ing') ? word.slice(0, -1) : word));
 
-/** "Stand By Me" has no artist in it, so a name with "by" is also read whole. */
+/** Owners write "Title- Artist" and "Artist - Title". */
 function readName(pattern: Pattern): Version[] {
-  const [title, ...rest] = pattern.name.split(SEPARATOR);
-  const by = rest.length === 0 ? title.lastIndexOf(' by ') : -1;
-  const readings = [[title, rest.join(' ')], ...(by > 0 ? [[title.slice(0, by), title.slice(by + 4)]] : [])];
-  return readings.map(([name, artist]) => ({
+  const { title, artist } = readCoverName(pattern.name);
+  const maySwap = artist !== null && pattern.name.includes(' - ');
+  const toVersion = (name: string, by: string) => ({
     pattern,
-    title: wordsOf(name).join(''),
-    artist: wordsOf(artist),
-  }));
+    title: wordsOf(name.split(SEPARATOR)[0]).join(''),
+    artist: wordsOf(by),
+    maySwap,
+  });
+  return [toVersion(title, artist ?? ''), ...(maySwap ? [toVersion(artist, title)] : [])];
 }
 
 /** An owner's song may be named by its title alone, and then passes for a general beat. */
@@ -81,14 +85,18 @@ export function cardVersions(songTitle: string, { patterns }: Catalog): Pattern[
   const titles = [...new Set(pieces.map((piece) => wordsOf(piece).join('')))];
   const words = wordsOf(spellings[1]);
   const ends = endsOf(words);
-  const found = versionsIn(patterns).filter(({ pattern, title, artist }) => {
+  const namesArtist = ({ artist }: Version) => artist.some((word) => words.includes(word));
+  const bareTitles = spellings.map((title) => wordsOf(title.split(/[([]/)[0]).join(''));
+  const found = versionsIn(patterns).filter((version) => {
+    const { pattern, title, artist, maySwap } = version;
+    if (maySwap && !bareTitles.includes(title) && !namesArtist(version)) return false;
     if (titles.includes(title)) return true;
     if (pattern.role === 'groove') return false;
     const rest = ends.get(title);
     if (rest) return title.length >= DISTINCT_TITLE || artist.some((word) => rest.includes(word));
     return title.length >= FORGIVEN_TITLE && titles.some((other) => differByALetter(title, other));
   });
-  const byArtist = found.filter(({ artist }) => artist.some((word) => words.includes(word)));
+  const byArtist = found.filter(namesArtist);
   const versions = new Set((byArtist.length > 0 ? byArtist : found).map(({ pattern }) => pattern));
   // An unread song has no pedal tempo, so one that was read goes before it.
   return [...versions].sort((a, b) => Number(a.role === 'unread') - Number(b.role === 'unread'));

@@ -1,61 +1,88 @@
 import type { Catalog, Pattern } from '@/core/catalog/types';
-import { pedalBpm, type Speed } from '@/core/music/pedal-tempo';
+import type { Speed } from '@/core/music/pedal-tempo';
 
+import { candidatesOf, toCandidate } from './candidate';
 import { cardVersions } from './card-versions';
-import { gradeMatches, profileSong, scoreOf, type SongProfile } from './matches';
-import { explain } from './reasons';
-import type { AdviceStrength, RankItem, SongDescription } from './types';
+import { compareGrades, gradeAt, gradeBest, gradeIfReaching, type Grade } from './grade';
+import { partCues } from './part-cues';
+import { explain, type Reason } from './reasons';
+import { profileSong, type SongProfile } from './song-profile';
+import { strengthOf } from './strength';
+import type { AdviceStrength, PartCue, RankItem, SongDescription } from './types';
 
 export type { RankItem } from './types';
 
-function distanceToDefault({ pattern, pedalBpm }: RankItem): number {
-  return pattern.role === 'unread' ? Number.MAX_SAFE_INTEGER : Math.abs((pedalBpm ?? 0) - pattern.defaultBpm);
+/** Reasons and cues are worked out when they are read, since few of a card's thousands of rows ever are. */
+function toItem(profile: SongProfile, grade: Grade): RankItem {
+  let reasons: readonly Reason[] | undefined;
+  let cues: readonly PartCue[] | undefined;
+  return {
+    pattern: grade.candidate.pattern,
+    score: grade.score,
+    pedalBpm: grade.pairing.pedalBpm,
+    speed: grade.pairing.speed,
+    get reasons() {
+      return (reasons ??= explain(profile, grade));
+    },
+    get partCues() {
+      return (cues ??= partCues(profile, grade));
+    },
+  };
 }
 
-function rate(song: SongProfile, pattern: Pattern, speed: Speed = 'same'): RankItem {
-  if (pattern.role === 'unread')
-    return { pattern, score: 0, reasons: ['unread'], pedalBpm: null, speed, partCues: [] };
-  const tempo = pedalBpm(song.rhythm, pattern.timeSig, speed);
-  const matches = gradeMatches(song, pattern, tempo);
-  const sections = song.rhythm.drumPart?.sections ?? [];
-  return {
-    pattern,
-    score: scoreOf(matches),
-    reasons: explain(song, pattern, matches, tempo),
-    pedalBpm: tempo,
-    speed,
-    partCues: sections.map(({ fromSec, toSec, loop }) => ({
-      fromSec,
-      toSec,
-      part: loop === null ? null : 1,
-    })),
-  };
+const unreadItem = (pattern: Pattern): RankItem => ({
+  pattern,
+  score: 0,
+  pedalBpm: null,
+  speed: 'same',
+  reasons: ['unread'],
+  partCues: [],
+});
+
+function topGrade(profile: SongProfile, { patterns }: Catalog): Grade | null {
+  let best: Grade | null = null;
+  for (const candidate of candidatesOf(patterns)) {
+    const grade = gradeIfReaching(profile, candidate, best?.score ?? 0);
+    if (grade && (best === null || compareGrades(grade, best) < 0)) best = grade;
+  }
+  return best;
+}
+
+/** Every pattern of the catalog by falling score, then by distance to its default tempo, then in card order. */
+export function rankPatterns(song: SongDescription, { patterns }: Catalog): RankItem[] {
+  const profile = profileSong(song);
+  return candidatesOf(patterns)
+    .map((candidate) => gradeBest(profile, candidate))
+    .sort(compareGrades)
+    .map((grade) => toItem(profile, grade))
+    .concat(patterns.filter(({ role }) => role === 'unread').map(unreadItem));
 }
 
 /** One pattern against the song, at its best speed unless one is given. */
 export function ratePattern(song: SongDescription, pattern: Pattern, speed?: Speed): RankItem {
-  return rate(profileSong(song), pattern, speed);
-}
-
-/** Every pattern of the catalog by falling score, then by distance to its default tempo, then in card order. */
-export function rankPatterns(song: SongDescription, catalog: Catalog): (RankItem & { pedalBpm: number })[] {
+  if (pattern.role === 'unread') return unreadItem(pattern);
   const profile = profileSong(song);
-  return catalog.patterns
-    .map((pattern) => rate(profile, pattern))
-    .map((item) => ({ ...item, pedalBpm: item.pedalBpm ?? pedalBpm(song, song.timeSig) }))
-    .sort((a, b) => b.score - a.score || distanceToDefault(a) - distanceToDefault(b));
+  const candidate = toCandidate(pattern);
+  return toItem(profile, speed ? gradeAt(profile, candidate, speed) : gradeBest(profile, candidate));
 }
 
-export function topPattern(song: SongDescription, catalog: Catalog): Pattern {
-  return rankPatterns(song, catalog)[0].pattern;
-}
-
-/** What to play until the player chooses: the card's own version of the song, or else the first of the ranking. */
+/**
+ * What to play until the player chooses: the card's own version of the song, or else the first of the ranking.
+ * Patterns that could not beat the best so far are not compared.
+ */
 export function suggestPattern(song: SongDescription, title: string, catalog: Catalog): RankItem {
-  return ratePattern(song, cardVersions(title, catalog)[0] ?? topPattern(song, catalog));
+  const [version] = cardVersions(title, catalog);
+  if (version) return ratePattern(song, version);
+  const profile = profileSong(song);
+  const grade = topGrade(profile, catalog);
+  return grade ? toItem(profile, grade) : unreadItem(catalog.patterns[0]);
 }
 
-export function adviceStrength(song: SongDescription, first: RankItem): AdviceStrength {
-  if (first.score < 90 || (song.bpmConfidence ?? 100) < 60) return 'nearest';
-  return first.score < 97 ? 'usable' : 'close';
+export function adviceStrength(song: SongDescription, { pattern, speed }: RankItem): AdviceStrength {
+  if (pattern.role === 'unread') return 'nearest';
+  const profile = profileSong(song);
+  return strengthOf(profile, gradeAt(profile, toCandidate(pattern), speed));
 }
+
+export const topPattern = (song: SongDescription, catalog: Catalog): Pattern =>
+  suggestPattern(song, '', catalog).pattern;

@@ -1,28 +1,33 @@
 import type { KnownPattern } from '@/core/catalog/types';
+import { SIXTEENTH_HATS } from '@/core/music/rules';
 
-import type { Matches, SongProfile } from './matches';
-import { playsBeat } from './named-beats';
+import { candidateParts, candidateStyle } from './candidate';
+import type { Grade } from './grade';
+import { kickAndSnareLikeness } from './likeness';
+import { NAMED_BEATS } from './song/character';
+import type { Pairing, SongProfile } from './song-profile';
+import { HOME_STYLES } from './style-costs';
+import { traitsOf, type Trait } from './traits';
 
-export const MATCH_REASONS = [
-  'oneDrop',
-  'fourOnTheFloor',
-  'jazzTime',
+const MATCHES = [
+  ...NAMED_BEATS,
+  'gentle',
   'sameAccents',
   'closeAccents',
   'plainBeat',
   'sameMeter',
   'tripletKin',
   'waltzKin',
+  'oddKin',
   'eighthHats',
   'sixteenthHats',
   'straight',
   'shuffle',
   'swungSixteenths',
   'inTempo',
-  'widelyUsed',
 ] as const;
 
-export const MISS_REASONS = [
+const MISSES = [
   'otherMeter',
   'busierHats',
   'sparserHats',
@@ -37,69 +42,66 @@ export const MISS_REASONS = [
   'unread',
 ] as const;
 
-export type Reason = (typeof MATCH_REASONS)[number] | (typeof MISS_REASONS)[number];
+export type Reason = Trait | (typeof MATCHES)[number] | (typeof MISSES)[number];
 
-const SAME_ACCENTS = 0.93;
-const CLOSE_ACCENTS = 0.78;
-const OTHER_ACCENTS = 0.6;
-const WIDELY_USED_SONGS = 40;
+const SAME_ACCENTS = 0.88;
+const CLOSE_ACCENTS = 0.72;
+const PLAIN_BEAT = 0.62;
+const OTHER_ACCENTS = 0.55;
 
-const misses = new Set<Reason>(MISS_REASONS);
+const matches = new Set<Reason>(MATCHES);
+const misses = new Set<Reason>(MISSES);
 
-export function isMiss(reason: Reason): boolean {
-  return misses.has(reason);
+export function kindOfReason(reason: Reason): 'trait' | 'match' | 'miss' {
+  if (matches.has(reason)) return 'match';
+  return misses.has(reason) ? 'miss' : 'trait';
 }
 
-function accentReason(
-  { heard, trust }: SongProfile,
-  pattern: KnownPattern,
-  { accents }: Matches,
-): Reason | null {
-  if (accents === null) return null;
-  if (trust < 0.5) return accents >= CLOSE_ACCENTS ? 'plainBeat' : null;
-  if (heard.name !== null && playsBeat(pattern, heard.name)) return heard.name;
-  if (accents >= CLOSE_ACCENTS) return accents >= SAME_ACCENTS ? 'sameAccents' : 'closeAccents';
-  return accents < OTHER_ACCENTS ? 'otherAccents' : null;
+function beatReason({ character }: SongProfile, { candidate, pairing, likeness }: Grade): Reason | null {
+  if (likeness === null) return null;
+  const style = candidateStyle(candidate);
+  const fit = kickAndSnareLikeness(pairing.laid, candidateParts(candidate));
+  const name = NAMED_BEATS.find((beat) => character[beat] > 0.5 && HOME_STYLES[beat].includes(style));
+  if (name && (fit >= OTHER_ACCENTS || name === 'jazzTime')) return name;
+  if (character.soft * character.drumless > 0.5 && HOME_STYLES.gentle.includes(style)) return 'gentle';
+  if (character.drumsHeard < 0.5) return fit >= PLAIN_BEAT ? 'plainBeat' : null;
+  if (fit >= CLOSE_ACCENTS) return fit >= SAME_ACCENTS ? 'sameAccents' : 'closeAccents';
+  return fit < OTHER_ACCENTS ? 'otherAccents' : null;
 }
 
-function grooveReason({ rhythm }: SongProfile, { groove }: KnownPattern): Reason {
-  if (groove === rhythm.groove) return groove === 'eighth' ? 'eighthHats' : 'sixteenthHats';
+/** Sixteenths at half time are the song's eighths. */
+function grooveReason({ song }: SongProfile, pattern: KnownPattern, { speed, pace }: Pairing): Reason {
+  const hats = pattern.hatsPerQuarter ?? (pattern.groove === 'sixteenth' ? 4 : 2);
+  const pacedGroove = hats * pace >= SIXTEENTH_HATS ? 'sixteenth' : 'eighth';
+  const groove = speed === 'same' ? pattern.groove : pacedGroove;
+  if (groove === song.groove) return groove === 'eighth' ? 'eighthHats' : 'sixteenthHats';
   return groove === 'eighth' ? 'sparserHats' : 'busierHats';
 }
 
-function feelReason(
-  { rhythm }: SongProfile,
-  { feel, swingUnit }: KnownPattern,
-  { kinship }: Matches,
-): Reason | null {
+function feelReason({ song }: SongProfile, { kinship, feelKinship }: Pairing): Reason | null {
+  if (feelKinship !== 'sameFeel') return feelKinship;
   if (kinship === 'tripletKin') return null;
-  if (feel !== rhythm.feel) return feel === 'swing' ? 'patternSwings' : 'patternStraight';
-  if (feel === 'straight') return 'straight';
-  if (swingUnit !== rhythm.swingUnit) return 'otherSwing';
-  return swingUnit === 'eighth' ? 'shuffle' : 'swungSixteenths';
+  if (song.swingUnit === null) return 'straight';
+  return song.swingUnit === 'eighth' ? 'shuffle' : 'swungSixteenths';
 }
 
-function tempoReason(pedalBpm: number, { bpmMin, bpmMax }: KnownPattern): Reason {
+function tempoReason({ bpmMin, bpmMax }: KnownPattern, { pedalBpm }: Pairing): Reason {
   if (pedalBpm > bpmMax) return 'songFaster';
   return pedalBpm < bpmMin ? 'songSlower' : 'inTempo';
 }
 
-/** What matched, the most telling first, and then what did not. */
-export function explain(
-  song: SongProfile,
-  pattern: KnownPattern,
-  matches: Matches,
-  pedalBpm: number,
-): Reason[] {
+/** What is the pattern's own, then what matched, then what did not. */
+export function explain(profile: SongProfile, grade: Grade): Reason[] {
+  const { candidate, pairing } = grade;
+  const { pattern } = candidate;
   if (pattern.role !== 'groove') return [pattern.role === 'song' ? 'fixedSong' : 'soundCheck'];
-  const matched: Reason[] = [];
-  const missed: Reason[] = [];
-  const add = (reason: Reason | null) => reason && (isMiss(reason) ? missed : matched).push(reason);
-  add(accentReason(song, pattern, matches));
-  add(matches.kinship);
-  add(grooveReason(song, pattern));
-  add(feelReason(song, pattern, matches));
-  add(tempoReason(pedalBpm, pattern));
-  if (missed.length === 0 && pattern.listedSongs >= WIDELY_USED_SONGS) add('widelyUsed');
-  return matched.concat(missed);
+  const compared = [
+    beatReason(profile, grade),
+    pairing.kinship,
+    grooveReason(profile, pattern, pairing),
+    feelReason(profile, pairing),
+    tempoReason(pattern, pairing),
+  ].filter((reason) => reason !== null);
+  const ofKind = (kind: string) => compared.filter((reason) => kindOfReason(reason) === kind);
+  return [...traitsOf(pattern), ...ofKind('match'), ...ofKind('miss')];
 }

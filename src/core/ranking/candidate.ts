@@ -1,0 +1,40 @@
+import { patternStrokes } from '@/core/catalog/parts/pattern-parts';
+import type { PartStrokes } from '@/core/catalog/parts/types';
+import type { KnownPattern, Pattern } from '@/core/catalog/types';
+import { memoize } from '@/lib/memoize';
+
+import { styleOf, type Style } from './style';
+
+/** A transition moves on by one part, so a player can hardly use more. */
+const PLAYABLE_PARTS = 3;
+const MOST_LISTED_SONGS = 250;
+
+/** What the ranking needs of a pattern for any song. The costly fields are filled when first needed. */
+export interface Candidate {
+  readonly pattern: KnownPattern;
+  /** Patterns with the same key are paired with a song in the same ways. */
+  readonly meterKey: string;
+  /** From 0, for the pattern that players list most, to 1. */
+  readonly disuse: number;
+  style: Style | null;
+  parts: readonly PartStrokes[] | null;
+}
+
+export const toCandidate = (pattern: KnownPattern): Candidate => ({
+  pattern,
+  meterKey: `${pattern.timeSig} ${pattern.swingUnit}`,
+  disuse: 1 - Math.min(1, Math.log1p(pattern.listedSongs) / Math.log1p(MOST_LISTED_SONGS)),
+  style: null,
+  parts: null,
+});
+
+export const candidatesOf = memoize(
+  (patterns: readonly Pattern[]) => patterns.filter((pattern) => pattern.role !== 'unread').map(toCandidate),
+  new WeakMap(),
+);
+
+export const candidateStyle = (candidate: Candidate): Style =>
+  (candidate.style ??= styleOf(candidate.pattern));
+
+export const candidateParts = (candidate: Candidate): readonly PartStrokes[] =>
+  (candidate.parts ??= patternStrokes(candidate.pattern, PLAYABLE_PARTS));

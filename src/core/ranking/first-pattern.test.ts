@@ -1,0 +1,203 @@
+import { styleOf } from './style';
+import { itemFor, playing, rank, stated } from '../../../test/support/ranked';
+import { aRhythm, aShuffle, aSixEight, aSongWithoutDrums, aWaltz } from '../../../test/support/rhythms';
+
+const SHUFFLE = { feel: 'swing', swingUnit: 'eighth' };
+const SWUNG_SIXTEENTHS = { feel: 'swing', swingUnit: 'sixteenth' };
+const ONE_DROP = { kick: '0000900000009000', snareVoice: 'rim' };
+const HALF_TIME = { kick: '9000000000002000', snare: '0000000090000000', hat: '9000900090009000' };
+const FOUR_KICKS = '9000900090009000';
+
+const first = (song) => {
+  const [{ pattern, pedalBpm, speed, reasons }] = rank(song);
+  return { ...pattern, style: styleOf(pattern), pedalBpm, speed, reasons };
+};
+const oneOf = (...words) => expect.stringMatching(new RegExp(`^(${words.join('|')})$`));
+const withAccents = (overrides, kickAccents, snareAccents) =>
+  aRhythm(overrides, { kickAccents, snareAccents });
+
+describe('by the song’s drums', () => {
+  it.each([
+    ['plain rock', playing({}, {}), { style: 'kit', pedalBpm: 120, speed: 'same' }],
+    [
+      'a kick after 3',
+      playing({}, { kick: '9000000090900000' }),
+      { reasons: expect.arrayContaining(['kickAfter3']) },
+    ],
+    [
+      'a rare but clear beat',
+      playing({ bpm: 100 }, { kick: '9000000000900000', snare: '0000009000009000' }),
+      { name: 'Rock 10' },
+    ],
+    ['a one drop', playing({ bpm: 76 }, ONE_DROP), { name: expect.stringMatching(/one drop/), pedalBpm: 76 }],
+    [
+      'a one drop under sixteenth hats',
+      playing({ bpm: 76, groove: 'sixteenth' }, { ...ONE_DROP, hat: '9'.repeat(16) }),
+      { name: expect.stringMatching(/one drop/), reasons: expect.arrayContaining(['oneDrop']) },
+    ],
+    [
+      'a one drop counted twice as fast',
+      playing({ bpm: 150 }, { kick: '0000000090000000', snare: '0000000090000000' }),
+      { style: 'reggae', pedalBpm: 75, speed: 'half' },
+    ],
+    ['house', playing({ bpm: 126 }, { kick: FOUR_KICKS, hat: '0090009000900090' }, 0.9), { style: 'dance' }],
+    [
+      'drum and bass',
+      playing({ bpm: 174 }, { kick: '9000000000900000' }, 0.9),
+      { folder: 'Drum & Bass', pedalBpm: 87, speed: 'half' },
+    ],
+    ['a ballad at 52, heard at 104', playing({ bpm: 104 }, HALF_TIME), { style: 'ballad', pedalBpm: 52 }],
+    ['a ballad at 64, heard at 128', playing({ bpm: 128 }, HALF_TIME), { style: 'ballad', pedalBpm: 64 }],
+    [
+      'a country two-beat, heard at half its tempo',
+      playing({ bpm: 105 }, { kick: FOUR_KICKS, snare: '0090009000900090' }),
+      { style: oneOf('country', 'train'), pedalBpm: 210, speed: 'double' },
+    ],
+    [
+      'a half-time shuffle',
+      playing(
+        { bpm: 86, groove: 'sixteenth', ...SWUNG_SIXTEENTHS },
+        {
+          stepsPerQuarter: 6,
+          kick: '900009000009000900000000',
+          snare: '000000900000000000900000',
+          hat: '909'.repeat(8),
+        },
+      ),
+      { swingUnit: 'sixteenth', pedalBpm: 86 },
+    ],
+    [
+      'jazz',
+      playing(
+        { bpm: 132, ...SHUFFLE },
+        { stepsPerQuarter: 3, kick: '200100200101', snare: '101102101102', hat: '900909900909' },
+      ),
+      { folder: 'Jazz', reasons: expect.arrayContaining(['jazzTime']) },
+    ],
+    [
+      'a backbeat heard a beat late',
+      playing({}, { kick: '0000900000909000', snare: '9000000090000000' }),
+      { style: 'kit' },
+    ],
+  ])('leads %s as a drummer would', (_, song, expected) => {
+    expect(first(song)).toMatchObject(expected);
+  });
+
+  it('tells the 6/8 patterns apart under sixteenth hats', () => {
+    const loop = { kick: '900000000040', snare: '000000900000', hat: '9'.repeat(12) };
+    const ranking = rank(playing({ ...aSixEight(55), groove: 'sixteenth' }, loop));
+    expect(ranking[0]).toMatchObject({ pattern: { timeSig: '6/8' }, pedalBpm: 83 });
+    expect(ranking[0].score).toBeGreaterThan(Math.max(90, ranking[5].score));
+  });
+});
+
+describe('by style', () => {
+  it.each([
+    ['a fast backbeat', playing({ bpm: 170 }, {})],
+    ['rock with a kick on every beat', playing({ bpm: 126 }, { kick: FOUR_KICKS })],
+    ['faint, muddled drums', playing({ bpm: 134 }, { kick: '5030503050305030', snare: '1040304010403040' })],
+    [
+      'a backbeat with ghost notes',
+      playing({ bpm: 110 }, { kick: '9000004000900000', snare: '2020902020209030' }),
+    ],
+    ['driving strums without drums', aSongWithoutDrums({ bpm: 130 }, 0.8)],
+  ])('leads %s with sticks on a kit', (_, song) => {
+    expect(first(song).style).toEqual(oneOf('kit', 'country'));
+  });
+
+  it.each([
+    [96, 96],
+    [186, 93],
+  ])('plays gently to a soft song without drums, heard at %d', (bpm, pedalBpm) => {
+    expect(first(aSongWithoutDrums({ bpm }, 0.1))).toMatchObject({
+      style: oneOf('brushes', 'hands', 'ballad'),
+      pedalBpm,
+    });
+  });
+
+  it('leads with brushes for a soft song that has them', () => {
+    expect(first(playing({ bpm: 100 }, { kick: '9000000000900000', snareVoice: 'brushes' }, 0.1)).style).toBe(
+      'brushes',
+    );
+  });
+});
+
+describe('by what a player states', () => {
+  it.each([
+    [{}, { style: 'kit', groove: 'eighth', feel: 'straight', pedalBpm: 120 }],
+    [
+      { bpm: 96, groove: 'sixteenth' },
+      { groove: 'sixteenth', pedalBpm: 96 },
+    ],
+    [{ bpm: 52 }, { style: 'ballad', pedalBpm: 52 }],
+    [SHUFFLE, { swingUnit: 'eighth', pedalBpm: 120 }],
+    [
+      { bpm: 86, ...SWUNG_SIXTEENTHS },
+      { swingUnit: 'sixteenth', pedalBpm: 86 },
+    ],
+    [
+      { bpm: 150, timeSig: '3/4' },
+      { name: 'Waltz', pedalBpm: 150 },
+    ],
+    [
+      { bpm: 100, timeSig: '3/4' },
+      { timeSig: '3/4', pedalBpm: 100 },
+    ],
+    [
+      { bpm: 63, timeSig: '6/8', beatUnit: 'dottedQuarter' },
+      { timeSig: '6/8', pedalBpm: 95 },
+    ],
+    [
+      { bpm: 172, timeSig: '5/4', ...SHUFFLE },
+      { timeSig: '5/4', pedalBpm: 172 },
+    ],
+    [
+      { bpm: 124, timeSig: '7/4', ...SHUFFLE },
+      { timeSig: '7/4', pedalBpm: 124 },
+    ],
+    [{ timeSig: '7/8' }, { timeSig: '7/8', pedalBpm: 120 }],
+  ])('ranks a tapped song %j', (song, expected) => {
+    expect(first(stated(song))).toMatchObject(expected);
+  });
+
+  it('follows a corrected groove or feel, whatever was heard', () => {
+    expect(first(playing({ bpm: 96, groove: 'sixteenth', grooveConfidence: 100 }, {})).groove).toBe(
+      'sixteenth',
+    );
+    expect(first(playing({ ...SHUFFLE, feelConfidence: 100 }, {})).swingUnit).toBe('eighth');
+  });
+});
+
+describe('by the first release’s one bar of accents', () => {
+  const turned = (accents, beats) => accents.slice(beats * 4) + accents.slice(0, beats * 4);
+
+  it('does not depend on which beat was taken for the first', () => {
+    const scores = (beats) =>
+      rank(withAccents({}, turned('9000007000900000', beats), turned('0000900200009000', beats))).map(
+        ({ score }) => score,
+      );
+    for (const beats of [1, 2, 3]) expect(scores(beats)).toEqual(scores(0));
+  });
+
+  it('finds a one drop from the wrong downbeat', () => {
+    expect(first(withAccents({ bpm: 78 }, '9000000090000000', '9000000090000000')).style).toBe('reggae');
+  });
+
+  it('ignores the accents of a song without drums', () => {
+    const strummed = aRhythm({ bpm: 96 }, { drumPresence: 0.05, kickAccents: FOUR_KICKS });
+    expect(first(strummed)).toMatchObject({ style: 'kit', reasons: expect.arrayContaining(['plainBeat']) });
+  });
+
+  it('plays 6/8 at 63 on a 6/8 pattern at 95, or on a shuffle at 63', () => {
+    expect(first(aSixEight(63))).toMatchObject({ timeSig: '6/8', pedalBpm: 95 });
+    expect(itemFor(aSixEight(63), 'Shuffle Beat')).toMatchObject({
+      pedalBpm: 63,
+      reasons: expect.arrayContaining(['tripletKin']),
+    });
+  });
+
+  it('gives a shuffle a shuffle, and a waltz the waltz', () => {
+    expect(first(aShuffle(120))).toMatchObject({ swingUnit: 'eighth', pedalBpm: 120 });
+    expect(first(aWaltz(150))).toMatchObject({ name: 'Waltz', pedalBpm: 150 });
+  });
+});

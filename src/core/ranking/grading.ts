@@ -1,0 +1,17 @@
+export const GRADING = {
+  trust: { kick: 1, snare: 1, hat: 1 },
+  accentTrust: 0.5,
+  bassTrust: 0.25,
+  leastChance: 0.04,
+  surest: 0.04,
+  usualOdds: { kick: 0.3, snare: 0.18, hat: 1 },
+  keptAsHeard: 0.4,
+  downbeatLogOdds: 4,
+  unusedCost: 0.03,
+  speedCost: 0.05,
+  octaveCost: 0.03,
+  hatRateCost: 0.02,
+  kin: 0.98,
+  neutralFeel: 0.95,
+  style: 1,
+};
