@@ -47,7 +47,7 @@ test('--csv gives a row a song, with what --json ranks first, and titles stay te
   expect(parse(stdout, { columns: true, cast: true })).toMatchObject(
     [`'=1+1, "live"`, 'Träume'].map((title, index) => {
       const { name, msb, lsb, pc, pedalBpm } = firsts[index];
-      return { Title: title, Pattern: name, MSB: msb, LSB: lsb, PC: pc, 'Pedal BPM': pedalBpm };
+      return { Title: title, Pattern: name, MSB: msb, LSB: lsb, PC: pc, 'Pedal tempo': pedalBpm };
     }),
   );
   expect([status, stderr]).toEqual([1, expect.stringMatching(/Bad\.mp3: Unsupported or unreadable/)]);

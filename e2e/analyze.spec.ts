@@ -133,3 +133,41 @@ test('the stages show, and Cancel returns to Songs with nothing saved', async ({
   await button(page, 'Back').click();
   await expect(shown(page, 'song-title')).toHaveText(['Kept']);
 });
+
+test('a Cancel while the song is being written leaves nothing saved', async ({ page }) => {
+  // Taps Cancel at the last moment: as the song's record goes into the database.
+  await page.evaluate(() => {
+    const put = IDBObjectStore.prototype.put;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (String(key).startsWith('analysis:')) {
+        IDBObjectStore.prototype.put = put;
+        [...document.querySelectorAll('button')].find(({ innerText }) => innerText === 'Cancel').click();
+        this.transaction.addEventListener('complete', () => (document.title = 'written'));
+      }
+      return put.call(this, value, key);
+    };
+  });
+  await pickWith(page, 'Analyze song', songFile('Late.mp3'));
+  await expect(page).toHaveTitle('written', { timeout: 60_000 });
+  await expect(shownText(page, EMPTY)).toBeVisible();
+  await analyzeFile(page, songFile('Kept.mp3', { bpm: 96 }));
+  await page.goto('/');
+  await expect(shown(page, 'song-title')).toHaveText(['Kept']);
+});
+
+test('the same file again opens its song, with the title that the player gave it', async ({ page }) => {
+  await analyzeFile(page, songFile('Track 01.mp3'));
+  await page.getByLabel('Song title').fill('Opener');
+  await page.getByLabel('Song title').press('Enter');
+  await button(page, 'Back').click();
+  await analyzeFile(page, songFile('Track 01 copy.mp3'));
+  await expect(shownText(page, 'Already in Songs as “Opener”')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'song-title')).toHaveText(['Opener']);
+});
+
+test('with no beat found, the song can be tapped in under its title', async ({ page }) => {
+  await pickWith(page, 'Analyze song', lavfi('Noise.wav', 'anoisesrc=seed=1'));
+  await button(page, 'Tap the song in').click();
+  await expect(page.getByLabel('Song title')).toHaveValue('Noise');
+});

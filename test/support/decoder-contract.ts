@@ -32,8 +32,8 @@ const longFile = (name: string, args = '') =>
     ...args.split(' ').filter(Boolean),
   ]);
 
-/** In seconds before the end. */
-const LAST_ROUND_STARTS = Array.from({ length: 9 }, (_, step) => SONG_SECONDS - 0.3 + 0.1 * step);
+/** In seconds before the end. Where a decoder drops frames without stopping, as much of the end is heard twice. */
+const LAST_ROUND_STARTS = Array.from({ length: 15 }, (_, step) => SONG_SECONDS - 0.3 + 0.1 * step);
 
 /** How far the end of the audio strays from `cleanSong`, wherever lost frames and encoder delays have put it. */
 function lastRoundError({ samples, sampleRate }, clean) {

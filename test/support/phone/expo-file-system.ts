@@ -51,7 +51,8 @@ class Entry {
   }
   async copy(destination: Entry) {
     if (fs.existsSync(destination.path)) throw new Error('Destination already exists');
-    await fs.promises.copyFile(this.path, destination.path);
+    await Promise.resolve();
+    fs.copyFileSync(this.path, destination.path);
     if (phone.diskFull) throw new Error('No space left on device');
   }
   async move(destination: Entry, options = {}) {
