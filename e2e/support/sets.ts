@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
+import { parse } from 'csv-parse/sync';
 
 import { expect, openApp, shown, textsFromTop } from './app';
 import type { Song } from '../../src/data/songs/song';
@@ -32,4 +35,23 @@ export async function openedSheet(page: Page, name: string) {
   const sheet = page.getByRole('dialog', { name, exact: true });
   await sheet.getByRole('heading', { name, exact: true }).hover();
   return sheet;
+}
+
+export async function savedCsv(page: Page): Promise<Record<string, string>[]> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByText('Save as CSV').click(),
+  ]);
+  return parse(readFileSync(await download.path()), { bom: true, columns: true });
+}
+
+/** From now on, each page that asks to be printed leaves its HTML in `window.printed`. */
+export const catchPrinting = (page: Page) =>
+  page.addInitScript(() => {
+    window.print = () => (window.top.printed = `<!doctype html>${document.documentElement.outerHTML}`);
+  });
+
+export async function printedSheet(page: Page): Promise<string> {
+  await page.getByText('Print a sheet').click();
+  return (await page.waitForFunction(() => window.printed)).jsonValue();
 }

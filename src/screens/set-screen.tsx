@@ -15,6 +15,7 @@ import { moveEntry } from '@/data/sets/set-store';
 import type { SongSet } from '@/data/sets/song-set';
 import { useLanguage } from '@/data/settings/use-language';
 import { songStore } from '@/data/songs/song-store';
+import { FolderQuestion } from '@/features/pedal/folder-question';
 import { describeSet } from '@/features/sets/describe-set';
 import { EntryRow } from '@/features/sets/entry-row';
 import { EntrySheet } from '@/features/sets/entry-sheet';
@@ -71,6 +72,7 @@ export function SetScreen({ set, setSongs }: { set: SongSet; setSongs: readonly 
                   />
                 </XStack>
                 <DamagedSongsNotice set={set} />
+                <FolderQuestion />
                 <KeepSuggestionsButton setSongs={setSongs} />
               </YStack>
             }
