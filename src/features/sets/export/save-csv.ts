@@ -1,6 +1,6 @@
-import { Directory } from 'expo-file-system';
+import type { Directory } from 'expo-file-system';
 
-const CANCEL_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+import { pickFolder } from '@/lib/pick-folder';
 
 /** iOS refuses a name that is taken. Android numbers it by itself. */
 function freeName(folder: Directory, stem: string): string {
@@ -13,9 +13,7 @@ function freeName(folder: Directory, stem: string): string {
 
 /** Into a folder that the player picks, over no other file. False when the picker is closed. */
 export async function saveCsv(stem: string, text: string): Promise<boolean> {
-  const folder = await Directory.pickDirectoryAsync().catch((error: { code: string }) => {
-    if (!CANCEL_CODES.includes(error.code)) throw error;
-  });
+  const folder = await pickFolder();
   if (!folder) return false;
   const file = folder.createFile(freeName(folder, stem), 'text/csv');
   try {
