@@ -1,6 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { button, expect, openApp, openTab, pickWith, shown, shownText, test, textsFromTop } from './support/app';
+import {
+  button,
+  expect,
+  openApp,
+  openTab,
+  pickWith,
+  shown,
+  shownText,
+  test,
+  textsFromTop,
+} from './support/app';
 import { setStorage } from './support/device';
 import { ffmpegFile, rawFile, songFile } from '../test/support/audio-files';
 
@@ -22,9 +32,18 @@ const resume = (page) => page.evaluate(() => dispatchEvent(new Event('resume-dec
 
 test.beforeEach(({ page }) => openApp(page));
 
-test('each file shows its outcome, and the songs become a set in the order of the files', async ({ page }) => {
+test('each file shows its outcome, and the songs become a set in the order of the files', async ({
+  page,
+}) => {
   const [opener, ballad, closer] = three();
-  await pickWith(page, 'Analyze song', [opener, rawFile('lyrics.mp3', 'Verse'), ballad, noise(), song('Again', 96), closer]);
+  await pickWith(page, 'Analyze song', [
+    opener,
+    rawFile('lyrics.mp3', 'Verse'),
+    ballad,
+    noise(),
+    song('Again', 96),
+    closer,
+  ]);
   await expect(button(page, 'Put 3 songs in a set')).toBeVisible({ timeout: 60_000 });
   await expect(shown(page, 'queue-state')).toHaveText([
     ...[SONG_READY, 'Unsupported or unreadable file', SONG_READY, 'No steady beat found'],
@@ -42,7 +61,7 @@ test('each file shows its outcome, and the songs become a set in the order of th
   await button(page, 'Put 3 songs in a set').click();
   await button(page, 'Create set').click();
   await expect(page).toHaveURL(/\/set\//);
-  await expect.poll(() => textsFromTop(page, 'set-song-title')).toEqual(['Opener', 'Ballad', 'Closer']);
+  await expect.poll(() => textsFromTop(page, 'entry-title')).toEqual(['Opener', 'Ballad', 'Closer']);
 });
 
 test('the queue works on while the player browses', async ({ page }) => {
@@ -72,7 +91,9 @@ test('Cancel keeps the finished songs and no other', async ({ page }) => {
   await expect(shown(page, 'queue-row')).toHaveCount(0);
 });
 
-test('after a stop the finished songs are there, the rest are named, and picking all again doubles none', async ({ page }) => {
+test('after a stop the finished songs are there, the rest are named, and picking all again doubles none', async ({
+  page,
+}) => {
   await holdAfter(page, 1);
   await pickWith(page, 'Analyze song', three());
   await expect(shown(page, 'queue-state')).toHaveText([SONG_READY, 'Decoding', 'Waiting']);
@@ -92,5 +113,7 @@ test('with storage full it says so, and saves each song once there is room', asy
   await expect(shownText(page, 'Some songs were not saved')).toBeVisible({ timeout: 60_000 });
   await setStorage(page, 'working');
   await button(page, 'Try again').dblclick();
-  await expect(shown(page, 'queue-state')).toHaveText([SONG_READY, SONG_READY, SONG_READY], { timeout: 60_000 });
+  await expect(shown(page, 'queue-state')).toHaveText([SONG_READY, SONG_READY, SONG_READY], {
+    timeout: 60_000,
+  });
 });

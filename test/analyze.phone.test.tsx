@@ -33,7 +33,9 @@ async function pick(paths: string[], label = 'Analyze song') {
 /** Gives the function that lets the decoder finish. */
 function holdDecoder() {
   let finish;
-  decodeNatively.mockImplementationOnce((_uri, rate) => new Promise((resolve) => (finish = () => resolve(decoded(rate)))));
+  decodeNatively.mockImplementationOnce(
+    (_uri, rate) => new Promise((resolve) => (finish = () => resolve(decoded(rate)))),
+  );
   return () => (finish(), pass(1000));
 }
 

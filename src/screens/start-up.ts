@@ -1,12 +1,13 @@
 import { startBackups } from '@/data/backup/backup-scheduler';
 import { COLLECTIONS } from '@/data/backup/collections';
+import { stagePlaces } from '@/data/sets/stage-place';
 import { readAiKey } from '@/features/ai/ai-key';
 import { startExcerptCache } from '@/features/listen/excerpt-cache';
 import { discardLeftoverCopies } from '@/lib/cached-copies';
 
 /** Also the way to try again when the storage was `unreadable`. */
 export const loadStores = () =>
-  Promise.all([...COLLECTIONS.map((collection) => collection.load()), readAiKey()]);
+  Promise.all([...COLLECTIONS.map((collection) => collection.load()), stagePlaces.load(), readAiKey()]);
 
 async function start(): Promise<void> {
   discardLeftoverCopies();

@@ -55,7 +55,9 @@ beforeEach(async () => {
   jest.mocked(analyzeSong).mockImplementation(async (_decoder, { uri }, { signal, onStage }) => {
     mostAtOnce = Math.max(mostAtOnce, ++atOnce);
     onStage('decoding');
-    await new Promise((resolve) => (uri === heldUri ? signal.addEventListener('abort', resolve) : resolve(null)));
+    await new Promise((resolve) =>
+      uri === heldUri ? signal.addEventListener('abort', resolve) : resolve(null),
+    );
     atOnce--;
     const problem = signal.aborted ? 'cancelled' : PROBLEMS[uri];
     const audio = { durationSec, fingerprint: uri };
@@ -82,7 +84,10 @@ test('files are analyzed one at a time, a bad one stops nothing, and no copy sta
 test('the same sound under another name is one song, and another sound under the same name is not', async () => {
   addToQueue([file('Song.mp3', 'one'), file('Song copy.mp3', 'one'), file('Song.mp3', 'two')]);
   await settle();
-  expect([titles(), titlesForSet()]).toEqual([['Song', 'Song'], ['Song', 'Song']]);
+  expect([titles(), titlesForSet()]).toEqual([
+    ['Song', 'Song'],
+    ['Song', 'Song'],
+  ]);
   expect(queueStore.get().map(({ state }) => state.before?.title)).toEqual([undefined, 'Song', undefined]);
 });
 
@@ -134,7 +139,9 @@ test('a Cancel after the write has begun takes back a new song, and the refresh 
   for (const target of [undefined, { songId: song.id }]) {
     const cancel = new AbortController();
     onSaved.mockImplementation(async () => cancel.abort());
-    expect(await analyzeOne(file('Late.mp3'), { signal: cancel.signal, target })).toEqual({ status: 'cancelled' });
+    expect(await analyzeOne(file('Late.mp3'), { signal: cancel.signal, target })).toEqual({
+      status: 'cancelled',
+    });
   }
   await songStore.load();
   expect([...songs().values()]).toEqual([{ ...song, updatedAt: expect.any(String) }]);
@@ -149,7 +156,10 @@ test('one file can be skipped, and Cancel keeps the finished songs', async () =>
   expect(statuses()).toEqual(['saved', 'cancelled', 'saved', 'running', 'waiting']);
   cancelEntries(queueStore.get());
   await settle();
-  expect([statuses().slice(3), titles()]).toEqual([['cancelled', 'cancelled'], ['A', 'C']]);
+  expect([statuses().slice(3), titles()]).toEqual([
+    ['cancelled', 'cancelled'],
+    ['A', 'C'],
+  ]);
   expect(discardCopy).toHaveBeenCalledTimes(5);
 });
 
@@ -164,7 +174,11 @@ test('after a stop the rest are named, and picked again they take their places',
 
   await start(storedAtStop);
   await loadUnfinishedQueue();
-  expect([queueOpenStore.get(), statuses(), titles()]).toEqual([true, ['saved', 'stopped', 'stopped'], ['A']]);
+  expect([queueOpenStore.get(), statuses(), titles()]).toEqual([
+    true,
+    ['saved', 'stopped', 'stopped'],
+    ['A'],
+  ]);
   heldUri = null;
   addToQueue(['C.mp3', 'A.mp3', 'B.mp3'].map((name) => file(name)));
   await settle();
@@ -177,7 +191,11 @@ test('with storage full the files are kept, and trying again twice saves each on
   phone.storageFull = true;
   addToQueue([file('A.mp3'), file('B.mp3')]);
   await settle();
-  expect([statuses(), titles(), jest.mocked(discardCopy).mock.calls]).toEqual([['notSaved', 'notSaved'], [], []]);
+  expect([statuses(), titles(), jest.mocked(discardCopy).mock.calls]).toEqual([
+    ['notSaved', 'notSaved'],
+    [],
+    [],
+  ]);
   phone.storageFull = false;
   retryUnsaved();
   retryUnsaved();
