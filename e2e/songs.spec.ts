@@ -12,7 +12,7 @@ import {
   textsFromTop,
 } from './support/app';
 import { songFile } from '../test/support/audio-files';
-import { aSong } from '../test/support/songs';
+import { aSong, manySongs } from '../test/support/songs';
 
 const threeSongs = () =>
   ['Amber', 'Été indien', 'Zug'].map((title, day) =>
@@ -23,8 +23,8 @@ const undoFor = (page, title: string) => button(page.getByRole('alert').filter({
 
 test('acceptance 9: search shows only the match, and Name sorts from A to Z', async ({ page }) => {
   await openApp(page);
-  for (const title of ['Été indien', 'amber road', 'Zug']) {
-    await analyzeFile(page, songFile(`${title}.mp3`));
+  for (const [index, title] of ['Été indien', 'amber road', 'Zug'].entries()) {
+    await analyzeFile(page, songFile(`${title}.mp3`, { bpm: 100 + 10 * index }));
     await button(page, 'Back').click();
   }
   await titles(page).toEqual(['Zug', 'amber road', 'Été indien']);
@@ -44,6 +44,38 @@ test('a search without a match offers the way back', async ({ page }) => {
   await expect(page.getByRole('searchbox')).toHaveValue('polka');
   await button(page, 'Show all songs').click();
   await expect(shown(page, 'song-row')).toHaveCount(3);
+});
+
+test('a search does not hide the song that is then analyzed', async ({ page }) => {
+  await openApp(page, [aSong({ title: 'Don’t Stop' }), aSong()]);
+  await page.getByRole('searchbox').fill('dont');
+  await titles(page).toEqual(['Don’t Stop']);
+  await analyzeFile(page, songFile('Fresh.mp3'));
+  await button(page, 'Back').click();
+  await expect(songRow(page, 'Fresh')).toBeInViewport();
+});
+
+test('the list and the ranking keep their places after Back', async ({ page }) => {
+  await openApp(page, manySongs(80));
+  const scrollDown = async (testId: string, by: number) => {
+    await shown(page, testId).first().hover();
+    await page.mouse.wheel(0, by);
+    await page.waitForTimeout(1000);
+  };
+  const textAtCentre = () =>
+    page.evaluate(() => document.elementFromPoint(150, 400).closest('button')?.textContent);
+
+  await scrollDown('song-row', 3000);
+  const song = await textAtCentre();
+  await page.mouse.click(150, 400);
+  await scrollDown('pattern-row', 600);
+  const pattern = await textAtCentre();
+  await page.mouse.click(150, 400);
+  await expect(shown(page, 'pedal-bpm')).toBeVisible();
+  for (const text of [pattern, song]) {
+    await page.goBack();
+    await expect.poll(textAtCentre).toBe(text);
+  }
 });
 
 test('acceptance 10: a song that is swiped away comes back with Undo', async ({ page }) => {

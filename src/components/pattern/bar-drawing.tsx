@@ -92,12 +92,14 @@ interface HitsProps {
 }
 
 function Hits({ hits, span, largest, rings = false }: HitsProps) {
+  // The faintest ring still goes round the firmest dot.
+  const faintest = rings ? 0.7 : 0.45;
   return hits.map(({ beat, strength }, index) => {
-    const diameter = 2 * Math.round((largest * (0.45 + 0.55 * strength)) / 2);
+    const diameter = 2 * Math.round((largest * (faintest + (1 - faintest) * strength)) / 2);
     const place = {
       left: `${(100 * beat) / span}%`,
       margin: -diameter / 2,
-      opacity: 0.4 + 0.6 * strength,
+      opacity: 0.5 + 0.5 * strength,
     } as const;
     return (
       <View key={index} testID={rings ? 'pattern-hit' : 'song-hit'} style={[styles.hit, place]}>

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
-import { colors, corner, space } from '@/constants/theme';
+import { colors, corner, size, space } from '@/constants/theme';
 
 import { radioGroupProps, radioProps, type ChoiceProps } from './choice';
 import { Copy } from './copy';
@@ -13,6 +13,9 @@ export function CapsuleSwitcher<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>) {
+  // Two even rows look better than one option left over.
+  const crowded = options.length * size.touch > useWindowDimensions().width - 2 * space.md;
+  const flexBasis = crowded ? (`${Math.floor(100 / Math.ceil(options.length / 2))}%` as const) : 'auto';
   return (
     <XStack
       {...radioGroupProps(label)}
@@ -27,7 +30,7 @@ export function CapsuleSwitcher<Value extends string>({
           <Touchable
             key={option.value}
             {...radioProps(chosen, () => onChange(option.value))}
-            style={styles.option}>
+            style={[styles.option, { flexBasis }]}>
             {chosen && (
               <YStack
                 position="absolute"

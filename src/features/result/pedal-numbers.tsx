@@ -12,9 +12,20 @@ import type { PedalAddress } from '@/core/catalog/pedal-address';
 const STAGE_DIGIT = 44;
 const MARGINS = 110;
 
-function Figure({ label, children, ...props }: { label: string } & GetProps<typeof Copy>) {
+/** `ruled` parts it from the figure before, which it would otherwise run on from. */
+function Figure({
+  label,
+  ruled,
+  children,
+  ...props
+}: { label: string; ruled: boolean } & GetProps<typeof Copy>) {
   return (
-    <YStack accessible alignItems="center">
+    <YStack
+      accessible
+      flexGrow={1}
+      alignItems="center"
+      borderLeftWidth={ruled ? 1 : 0}
+      borderColor={colors.hairline}>
       <Copy kind="label" tone="onWash">
         {label}
       </Copy>
@@ -41,11 +52,13 @@ export function ByHandPanel({ address, pedalBpm, remarks }: NumbersProps & { rem
 
   return (
     <Panel borderRadius={corner.hero} borderWidth={1} borderColor={colors.accentOutline}>
-      <XStack flexWrap="wrap" justifyContent="space-around" columnGap={space.sm}>
-        {figures.map(({ id, label, value }) => (
+      <XStack flexWrap="wrap" marginHorizontal={-space.sm}>
+        {figures.map(({ id, label, value }, index) => (
           <Figure
             key={id}
             testID={id}
+            ruled={index > 0}
+            tone={id === 'pedal-bpm' ? 'accent' : 'text'}
             label={label}
             kind={digits * STAGE_DIGIT + MARGINS > width ? 'giant' : 'stage'}>
             {value}
@@ -73,11 +86,12 @@ export function MidiPanel({ address, pedalBpm }: NumbersProps & { address: Pedal
   const controls = pedalBpm === null ? [] : Object.entries(tempoControls(pedalBpm));
   return (
     <Panel>
-      <XStack flexWrap="wrap" justifyContent="space-around" columnGap={space.sm}>
+      <XStack flexWrap="wrap" marginHorizontal={-space.sm}>
         {(['msb', 'lsb', 'pc'] as const).map((part) => (
           <Figure
             key={part}
             testID={part}
+            ruled={part !== 'msb'}
             label={part.toUpperCase()}
             kind="giant"
             fontSize={44}

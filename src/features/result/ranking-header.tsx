@@ -38,7 +38,7 @@ export function RankingHeader({ rhythm, ranking, filter, onSearchFocus }: Rankin
   const style = folder?.name ?? t('ranking.allStyles');
 
   return (
-    <YStack gap={space.sm} paddingTop={space.xs}>
+    <YStack gap={space.sm} paddingVertical={space.xs}>
       <YStack>
         <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap={space.sm}>
           <Heading>{t('ranking.title')}</Heading>

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { YStack } from 'tamagui';
@@ -26,7 +26,7 @@ interface RankingListProps {
   above: ReactNode;
   below: ReactNode;
   /** Stands after the first pattern, so that the answer comes first. */
-  question: ReactElement;
+  question: ReactNode;
   /** The height of whatever floats over the end of the list. */
   room: number;
 }
@@ -66,7 +66,11 @@ export function RankingList({ song, above, below, question, room }: RankingListP
         keyExtractor={(row) => (row === 'question' ? row : row.pattern.id)}
         getItemType={(row) => (row === 'question' ? row : 'pattern')}
         renderItem={({ item: row }) =>
-          row === 'question' ? question : <RankedRow songId={song.id} row={row} />
+          row === 'question' ? (
+            <YStack paddingVertical={space.xs}>{question}</YStack>
+          ) : (
+            <RankedRow songId={song.id} row={row} />
+          )
         }
         ListHeaderComponent={
           <YStack gap={space.sm}>
