@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { expect, openApp, shownText, test } from './support/app';
+import { expectAccessible } from './support/axe';
 
 test('About leads to the full text of FFmpeg’s licence', async ({ page }) => {
   await openApp(page, [], '/about');
@@ -8,5 +7,5 @@ test('About leads to the full text of FFmpeg’s licence', async ({ page }) => {
   await page.getByRole('button', { name: /^FFmpeg/ }).click();
   await expect(shownText(page, /^GNU LESSER GENERAL PUBLIC LICENSE Version 2.1/)).toBeVisible();
   await expect(shownText(page, 'END OF TERMS AND CONDITIONS')).toHaveCount(1);
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  await expectAccessible(page, 'a licence');
 });

@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { keyField, openWithKey, test } from './support/ai';
 import { button, expect, openApp, openTab, pickWith, radio, shown, shownText } from './support/app';
+import { expectAccessible } from './support/axe';
 import { chooseBackupFolder, holdDecoder, setFolderPresent, setStorage } from './support/device';
 import { rawFile, songFile } from '../test/support/audio-files';
 import { cardFiles, textBytes, writeCard } from '../test/support/card';
@@ -10,20 +10,6 @@ import { anAiResult, aSong } from '../test/support/songs';
 
 // Tall, so that a list draws all its rows and axe sees the colours of each.
 test.use({ viewport: { width: 390, height: 1800 } });
-
-async function expectAccessible(page: Page, state: string) {
-  // Something that is fading in, or back from a press, does not have its colours yet.
-  await page.waitForFunction(
-    () =>
-      document.getAnimations().every(({ effect }) => effect.getTiming().iterations === Infinity) &&
-      !document.querySelector('[role][style*="scale(0."]'),
-  );
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const found = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
-  );
-  expect.soft(found, state).toEqual([]);
-}
 
 async function expectAccessibleDialog(page: Page, state: string) {
   await expect(page.getByRole('dialog')).toBeVisible();

@@ -38,7 +38,7 @@ export async function openApp(page: Page, songs: readonly Song[] = [], path = '/
 export const openSong = (page: Page, song: Song) => openApp(page, [song], `/song/${song.id}`);
 
 /** Presses a button that opens the browser's file or folder picker, and picks `path` there. */
-export async function pickWith(page: Page, buttonName: string, path: string) {
+export async function pickWith(page: Page, buttonName: string, path: string | string[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, buttonName).click()]);
   await chooser.setFiles(path);
 }

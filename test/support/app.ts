@@ -21,6 +21,8 @@ export async function startApp({ backupStores, aiUrl = 'no-stand-in:' }: Surroun
   jest.resetModules();
   const stateListeners: ((state: string) => void)[] = [];
   const addEventListener = (_event, listener) => stateListeners.push(listener);
+  // A pause between slices of long work would wait for ever on the fake clock.
+  jest.doMock('../../src/lib/next-task', () => ({ nextTask: async () => undefined }));
   jest.doMock('react-native', () => ({ AppState: { addEventListener } }));
   jest.doMock('../../src/features/ai/provider-url', () => ({ PROVIDER_URL: aiUrl }));
   if (backupStores || !process.env.EXPO_OS) {

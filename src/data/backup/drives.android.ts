@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { pickFolder } from '@/lib/pick-folder';
 import { storage } from '@/lib/storage';
 
 import type { BackupPlace, BackupStore, Drives } from './backup-store';
@@ -65,10 +66,7 @@ export const drives: Drives = {
     return [autoBackupStore(), ...picked.map(([, uri]) => pickedFolderStore(uri))];
   },
   async pickFolder() {
-    const directory = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
-      if (error.code === 'ERR_PICKER_CANCELLED') return null;
-      throw error;
-    });
+    const directory = await pickFolder();
     if (!directory) return false;
     if (!(await storage.write([[FOLDER_KEY, directory.uri]])).ok)
       throw new Error('The folder was not remembered');

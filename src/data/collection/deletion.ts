@@ -4,7 +4,7 @@ import { timeAfter } from '@/lib/stored-data';
 import { createRecord, isDeleted, updatedAt, type StoredRecord } from './record';
 import type { RecordTable } from './record-table';
 
-const UNDO_MS = 5000;
+export const UNDO_MS = 5000;
 
 /** In its undo window. The mark is local, so a record that comes back is no newer than an edit elsewhere. */
 export const isDiscarded = (record: StoredRecord) => 'discarded' in record.fields;
