@@ -8,7 +8,7 @@ import { audibleBars, beatTimesOf } from './bars/beat-times';
 import type { Steps } from './bars/track-steps';
 import { hearSteps, type HeardSteps } from './part/hear-steps';
 import { measureSong, type MeasuredSong } from './part/measure-song';
-import type { PartWeights } from './part/networks';
+import { loadPartNetworks, type PartWeights } from './part/networks';
 import fittedWeights from './part/weights.json';
 import { measureDrive } from './sections/drive';
 import { writePart } from './sections/write-part';
@@ -30,7 +30,8 @@ export function* readSong(
   weights: PartWeights = fittedWeights,
 ): Sliced<WholeSong> {
   const { steps, grid } = song;
-  const heard = yield* hearSteps(song, weights);
+  yield 'drumPart';
+  const heard = yield* hearSteps(song, loadPartNetworks(weights));
   yield 'bars';
   const bars = audibleBars(barsOf(heard.places, grid), steps);
   const times = beatTimesOf(steps, heard.places, bars, grid);

@@ -1,27 +1,27 @@
-import { sigmoid } from '@/lib/numbers';
-
 import type { BarGrid } from './bar-grid';
 import { CHANGES } from './chord-changes';
 import type { Steps } from './track-steps';
-import { measureInputs, type InputBlocks } from '../network';
-import { STROKE } from '../part/hear-strokes';
+import type { InputBlocks } from '../network';
 import { inSlices } from '../part/in-slices';
-import { around, meanRow, minus, type Table } from '../part/table';
+import { around, inputsByStep, meanRow, newRow, type StepInputs, type Table } from '../part/table';
 import type { Sliced } from '../types';
 
 const STRUCK = ['kick', 'snare', 'hat', 'crash', 'bass', 'strum'] as const;
 const CUES = [...STRUCK, 'strength', ...CHANGES] as const;
 const columns = (...names: (typeof CUES)[number][]) => names.map((name) => CUES.indexOf(name));
 
-const NEAR_CUES = columns('kick', 'snare', 'bass', 'strength', 'chordBeat');
-const FAR_CUES = columns('kick', 'snare', 'crash', 'bass', 'chordTwoBeats', 'chordBar', 'bassBeat');
+const STEP_CUES = columns('kick', 'snare', 'strength');
+const OFFBEAT_CUES = columns('kick', 'snare', 'bass', 'strength', 'chordBeat');
+const BEAT_CUES = columns('kick', 'snare', 'crash', 'bass', 'chordTwoBeats', 'chordBar', 'bassBeat');
+/** How the kick and snare move within each half of the bar, which is what tells 1 from 3 under a riff. */
+const FIGURE_CUES = columns('kick', 'snare');
 
 interface Source {
   readonly cues: Table;
-  /** Each step's cues, averaged with those at its place in the bars around, less the song's usual ones. */
+  /** Each step's cues, averaged with those at its place in the bars beside it, less the song's usual ones. */
   readonly habits: Table;
   readonly song: readonly number[];
-  readonly grid: BarGrid;
+  readonly offsets: Readonly<Record<'steps' | 'offbeats' | 'beats' | 'figure', readonly number[]>>;
   readonly step: number;
 }
 
@@ -29,50 +29,44 @@ interface Source {
 export const PLACE_INPUTS: InputBlocks<Source> = {
   here: { size: CUES.length, measure: ({ cues, step }) => cues[step] },
   habit: { size: CUES.length, measure: ({ habits, step }) => habits[step] },
-  offbeats: {
-    size: 2 * NEAR_CUES.length,
-    measure: ({ habits, step, grid }) =>
-      around(habits, step, [grid.offbeat - grid.places.length, grid.offbeat], NEAR_CUES),
-  },
-  neighbours: {
-    size: 2 * NEAR_CUES.length,
-    measure: ({ habits, step }) => around(habits, step, [-1, 1], NEAR_CUES),
-  },
-  beats: {
-    size: 4 * FAR_CUES.length,
-    measure: ({
-      habits,
-      step,
-      grid: {
-        places: { length },
-      },
-    }) => around(habits, step, [-2 * length, -length, length, 2 * length], FAR_CUES),
-  },
-  song: { size: FAR_CUES.length + 3, measure: ({ song }) => song },
+  steps: { size: 2 * STEP_CUES.length, measure: ({ habits, step, offsets }) => around(habits, step, offsets.steps, STEP_CUES) },
+  offbeats: { size: 2 * OFFBEAT_CUES.length, measure: ({ habits, step, offsets }) => around(habits, step, offsets.offbeats, OFFBEAT_CUES) },
+  beats: { size: 4 * BEAT_CUES.length, measure: ({ habits, step, offsets }) => around(habits, step, offsets.beats, BEAT_CUES) },
+  figure: { size: 6 * FIGURE_CUES.length, measure: ({ habits, step, offsets }) => around(habits, step, offsets.figure, FIGURE_CUES) },
+  song: { size: BEAT_CUES.length + 3, measure: ({ song }) => song },
 };
 
-/** Gives the network's inputs for any step. */
-export function* describePlaces(
-  steps: Steps,
-  strokes: Table,
-  changes: Table,
-  grid: BarGrid,
-): Sliced<(step: number) => number[]> {
-  const count = strokes.length;
-  const cues = yield* inSlices('bars', count, (step) =>
-    STRUCK.map((name) => sigmoid(strokes[step][STROKE[name]])).concat(steps.strengths[step], changes[step]),
-  );
+function cuesAt(struck: readonly number[], strength: number, changes: readonly number[]): number[] {
+  const cues = newRow(CUES.length);
+  for (let i = 0; i < STRUCK.length; i++) cues[i] = struck[i];
+  cues[STRUCK.length] = strength;
+  for (let i = 0; i < changes.length; i++) cues[STRUCK.length + 1 + i] = changes[i];
+  return cues;
+}
+
+function habitAt(cues: Table, step: number, bar: number, usual: readonly number[]): number[] {
+  const before = cues[step < bar ? step : step - bar];
+  const here = cues[step];
+  const after = cues[step + bar < cues.length ? step + bar : step];
+  const habit = newRow(here.length);
+  for (let i = 0; i < here.length; i++) habit[i] = (before[i] + here[i] + after[i]) / 3 - usual[i];
+  return habit;
+}
+
+/** `struck` holds the chances of the first six `STROKE_OUTPUTS`. */
+export function* describePlaces({ due, strengths }: Steps, struck: Table, changes: Table, grid: BarGrid): Sliced<StepInputs> {
+  const { offbeat, stepsPerBar } = grid;
+  const beat = grid.places.length;
+  const cues = yield* inSlices('bars', due.length, (step) => cuesAt(struck[step], strengths[step], changes[step]));
   const usual = meanRow(cues);
-  const bar = grid.stepsPerBar;
-  const habits = yield* inSlices('bars', count, (step) =>
-    minus(meanRow([cues[step - bar] ?? cues[step], cues[step], cues[step + bar] ?? cues[step]]), usual),
-  );
-  const beatSec = ((steps.due[count - 1] - steps.due[0]) / count) * grid.places.length;
-  const song = [
-    ...FAR_CUES.map((cue) => usual[cue]),
-    Math.min(4, bar / grid.places.length),
-    grid.places.length,
-    beatSec,
-  ];
-  return (step) => measureInputs(PLACE_INPUTS, { cues, habits, song, grid, step });
+  const habits = yield* inSlices('bars', due.length, (step) => habitAt(cues, step, stepsPerBar, usual));
+  const beatSec = ((due[due.length - 1] - due[0]) / due.length) * beat;
+  const song = [...BEAT_CUES.map((cue) => usual[cue]), Math.min(4, stepsPerBar / beat), beat, beatSec];
+  const offsets = {
+    steps: [-1, 1],
+    offbeats: [offbeat - beat, offbeat],
+    beats: [-2 * beat, -beat, beat, 2 * beat],
+    figure: [offbeat - 2 * beat, -beat - 1, beat - 1, beat + offbeat, 2 * beat - 1, 1 - 2 * beat],
+  };
+  return inputsByStep(PLACE_INPUTS, (step) => ({ cues, habits, song, offsets, step }));
 }

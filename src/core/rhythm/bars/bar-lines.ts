@@ -10,8 +10,8 @@ import type { Sliced } from '../types';
 export const PLACE_OUTPUTS = { first: 1, middle: 1, beat: 1, offbeat: 1, between: 1 };
 export const PLACE = offsetsOf(PLACE_OUTPUTS);
 
-/** What it costs, in log odds, to lose count: a bar cut short, or the beat tracker slipping. */
-const JUMP_COST = 30;
+/** What it costs, in log odds, to lose count: a bar cut short, or the beat tracker slipping. About eight clear bars. */
+const JUMP_COST = 70;
 
 export function kindOfPlace(place: number, { places, stepsPerBar, offbeat }: BarGrid): number {
   if (place === 0) return PLACE.first;

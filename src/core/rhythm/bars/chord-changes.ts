@@ -3,7 +3,7 @@ import { zeros } from '@/lib/numbers';
 import type { BarGrid } from './bar-grid';
 import type { Steps } from './track-steps';
 import { inSlices } from '../part/in-slices';
-import type { Table } from '../part/table';
+import { meanRow, type Table } from '../part/table';
 import { foldPartials, PITCH_CLASSES } from '../signal/harmony';
 import type { Recording } from '../signal/recording';
 import { shortTimeFft } from '../signal/short-time-fft';
@@ -67,6 +67,6 @@ export function* measureChordChanges(
   return yield* inSlices('bars', due.length, (step) => {
     const slot = Math.floor(step / stride);
     const [next, share] = [changes[slot + 1] ?? changes[slot], step / stride - slot];
-    return changes[slot].map((change, column) => change + share * (next[column] - change));
+    return share === 0 ? changes[slot] : meanRow([changes[slot], next], [1 - share, share]);
   });
 }

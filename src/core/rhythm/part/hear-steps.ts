@@ -1,42 +1,32 @@
-import { sigmoid } from '@/lib/numbers';
-
-import { hearStrokes } from './hear-strokes';
+import { hearStrokes, type Strokes } from './hear-strokes';
 import { inSlices } from './in-slices';
 import type { MeasuredSong } from './measure-song';
-import { loadPartNetwork, type PartWeights } from './networks';
-import type { Table } from './table';
+import type { PartNetworks } from './networks';
+import { chancesOf, type Table } from './table';
 import { describePart } from './use-repeats';
 import { describePlaces } from '../bars/bar-cues';
 import { countSteps } from '../bars/bar-lines';
+import type { Network } from '../network';
 import type { Sliced } from '../types';
 
-export interface CountedSteps {
-  /** What each step sounds like alone, as `STROKE_OUTPUTS`. */
-  readonly strokes: Table;
+export interface HeardSteps {
+  readonly strokes: Strokes;
   /** Each step's place in its bar. */
   readonly places: readonly number[];
-}
-
-export interface HeardSteps extends CountedSteps {
   /** The chances of `PART_OUTPUTS`, once the song's repeats have had their say. */
   readonly chances: Table;
 }
 
-export function* countBars(
-  { steps, sounds, changes, grid }: MeasuredSong,
-  weights: Omit<PartWeights, 'part'>,
-): Sliced<CountedSteps> {
-  const strokes = yield* hearStrokes(steps, sounds, loadPartNetwork('strokes', weights.strokes));
-  const describe = yield* describePlaces(steps, strokes, changes, grid);
-  const network = loadPartNetwork('places', weights.places);
-  const scores = yield* inSlices('bars', strokes.length, (step) => network(describe(step)));
-  return { strokes, places: yield* countSteps(scores, grid) };
+export function* countBars({ steps, changes, grid }: MeasuredSong, strokes: Strokes, network: Network): Sliced<number[]> {
+  const describe = yield* describePlaces(steps, strokes.chances, changes, grid);
+  const scores = yield* inSlices('bars', steps.due.length, (step) => network(describe(step)));
+  return yield* countSteps(scores, grid);
 }
 
-export function* hearSteps(song: MeasuredSong, weights: PartWeights): Sliced<HeardSteps> {
-  const { strokes, places } = yield* countBars(song, weights);
+export function* hearSteps(song: MeasuredSong, networks: PartNetworks): Sliced<HeardSteps> {
+  const strokes = yield* hearStrokes(song.steps, song.sounds, networks.strokes);
+  const places = yield* countBars(song, strokes, networks.places);
   const describe = yield* describePart(strokes, song.sounds, places, song.grid);
-  const network = loadPartNetwork('part', weights.part);
-  const chances = yield* inSlices('drumPart', strokes.length, (step) => network(describe(step)).map(sigmoid));
+  const chances = yield* inSlices('drumPart', places.length, (step) => chancesOf(networks.part(describe(step))));
   return { strokes, places, chances };
 }

@@ -2,9 +2,9 @@ import { SNARE_VOICES } from '@/core/music/drum-part';
 
 import { inSlices } from './in-slices';
 import { PARTIAL_BANDS, WINDOWS, type StepSounds } from './step-sounds';
-import { meanRow, type Table } from './table';
+import { chancesOf, inputsByStep, meanRow, type StepInputs, type Table } from './table';
 import type { Steps } from '../bars/track-steps';
-import { measureInputs, offsetsOf, type InputBlocks, type Network } from '../network';
+import { offsetsOf, type InputBlocks, type Network } from '../network';
 import { FILTER_BANDS } from '../signal/bands';
 import type { Sliced } from '../types';
 
@@ -24,7 +24,7 @@ export const STROKE_OUTPUTS = {
 export const STROKE = offsetsOf(STROKE_OUTPUTS);
 
 /** A step is compared with the bar or so around it, which is worked out once for every few steps. */
-const NEIGHBOURHOOD = { steps: 8, every: 4 };
+const NEIGHBOURHOOD = { steps: 8, every: 8 };
 
 export interface StrokeSource {
   readonly steps: Steps;
@@ -47,7 +47,7 @@ export const STROKE_INPUTS: InputBlocks<StrokeSource> = {
     size: 4,
     measure: ({ steps: { strengths, struck, due }, step }) => [
       strengths[step],
-      strengths[step - 1] ?? 0,
+      step > 0 ? strengths[step - 1] : 0,
       Math.abs(struck[step] - due[step]) * 100,
       10 * (due[Math.max(1, step)] - due[Math.max(1, step) - 1]),
     ],
@@ -55,17 +55,28 @@ export const STROKE_INPUTS: InputBlocks<StrokeSource> = {
 };
 
 /** Gives the network's inputs for any step. */
-export function* describeStrokes(steps: Steps, sounds: StepSounds): Sliced<(step: number) => number[]> {
+export function* describeStrokes(steps: Steps, sounds: StepSounds): Sliced<StepInputs> {
   const { steps: reach, every } = NEIGHBOURHOOD;
-  const attacks = sounds.envelopes.map((levels) => levels.slice(0, 2 * FILTER_BANDS));
-  const surroundings = yield* inSlices('drumPart', Math.ceil(attacks.length / every), (group) =>
-    meanRow(attacks.slice(Math.max(0, every * (group + 0.5) - reach), every * (group + 0.5) + reach)),
-  );
-  return (step) => measureInputs(STROKE_INPUTS, { steps, sounds, surroundings, step });
+  const { envelopes } = sounds;
+  const surroundings = yield* inSlices('drumPart', Math.ceil(envelopes.length / every), (group) => {
+    const middle = every * (group + 0.5);
+    return meanRow(envelopes.slice(Math.max(0, middle - reach), middle + reach), undefined, 2 * FILTER_BANDS);
+  });
+  return inputsByStep(STROKE_INPUTS, (step) => ({ steps, sounds, surroundings, step }));
 }
 
-/** What is struck on each step, going by its sound alone. */
-export function* hearStrokes(steps: Steps, sounds: StepSounds, network: Network): Sliced<Table> {
+/** What each step sounds like alone: `STROKE_OUTPUTS`, and the chances of those that are struck. */
+export interface Strokes {
+  readonly odds: Table;
+  readonly chances: Table;
+}
+
+export function* withChances(odds: Table): Sliced<Strokes> {
+  const chances = yield* inSlices('drumPart', odds.length, (step) => chancesOf(odds[step], STROKE.timekeeper));
+  return { odds, chances };
+}
+
+export function* hearStrokes(steps: Steps, sounds: StepSounds, network: Network): Sliced<Strokes> {
   const describe = yield* describeStrokes(steps, sounds);
-  return yield* inSlices('drumPart', steps.due.length, (step) => network(describe(step)));
+  return yield* withChances(yield* inSlices('drumPart', steps.due.length, (step) => network(describe(step))));
 }

@@ -1,10 +1,11 @@
 import { DRUMS, type Drum } from '@/core/music/drum-part';
-import { sigmoid } from '@/lib/numbers';
+import { sum } from '@/lib/numbers';
 
-import { STROKE } from './hear-strokes';
+import { inSlices } from './in-slices';
 import type { StepSounds } from './step-sounds';
-import { meanRow, minus, type Table } from './table';
+import { meanRow, minus, newRow, type Table } from './table';
 import { FILTER_BANDS } from '../signal/bands';
+import type { Sliced } from '../types';
 
 const [ATTACK, DECAY, TAIL] = [1, 2, 3].map((window) => (band: number) => window * FILTER_BANDS + band);
 
@@ -20,39 +21,40 @@ const TELLING: Record<Drum, { envelope: number[]; noise: number[] }> = {
   },
   hat: { envelope: [ATTACK(7), ATTACK(8), ATTACK(9), DECAY(9)], noise: [] },
 };
-/** Steps under this chance say nothing of a drum's sound, and leaving them out saves time. */
-const FAINTEST_CHANCE = 0.05;
+/** Steps under this share of the best chance add next to nothing, and leaving them out saves time. */
+const FAINTEST_CHANCE = 0.5;
 
-export const OWN_SOUND_SIZE = DRUMS.reduce(
-  (size, drum) => size + 1 + TELLING[drum].envelope.length + TELLING[drum].noise.length,
-  0,
-);
+const SIZES = DRUMS.map((drum) => 1 + TELLING[drum].envelope.length + TELLING[drum].noise.length);
+export const OWN_SOUND_SIZE = sum(SIZES);
 
-function soundOf(drum: Drum, strokes: Table, { envelopes, noise }: StepSounds, step: number): number[] {
-  const [envelope, levels] = [envelopes[step], noise[step]];
-  return [strokes[step][STROKE[drum]]].concat(
-    TELLING[drum].envelope.map((column) => envelope[column]),
-    TELLING[drum].noise.map((column) => levels[column]),
-  );
+/** For each drum, its log odds on a step and then its telling columns. */
+function soundAt(strokes: Table, { envelopes, noise }: StepSounds, step: number): number[] {
+  const values = newRow(OWN_SOUND_SIZE);
+  const envelope = envelopes[step];
+  const levels = noise[step];
+  for (let drum = 0, to = 0; drum < DRUMS.length; drum++) {
+    const telling = TELLING[DRUMS[drum]];
+    values[to++] = strokes[step][drum];
+    for (let i = 0; i < telling.envelope.length; i++) values[to++] = envelope[telling.envelope[i]];
+    for (let i = 0; i < telling.noise.length; i++) values[to++] = levels[telling.noise[i]];
+  }
+  return values;
 }
 
 /**
  * Learns this song's kick, snare and hi-hat from their clearest strokes (Yoshii, Goto and Okuno 2007), and
  * gives how any step differs from each. A bass note that passes for some kick is seldom like the song's own.
  */
-export function learnOwnSounds(strokes: Table, sounds: StepSounds): (step: number) => number[] {
-  const models = DRUMS.flatMap((drum) => {
-    const chances = strokes.map((scores) => sigmoid(scores[STROKE[drum]]));
-    const likeliest = chances.reduce((top, chance) => Math.max(top, chance));
-    const clear = chances.flatMap((chance, step) => (chance >= FAINTEST_CHANCE * likeliest ? [step] : []));
-    return meanRow(
-      clear.map((step) => soundOf(drum, strokes, sounds, step)),
-      clear.map((step) => (chances[step] / likeliest) ** 4),
-    );
-  });
-  return (step) =>
-    minus(
-      DRUMS.flatMap((drum) => soundOf(drum, strokes, sounds, step)),
-      models,
-    );
+export function* learnOwnSounds(strokes: Table, chances: Table, sounds: StepSounds): Sliced<(step: number) => number[]> {
+  const heard = yield* inSlices('drumPart', strokes.length, (step) => soundAt(strokes, sounds, step));
+  const models: number[] = [];
+  for (let drum = 0; drum < DRUMS.length; drum++) {
+    yield 'drumPart';
+    const likeliest = chances.reduce((top, row) => Math.max(top, row[drum]), 0);
+    const isClear = (_: unknown, step: number) => chances[step][drum] >= FAINTEST_CHANCE * likeliest;
+    const weights = chances.filter(isClear).map((row) => (row[drum] / likeliest) ** 4);
+    const end = models.length + SIZES[drum];
+    models.push(...meanRow(heard.filter(isClear), weights, end).slice(models.length));
+  }
+  return (step) => minus(heard[step], models);
 }

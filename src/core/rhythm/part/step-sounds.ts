@@ -1,7 +1,7 @@
-import { zeros } from '@/lib/numbers';
+import { indexOfMax } from '@/lib/numbers';
 
 import { inSlices } from './in-slices';
-import { meanRow, minus, type Table } from './table';
+import { meanRow, minus, newRow, type Table } from './table';
 import type { Steps } from '../bars/track-steps';
 import { FILTER_BANDS, POWER_SCALES } from '../signal/bands';
 import type { Recording } from '../signal/recording';
@@ -33,7 +33,7 @@ export interface StepSounds {
 }
 
 function envelopeAt({ energies, means, floors }: Recording, tick: number): number[] {
-  const levels = zeros(WINDOWS * FILTER_BANDS);
+  const levels = newRow(WINDOWS * FILTER_BANDS);
   const ticks = energies[0].length;
   for (let window = 0, to = 0; window < WINDOWS; window++) {
     const start = Math.max(0, tick + WINDOW_EDGES[window]);
@@ -50,17 +50,13 @@ function envelopeAt({ energies, means, floors }: Recording, tick: number): numbe
 }
 
 function noiseOf(bins: readonly number[], power: number): number[] {
-  const levels = zeros(PARTIAL_BANDS);
+  const levels = newRow(PARTIAL_BANDS);
   const scale = 1 / (BIN_FLOOR * power);
   for (let band = 0; band < PARTIAL_BANDS; band++) {
-    const end = 2 * PARTIAL_EDGES[band + 1];
+    const end = PARTIAL_EDGES[band + 1];
     // Multiplying first spares a logarithm for each bin. 33 bins cannot overflow.
     let product = 1;
-    for (let i = 2 * PARTIAL_EDGES[band]; i < end; i += 2) {
-      const re = bins[i];
-      const im = bins[i + 1];
-      product *= 1 + (re * re + im * im) * scale;
-    }
+    for (let bin = PARTIAL_EDGES[band]; bin < end; bin++) product *= 1 + bins[bin] * scale;
     levels[band] = Math.log(product) / (PARTIAL_EDGES[band + 1] - PARTIAL_EDGES[band]);
   }
   return levels;
@@ -75,17 +71,16 @@ export function* measureSteps(recording: Recording, { struck }: Steps): Sliced<S
   const noise = yield* inSlices('drumPart', struck.length, (step) =>
     noiseOf(binsAround(struck[step] * sampleRate + FFT_DELAY_SAMPLES), power),
   );
+  yield 'drumPart';
   // Silence before and after the music must not lower what is usual.
-  const usualNoise = meanRow(
-    noise,
-    noise.map((levels) => Math.min(1, Math.max(...levels))),
-  );
+  const usualNoise = meanRow(noise, noise.map((levels) => Math.min(1, levels[indexOfMax(levels)])));
+  const lifted = yield* inSlices('drumPart', noise.length, (step) => minus(noise[step], usualNoise));
   const shares = means.map((energy, band) =>
     Math.log(((energy + floors[band]) * POWER_SCALES[band]) / power),
   );
   return {
     envelopes,
-    noise: noise.map((levels) => minus(levels, usualNoise)),
+    noise: lifted,
     tone: [...shares, ...usualNoise],
   };
 }

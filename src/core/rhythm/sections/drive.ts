@@ -6,8 +6,8 @@ import { FILTER_BANDS } from '../signal/bands';
 /** The bands from 1.4 kHz up, where sticks, picks and distortion are heard. */
 const FIRST_BRIGHT_BAND = 5;
 /** Where each measure stands between a ballad and a rock song, and how far the corpus's songs spread around it. */
-const BRIGHTNESS = { middle: -5.6, spread: 0.9 };
-const ATTACKS = { middle: 3.1, spread: 0.35 };
+const BRIGHTNESS = { middle: -5.5, spread: 0.7 };
+const ATTACKS = { middle: 3.65, spread: 0.4 };
 
 export function driveMeasures({ steps, sounds }: MeasuredSong): number[] {
   const seconds = steps.due[steps.due.length - 1] - steps.due[0];

@@ -16,10 +16,10 @@ import type { Sliced } from '../types';
 
 /** A figure is first guessed from a phrase of this many bars, at up to this many places in the song. */
 const [PHRASE_BARS, MOST_GUESSES] = [4, 16];
-/** In strokes. A change of beat must explain more than a fill would. */
-const SECTION_COST = 4;
-/** Another beat must explain this many strokes for each bar of the song: about one in a quarter of the bars. */
-const GAIN_PER_BAR = 0.12;
+/** In strokes. A change of beat must explain half as much as one bar can be off. */
+const SECTION_COST = 2.5;
+/** Another beat must explain this many strokes for each bar of the song: one stroke in a tenth of them is plenty. */
+const GAIN_PER_BAR = 0.04;
 /** Two bars that differ by less than this are one bar. */
 const TWO_BAR_STROKES = 0.35;
 const REFINEMENTS = 2;

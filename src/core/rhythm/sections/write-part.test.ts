@@ -4,7 +4,7 @@ import { writePart } from './write-part';
 import { createRandom } from '../../../../bench/synth/random';
 import { barGridOf } from '../bars/bar-grid';
 import { barsOf } from '../bars/bar-lines';
-import { STROKE, STROKE_OUTPUTS } from '../part/hear-strokes';
+import { STROKE, STROKE_OUTPUTS, withChances } from '../part/hear-strokes';
 import { widthOf } from '../network';
 import { upTo } from '../part/table';
 import { runToEnd } from '../sliced';
@@ -27,9 +27,8 @@ function partOf(played, scoresAt = () => ({})) {
     ]),
   );
   const places = chances.map((_, step) => step % 16);
-  const strokes = places.map((place) =>
-    Object.assign(Array(widthOf(STROKE_OUTPUTS)).fill(-9), scoresAt(place)),
-  );
+  const odds = places.map((place) => Object.assign(Array(widthOf(STROKE_OUTPUTS)).fill(-9), scoresAt(place)));
+  const strokes = runToEnd(withChances(odds));
   const barStarts = played.map((_, bar) => 2 * bar);
   return runToEnd(
     writePart({

@@ -8,7 +8,7 @@ import {
   type DrumPart,
   type Section,
 } from '@/core/music/drum-part';
-import { indexOfMax, mean, roundTo, sigmoid, softmax, sum } from '@/lib/numbers';
+import { indexOfMax, mean, roundTo, softmax, sum } from '@/lib/numbers';
 
 import type { Figure, HeardBar } from './assign-bars';
 import { findFigures, isOneBar, type Form } from './find-figures';
@@ -50,7 +50,7 @@ function usualKind<Kind>(
   kinds: readonly Kind[],
 ): Kind {
   const struck = steps.filter((step) => chances[step][PART[drum]] > 0.5);
-  const votes = struck.map((step) => softmax(strokes[step].slice(first, first + kinds.length)));
+  const votes = struck.map((step) => softmax(strokes.odds[step].slice(first, first + kinds.length)));
   return kinds[votes.length > 0 ? indexOfMax(meanRow(votes)) : 0];
 }
 
@@ -97,7 +97,7 @@ function writeSections(
 function writeAccompaniment({ strokes, places, grid }: HeardSong): Accompaniment {
   const [bass, strum] = [STROKE.bass, STROKE.strum].map((column) =>
     upTo(grid.stepsPerBar).map((place) =>
-      mean(strokes.filter((_, step) => places[step] === place).map((row) => sigmoid(row[column]))),
+      mean(strokes.chances.filter((_, step) => places[step] === place).map((row) => row[column])),
     ),
   );
   return {

@@ -1,9 +1,8 @@
 // Each split is a fifth-order Butterworth made of two all-pass sections, which gives both halves of a band at
 // half its rate, and twice as loud. The upper half comes out with its spectrum mirrored.
-const LATE = 0.10557281;
-const EARLY = 0.52786405;
-/** Digital silence would decay into denormal numbers, which are slow. */
-const HUM = 1e-18;
+// Digital silence would decay into denormal numbers, which are slow, so a faint hum stands in for it.
+// The loops copy these into registers: Hermes would look a module's constant up for every sample.
+const COEFFICIENTS = { EARLY: 0.52786405, LATE: 0.10557281, HUM: 1e-18 };
 
 /** What a split remembers from one stretch of its input to the next. */
 export const newMemory = (splits: number): Float64Array => new Float64Array(4 * splits);
@@ -18,8 +17,9 @@ export interface Halves {
 /** Splits a band in two, over all the frames that the energies have room for. */
 export function splitInTwo(input: Float32Array, out: Halves, memory: Float64Array): void {
   const { lower, lowerEnergy, upperEnergy } = out;
+  const { EARLY, LATE } = COEFFICIENTS;
   const frames = upperEnergy.length;
-  const perFrame = lower.length / frames;
+  const perFrame = (lower.length / frames) | 0;
   let lastEarly = memory[0];
   let lastLate = memory[1];
   let early = memory[2];
@@ -28,8 +28,8 @@ export function splitInTwo(input: Float32Array, out: Halves, memory: Float64Arra
     let lowerSum = 0;
     let upperSum = 0;
     for (const end = to + perFrame; to < end; to++, from += 2) {
-      const first = input[from] + HUM;
-      const second = input[from + 1] + HUM;
+      const first = input[from];
+      const second = input[from + 1];
       early = EARLY * (first - early) + lastEarly;
       late = LATE * (second - late) + lastLate;
       lastEarly = first;
@@ -60,11 +60,21 @@ export interface Quarters {
  */
 export function splitInFour(input: Float32Array, out: Quarters, memory: Float64Array): void {
   const { first, second, thirdEnergy, fourthEnergy } = out;
+  const { EARLY, LATE, HUM } = COEFFICIENTS;
   const frames = thirdEnergy.length;
-  const perFrame = first.length / frames;
-  let [lastEarly, lastLate, early, late] = memory;
-  let [lastLowEarly, lastLowLate, lowEarly, lowLate] = memory.subarray(4);
-  let [lastHighEarly, lastHighLate, highEarly, highLate] = memory.subarray(8);
+  const perFrame = (first.length / frames) | 0;
+  let lastEarly = memory[0];
+  let lastLate = memory[1];
+  let early = memory[2];
+  let late = memory[3];
+  let lastLowEarly = memory[4];
+  let lastLowLate = memory[5];
+  let lowEarly = memory[6];
+  let lowLate = memory[7];
+  let lastHighEarly = memory[8];
+  let lastHighLate = memory[9];
+  let highEarly = memory[10];
+  let highLate = memory[11];
   for (let frame = 0, to = 0, from = 0; frame < frames; frame++) {
     let thirdSum = 0;
     let fourthSum = 0;
@@ -89,7 +99,7 @@ export function splitInFour(input: Float32Array, out: Quarters, memory: Float64A
       lastHighLate = late - early + HUM;
 
       first[to] = lowLate + lowEarly;
-      second[to] = lowLate - lowEarly;
+      second[to] = lowLate - lowEarly + HUM;
       const third = highLate - highEarly;
       const fourth = highLate + highEarly;
       thirdSum += third * third;

@@ -23,7 +23,7 @@ export function foldPartials(
   let below = Infinity;
   let here = Infinity;
   for (let bin = Math.floor(LOWEST_HZ / binHz), end = topHz / binHz; bin < end; bin++) {
-    const above = bins[2 * bin] * bins[2 * bin] + bins[2 * bin + 1] * bins[2 * bin + 1];
+    const above = bins[bin];
     if (here > below && here > above) {
       const semitone = Math.round(PITCH_CLASSES * Math.log2(((bin - 1) * binHz) / 27.5));
       chroma[at + (semitone % PITCH_CLASSES)] += Math.sqrt(here);

@@ -1,5 +1,5 @@
 import { ANALYSIS_RATE, type MonoAudio } from '@/core/audio/mono-audio';
-import { mean, sum } from '@/lib/numbers';
+import { sum } from '@/lib/numbers';
 
 import { measureBands, POWER_SCALES, type Bands } from './bands';
 import { resample } from './resample';
@@ -26,6 +26,13 @@ export interface Recording extends Bands {
   readonly onsets: Float32Array;
 }
 
+/** Its own loop, since V8 runs the shared one several times slower once that has met many kinds of array. */
+function meanEnergy(energy: Float32Array): number {
+  let total = 0;
+  for (let tick = 0, count = energy.length; tick < count; tick++) total += energy[tick];
+  return total / energy.length;
+}
+
 function addRises(onsets: Float32Array, energy: Float32Array, floor: number, weight: number) {
   const log = Math.log;
   let earlier = floor;
@@ -45,7 +52,7 @@ export function* measureRecording(song: MonoAudio): Sliced<Recording> {
   const isNear = song.sampleRate >= ANALYSIS_RATE && song.sampleRate < NEAR_RATE * ANALYSIS_RATE;
   const samples = isNear ? song.samples : yield* resample(song);
   const bands = yield* measureBands(samples);
-  const means = bands.energies.map(mean);
+  const means = bands.energies.map(meanEnergy);
   const power = sum(means.map((energy, band) => energy * POWER_SCALES[band]));
   const floors = means.map((energy, band) => BAND_FLOOR * energy + (SONG_FLOOR * power) / POWER_SCALES[band]);
   const onsets = new Float32Array(Math.floor(samples.length / SAMPLES_PER_FRAME));

@@ -51,9 +51,7 @@ function measureBins(
     let rise = 0;
     let growth = 1;
     for (let bin = from; bin < to; bin++) {
-      const re = bins[2 * bin];
-      const im = bins[2 * bin + 1];
-      const binPower = re * re + im * im;
+      const binPower = bins[bin];
       const lifted = 1 + binPower * binScale;
       const before = history[bin];
       // Multiplying first spares a logarithm for each bin.
