@@ -68,3 +68,13 @@ export const percent = (chance: number): number => Math.round(100 * clamp(chance
 
 /** Zeros in a plain array, which Hermes reads faster than a typed one. The half makes V8 store doubles from the start. */
 export const zeros = (length: number): number[] => Array<number>(length).fill(0.5).fill(0);
+
+export function concatenate(parts: readonly Numbers[]): Float32Array {
+  const joined = new Float32Array(sum(parts.map(({ length }) => length)));
+  let at = 0;
+  for (const part of parts) {
+    joined.set(part, at);
+    at += part.length;
+  }
+  return joined;
+}

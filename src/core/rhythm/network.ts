@@ -1,4 +1,4 @@
-import { sum, type Numbers } from '@/lib/numbers';
+import { sum, zeros, type Numbers } from '@/lib/numbers';
 
 /** Weights are stored as whole numbers of this step, which keeps their file small. */
 export const WEIGHT_STEP = 1 / 200;
@@ -40,12 +40,15 @@ export function offsetsOf<Name extends string>(layout: Readonly<Record<Name, num
 }
 
 export function measureInputs<Source>(blocks: InputBlocks<Source>, source: Source): number[] {
-  const features: number[] = [];
+  let width = 0;
+  for (const name in blocks) width += blocks[name].size;
+  const features = zeros(width);
+  let at = 0;
   for (const name in blocks) {
     const { size, measure } = blocks[name];
     const values = measure(source);
     if (values.length !== size) throw new Error(`The block ${name} has ${values.length} inputs, not ${size}`);
-    for (let i = 0; i < size; i++) features.push(values[i]);
+    for (let i = 0; i < size; i++) features[at++] = values[i];
   }
   return features;
 }
@@ -55,10 +58,10 @@ export function standardize(
   features: Numbers,
 ): number[] {
   if (features.length !== centre.length) throw new Error(`${features.length} inputs, not ${centre.length}`);
-  const inputs: number[] = [];
-  for (let i = 0; i < centre.length; i++) {
+  const inputs = zeros(centre.length);
+  for (let i = 0, count = centre.length; i < count; i++) {
     const input = (features[i] - centre[i]) * scale[i];
-    inputs.push(input > INPUT_LIMIT ? INPUT_LIMIT : input < -INPUT_LIMIT ? -INPUT_LIMIT : input);
+    inputs[i] = input > INPUT_LIMIT ? INPUT_LIMIT : input < -INPUT_LIMIT ? -INPUT_LIMIT : input;
   }
   return inputs;
 }
@@ -66,7 +69,7 @@ export function standardize(
 /** Four units at a time, since on Hermes reading an input costs more than multiplying it. */
 function applyLayer(rows: Layer, inputs: readonly number[], floor: number): number[] {
   const count = inputs.length;
-  const units: number[] = [];
+  const units = zeros(rows.length + 3);
   for (let unit = 0; unit < rows.length; unit += 4) {
     const rowA = rows[unit];
     const rowB = rows[unit + 1] ?? rowA;
@@ -84,7 +87,10 @@ function applyLayer(rows: Layer, inputs: readonly number[], floor: number): numb
       c += input * rowC[i];
       d += input * rowD[i];
     }
-    units.push(a, b, c, d);
+    units[unit] = a;
+    units[unit + 1] = b;
+    units[unit + 2] = c;
+    units[unit + 3] = d;
   }
   units.length = rows.length;
   for (let unit = 0; unit < units.length; unit++) {

@@ -1,11 +1,11 @@
 import type { Rhythm, SwingUnit } from '@/core/music/rhythm';
 import { SWING_RATIO } from '@/core/music/rules';
+import { isCompound } from '@/core/music/time-signature';
 import { indexOfMax, percent, sum, zeros } from '@/lib/numbers';
 
-import { isCompound } from './meter';
+import { likeliestTimeSig } from './meter';
 import type { ExcerptAtTempo } from '../pulse/choose-pulse';
-import { placeHits } from '../pulse/grid';
-import type { RhythmEstimate } from '../pulse/pulse-model';
+import type { RhythmEstimate } from '../pulse/rhythm-estimate';
 
 const EVEN = 0.5;
 const STEPS = 100;
@@ -18,12 +18,12 @@ const FAINTEST_OFFBEAT = 0.03;
 type FeelAnswer = Pick<Rhythm, 'feel' | 'swingRatio' | 'swingUnit' | 'feelConfidence'>;
 
 /** How much starts at each hundredth of a pair of eighths or sixteenths. */
-function onsetsAcrossPair(passages: readonly ExcerptAtTempo[], unit: SwingUnit): number[] {
+function onsetsAcrossPair(excerpts: readonly ExcerptAtTempo[], unit: SwingUnit): number[] {
   const density = zeros(STEPS);
   const pairsPerBeat = unit === 'eighth' ? 1 : 2;
-  for (const passage of passages) {
-    for (const { position, hit } of placeHits(passage.hits, passage.reading.beats)) {
-      const strength = passage.weight * hit.strength * (1 + hit.hat);
+  for (const excerpt of excerpts) {
+    for (const { position, hit } of excerpt.placed) {
+      const strength = excerpt.weight * hit.strength * (1 + hit.hat);
       const at = position * pairsPerBeat * STEPS;
       for (let step = Math.ceil(at - BLUR_STEPS); step < at + BLUR_STEPS; step++) {
         density[(step + STEPS) % STEPS] += strength * (1 - ((step - at) / BLUR_STEPS) ** 2);
@@ -33,8 +33,8 @@ function onsetsAcrossPair(passages: readonly ExcerptAtTempo[], unit: SwingUnit):
   return density;
 }
 
-function measureOffbeat(passages: readonly ExcerptAtTempo[], unit: SwingUnit, swingChance: number): number {
-  const measured = onsetsAcrossPair(passages, unit);
+function measureOffbeat(excerpts: readonly ExcerptAtTempo[], unit: SwingUnit, swingChance: number): number {
+  const measured = onsetsAcrossPair(excerpts, unit);
   const expectsSwing = swingChance > 0.5;
   // Where the tracker took a swung offbeat for the beat, the pair is mirrored.
   const density = expectsSwing
@@ -52,21 +52,21 @@ function measureOffbeat(passages: readonly ExcerptAtTempo[], unit: SwingUnit, sw
 }
 
 /** Measures the eighths and, if they are straight, the sixteenths. The networks say roughly where to look. */
-export function decideFeel(passages: readonly ExcerptAtTempo[], style: RhythmEstimate): FeelAnswer {
-  const [straight, eighths, sixteenths] = style.swings;
-  if (isCompound(style)) {
+export function decideFeel(excerpts: readonly ExcerptAtTempo[], estimate: RhythmEstimate): FeelAnswer {
+  const [straight, eighths, sixteenths] = estimate.swings;
+  if (isCompound(likeliestTimeSig(estimate))) {
     return {
       feel: 'straight',
       swingRatio: EVEN,
       swingUnit: null,
-      feelConfidence: percent(sum(style.timeSigs, 2)),
+      feelConfidence: percent(sum(estimate.timeSigs, 2, 4)),
     };
   }
   const swing = { feel: 'swing', feelConfidence: percent(Math.max(0.5, 1 - straight)) } as const;
   const expectsSixteenths = straight < 0.5 && sixteenths > eighths;
-  const eighthRatio = measureOffbeat(passages, 'eighth', expectsSixteenths ? eighths : 1 - straight);
+  const eighthRatio = measureOffbeat(excerpts, 'eighth', expectsSixteenths ? eighths : 1 - straight);
   if (eighthRatio >= SWING_RATIO) return { ...swing, swingRatio: eighthRatio, swingUnit: 'eighth' };
-  const sixteenthRatio = expectsSixteenths ? measureOffbeat(passages, 'sixteenth', 1 - straight) : EVEN;
+  const sixteenthRatio = expectsSixteenths ? measureOffbeat(excerpts, 'sixteenth', 1 - straight) : EVEN;
   if (sixteenthRatio >= SWING_RATIO) return { ...swing, swingRatio: sixteenthRatio, swingUnit: 'sixteenth' };
   return {
     feel: 'straight',

@@ -1,18 +1,28 @@
-import type { Rhythm } from '@/core/music/rhythm';
+import type { Rhythm, RhythmFeatures } from '@/core/music/rhythm';
 import { SIXTEENTH_HATS } from '@/core/music/rules';
-import { percent } from '@/lib/numbers';
+import { clamp, percent, roundTo } from '@/lib/numbers';
 
-import { chanceOfSixteenths, type RhythmEstimate } from '../pulse/pulse-model';
+import type { RhythmEstimate } from '../pulse/rhythm-estimate';
 
+/** Without drums there is no hi-hat to be sure of, and the confidence falls to this. */
+const CONFIDENCE_WITHOUT_DRUMS = 0.3;
+
+type GrooveAnswer = Pick<Rhythm, 'groove' | 'grooveConfidence'> & Pick<RhythmFeatures, 'hatsPerQuarter'>;
+
+/** The count is an estimate, since a mix hides some hits. It is kept on the likelier side of the rule's three. */
 export function decideGroove({
+  sixteenthChance,
   hatsPerQuarter,
   drumPresence,
-}: RhythmEstimate): Pick<Rhythm, 'groove' | 'grooveConfidence'> {
-  const isSixteenth = hatsPerQuarter >= SIXTEENTH_HATS;
-  const chance = chanceOfSixteenths(hatsPerQuarter);
+}: Pick<RhythmEstimate, 'sixteenthChance' | 'hatsPerQuarter' | 'drumPresence'>): GrooveAnswer {
+  const isSixteenth = sixteenthChance >= 0.5;
+  const count = isSixteenth
+    ? Math.max(SIXTEENTH_HATS, hatsPerQuarter)
+    : clamp(hatsPerQuarter, 0, SIXTEENTH_HATS - 0.1);
+  const trust = CONFIDENCE_WITHOUT_DRUMS + (1 - CONFIDENCE_WITHOUT_DRUMS) * drumPresence ** 2;
   return {
     groove: isSixteenth ? 'sixteenth' : 'eighth',
-    // Without drums there is no hi-hat to be sure of.
-    grooveConfidence: percent((isSixteenth ? chance : 1 - chance) * (0.3 + 0.7 * drumPresence ** 2)),
+    grooveConfidence: percent(Math.max(sixteenthChance, 1 - sixteenthChance) * trust),
+    hatsPerQuarter: roundTo(count, 2),
   };
 }

@@ -1,33 +1,63 @@
-import { SONG_TIME_SIGS, type Meter, type Rhythm } from '@/core/music/rhythm';
+import { SONG_TIME_SIGS, type Rhythm, type SongTimeSig } from '@/core/music/rhythm';
+import { meterOf, readTimeSig } from '@/core/music/time-signature';
 import { indexOfMax, percent, sum, weightedMean } from '@/lib/numbers';
 
-import type { WeightedExcerpt } from '../pulse/choose-pulse';
-import type { RhythmEstimate } from '../pulse/pulse-model';
+import type { ExcerptAtTempo, WeightedExcerpt } from '../pulse/choose-pulse';
+import type { RhythmEstimate } from '../pulse/rhythm-estimate';
 
-type MeterAnswer = Pick<Rhythm, 'meter' | 'timeSig' | 'alternativeTimeSig'>;
+/** Fives and sevens are rare, and the worst advice for a song in 4/4, so they must beat all the rest together. */
+const LEAST_ODD_CHANCE = 0.5;
 
-export function decideMeter({ timeSigs }: RhythmEstimate): MeterAnswer {
-  const [fourFour, threeFour, sixEight, twelveEight] = timeSigs;
-  // 6/8 and 12/8 differ only in where the bar line is drawn, so they stand together against 3/4.
-  const ternarySig = sixEight + twelveEight > threeFour ? SONG_TIME_SIGS[indexOfMax(timeSigs, 2)] : '3/4';
-  return fourFour >= 0.5
-    ? { meter: 'binary', timeSig: '4/4', alternativeTimeSig: ternarySig }
-    : { meter: 'ternary', timeSig: ternarySig, alternativeTimeSig: '4/4' };
+type TimeSigChances = Pick<RhythmEstimate, 'timeSigs'>;
+
+const inFamily = (family: string) =>
+  SONG_TIME_SIGS.filter((timeSig) => readTimeSig(timeSig).family === family);
+const [ODD, COMPOUND] = [inFamily('odd'), inFamily('compound')];
+const TERNARY = SONG_TIME_SIGS.filter((timeSig) => meterOf(timeSig) === 'ternary');
+
+const chanceOf = ({ timeSigs }: TimeSigChances, some: readonly SongTimeSig[]) =>
+  sum(some.map((timeSig) => timeSigs[SONG_TIME_SIGS.indexOf(timeSig)]));
+
+const likeliestOf = (estimate: TimeSigChances, some: readonly SongTimeSig[]) =>
+  some[indexOfMax(some.map((timeSig) => chanceOf(estimate, [timeSig])))];
+
+/** 6/8 and 12/8 differ only in where the bar line is drawn, so they stand together against 3/4. */
+const likeliestTernary = (estimate: TimeSigChances) =>
+  chanceOf(estimate, COMPOUND) > chanceOf(estimate, ['3/4']) ? likeliestOf(estimate, COMPOUND) : '3/4';
+
+export function likeliestTimeSig(estimate: TimeSigChances): SongTimeSig {
+  if (chanceOf(estimate, ODD) > LEAST_ODD_CHANCE) return likeliestOf(estimate, ODD);
+  return chanceOf(estimate, TERNARY) > chanceOf(estimate, ['4/4']) ? likeliestTernary(estimate) : '4/4';
 }
 
-export const isCompound = (style: RhythmEstimate): boolean => decideMeter(style).timeSig.endsWith('/8');
+export function decideMeter(
+  estimate: TimeSigChances,
+): Pick<Rhythm, 'meter' | 'timeSig' | 'alternativeTimeSig'> {
+  const timeSig = likeliestTimeSig(estimate);
+  return {
+    meter: meterOf(timeSig),
+    timeSig,
+    alternativeTimeSig: timeSig === '4/4' ? likeliestTernary(estimate) : '4/4',
+  };
+}
 
 /**
  * Asks every excerpt at its own tempo, since a section in another meter often has another tempo too. The
- * excerpts that hear the other meter count against the answer twice: it is wrong for part of the song.
+ * excerpts that hear another meter count against the answer twice: it is wrong for part of the song.
  */
-export function meterConfidence(meter: Meter, excerpts: readonly WeightedExcerpt[]): number {
-  const chances = excerpts.map(({ readings }) => {
-    const binary =
-      sum(readings.map(({ chance, style }) => chance * style.timeSigs[0])) /
-      sum(readings.map(({ chance }) => chance));
-    return meter === 'binary' ? binary : 1 - binary;
-  });
-  const agreeing = weightedMean(excerpts, (_, i) => Math.min(1, 2 * chances[i]));
-  return percent(weightedMean(excerpts, (_, i) => chances[i]) * agreeing);
+export function meterConfidence(
+  timeSig: SongTimeSig,
+  heard: readonly WeightedExcerpt[],
+  judgedClosely: readonly ExcerptAtTempo[],
+): number {
+  const alike = TERNARY.includes(timeSig) ? TERNARY : [timeSig];
+  const chances = heard.map(({ hypotheses }) =>
+    weightedMean(
+      hypotheses.map((hypothesis) => ({ ...hypothesis, weight: hypothesis.chance })),
+      ({ beats, estimate }) =>
+        chanceOf(judgedClosely.find((each) => each.beats === beats)?.estimate ?? estimate, alike),
+    ),
+  );
+  const agreeing = weightedMean(heard, (_, i) => Math.min(1, 2 * chances[i]));
+  return percent(weightedMean(heard, (_, i) => chances[i]) * agreeing);
 }

@@ -3,7 +3,7 @@ import { valueAt } from '@/lib/numbers';
 import type { Drum, Hit } from './drum-hits';
 import { mixBands } from './onsets';
 import { chordChangeAt, FRAMES_PER_CHROMA } from '../signal/harmony';
-import type { Spectrum } from '../signal/spectrum';
+import { BAND_COUNT, type Spectrum } from '../signal/spectrum';
 
 export const CURVE_NAMES = ['all', 'bass', 'middle', 'treble', 'kick', 'snare', 'hat', 'chords'] as const;
 export type CurveName = (typeof CURVE_NAMES)[number];
@@ -11,7 +11,11 @@ export type CurveName = (typeof CURVE_NAMES)[number];
 /** How strongly something starts in each frame. `all` is the onset envelope. */
 export type Curves = Readonly<Record<CurveName, Float32Array>>;
 
+/** In bands: under 180 Hz, up to 2.75 kHz, and above. */
+const REGISTERS = { bass: [0, 3], middle: [3, 9], treble: [9, BAND_COUNT] } as const;
+/** 0.19 s to either side: long against a stroke, and short against a swell. */
 const BACKGROUND_FRAMES = 16;
+/** 0.37 s, about the shortest chord. */
 const CHORD_SPAN_FRAMES = 32;
 
 /** Keeps what stands above the average around it. */
@@ -55,9 +59,9 @@ export function drawCurves({ rises, chroma }: Spectrum, hits: readonly Hit[]): C
   const frames = rises[0].length;
   return {
     all: withoutBackground(mixBands(rises)),
-    bass: withoutBackground(mixBands(rises, 0, 3)),
-    middle: withoutBackground(mixBands(rises, 3, 9)),
-    treble: withoutBackground(mixBands(rises, 9)),
+    bass: withoutBackground(mixBands(rises, ...REGISTERS.bass)),
+    middle: withoutBackground(mixBands(rises, ...REGISTERS.middle)),
+    treble: withoutBackground(mixBands(rises, ...REGISTERS.treble)),
     kick: drumCurve(hits, 'kick', frames),
     snare: drumCurve(hits, 'snare', frames),
     hat: drumCurve(hits, 'hat', frames),

@@ -1,12 +1,17 @@
 import { indexOfMax, mean, peakPosition } from '@/lib/numbers';
 
+import type { InputBlocks } from '../network';
 import { BAND_COUNT, type Spectrum } from '../signal/spectrum';
 import { FRAMES_PER_SEC } from '../signal/timebase';
 
-/** Frames around an onset at which each band's level tells its attack from its decay. */
-const ENVELOPE_FRAMES = [0, 2, 4, 8];
+/** 35 ms earlier, the stroke has not yet entered the window. */
 const FRAMES_BEFORE = 3;
+/** Frames around an onset at which each band's level tells its attack from its decay. */
+const ENVELOPE_FRAMES = [-FRAMES_BEFORE, 0, 2, 4, 8];
+/** Strokes closer than 35 ms are heard as one. */
 const PEAK_REACH = 3;
+/** Against the envelope's mean. Low, since a hi-hat between louder notes barely lifts it. */
+const FAINTEST_ONSET = 0.5;
 /** Treble bands count more: hi-hats are quiet, and each band of theirs is an average of many partials. */
 const BAND_WEIGHTS = [0.5, 0.5, 0.6, 0.7, 0.8, 1, 1, 1, 1, 1, 1, 1.5, 1.5];
 
@@ -22,7 +27,7 @@ export function mixBands(bands: readonly Float32Array[], from = 0, to = BAND_COU
 
 /** The peaks of the onset envelope, in frames with a fraction. */
 export function findOnsets(envelope: Float32Array): number[] {
-  const threshold = 0.5 * mean(envelope);
+  const threshold = FAINTEST_ONSET * mean(envelope);
   const onsets: number[] = [];
   const end = envelope.length - 2 - ENVELOPE_FRAMES[ENVELOPE_FRAMES.length - 1];
   for (let frame = FRAMES_BEFORE + 1; frame < end; frame++) {
@@ -46,36 +51,43 @@ function loudLevel(level: Float32Array): number {
   return mean(peaks);
 }
 
-/** Gives the sound of an onset as numbers: each band's attack and decay, against its usual and loud levels. */
-export function describeOnsets({ levels, rises }: Spectrum): (onset: number) => number[] {
-  const usualLevels = levels.map(mean);
-  const loudLevels = levels.map(loudLevel);
-  const usualRises = rises.map(mean);
-  return (onset) => {
-    const frame = Math.round(onset);
-    const features: number[] = [];
-    for (let band = 0; band < BAND_COUNT; band++) {
-      const level = levels[band];
-      const usual = usualLevels[band];
-      features.push(
-        Math.exp((Math.max(level[frame], level[frame + 1], level[frame + 2]) - loudLevels[band]) / 2),
-      );
-      features.push(usual, usualRises[band], rises[band][frame], level[frame - FRAMES_BEFORE] - usual);
-      for (let i = 0; i < ENVELOPE_FRAMES.length; i++)
-        features.push(level[frame + ENVELOPE_FRAMES[i]] - usual);
-    }
-    return features;
-  };
+/** What an onset is measured against: for each band, its usual and loud levels, and its usual rise. */
+export interface Backdrop extends Pick<Spectrum, 'levels' | 'rises'> {
+  readonly usualLevels: readonly number[];
+  readonly loudLevels: readonly number[];
+  readonly usualRises: readonly number[];
 }
 
-/** The amplitude that an onset adds to a range of bands. */
-export function loudnessAt({ levels }: Spectrum, onset: number, from: number, to: number): number {
-  const frame = Math.round(onset);
-  let added = 0;
-  for (let band = from; band < to; band++) {
-    const level = levels[band];
-    const after = Math.max(level[frame], level[frame + 1], level[frame + 2]);
-    added += Math.max(0, Math.exp(after) - Math.exp(level[frame - FRAMES_BEFORE]));
-  }
-  return Math.sqrt(added);
-}
+export const measureBackdrop = ({ levels, rises }: Spectrum): Backdrop => ({
+  levels,
+  rises,
+  usualLevels: levels.map((level) => mean(level)),
+  loudLevels: levels.map(loudLevel),
+  usualRises: rises.map((rise) => mean(rise)),
+});
+
+/** The sound of an onset as numbers, one or more for each band. */
+export const ONSET_INPUTS: InputBlocks<{ readonly backdrop: Backdrop; readonly frame: number }> = {
+  usualLevel: { size: BAND_COUNT, measure: ({ backdrop }) => backdrop.usualLevels },
+  usualRise: { size: BAND_COUNT, measure: ({ backdrop }) => backdrop.usualRises },
+  rise: { size: BAND_COUNT, measure: ({ backdrop, frame }) => backdrop.rises.map((rise) => rise[frame]) },
+  amplitude: {
+    size: BAND_COUNT,
+    measure: ({ backdrop: { levels, loudLevels }, frame }) =>
+      levels.map((level, band) =>
+        Math.exp((Math.max(level[frame], level[frame + 1], level[frame + 2]) - loudLevels[band]) / 2),
+      ),
+  },
+  attackAndDecay: {
+    size: BAND_COUNT * ENVELOPE_FRAMES.length,
+    measure({ backdrop: { levels, usualLevels }, frame }) {
+      const values: number[] = [];
+      for (let band = 0; band < BAND_COUNT; band++) {
+        for (let i = 0; i < ENVELOPE_FRAMES.length; i++) {
+          values.push(levels[band][frame + ENVELOPE_FRAMES[i]] - usualLevels[band]);
+        }
+      }
+      return values;
+    },
+  },
+};

@@ -1,10 +1,12 @@
-import { indexOfMax, peakPosition, rms, zeros } from '@/lib/numbers';
+import { indexOfMax, peakPosition, rms, sum, zeros } from '@/lib/numbers';
 
 import type { CurveName, Curves } from '../onsets/curves';
 
+/** The cost of an uneven gap: one that is 6% off costs as much as a usual onset gains. */
 const TIGHTNESS = 300;
 /** A curve weaker than this, such as an absent drum's, is not turned up to match the others. */
 const FAINT_CURVE = 0.14;
+/** Gaps further off than these would cost more than any onset gains, so they are not tried. */
 const SHORTEST_BEAT = 0.88;
 const LONGEST_BEAT = 1.14;
 /** Bass, kick and snare mark the beat; hi-hats mark the offbeat as often. */
@@ -88,3 +90,7 @@ export function foldOntoBeat(curve: Float32Array, beats: readonly number[], step
   profile[0] += profile.pop() ?? 0;
   return profile.map((total) => total / Math.max(1, beats.length - 1));
 }
+
+/** How much starts within two frames of a beat, which is as near as players and the tracker keep to it. */
+export const strengthAround = (curve: Float32Array, frame: number): number =>
+  sum(curve, Math.max(0, Math.round(frame) - 2), Math.min(curve.length, Math.round(frame) + 3));

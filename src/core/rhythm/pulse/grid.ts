@@ -1,4 +1,4 @@
-import { zeros } from '@/lib/numbers';
+import { valueAt, zeros } from '@/lib/numbers';
 
 import type { Hit } from '../onsets/drum-hits';
 
@@ -34,4 +34,22 @@ export function foldHits(
     profile[(step + 1) % steps] += weight * (at - step);
   }
   return profile;
+}
+
+/** A curve's mean in each of a beat's equal steps, beat after beat. The first is centred on the first beat. */
+export function sampleByBeat(curve: Float32Array, beats: readonly number[], steps: number): number[] {
+  const totals = zeros(curve.length + 2);
+  for (let frame = 0; frame <= curve.length; frame++) totals[frame + 1] = totals[frame] + (curve[frame] ?? 0);
+  const totalUpTo = (frame: number) => valueAt(totals, frame > -0.5 ? frame + 0.5 : 0);
+  const values: number[] = [];
+  for (let beat = 1; beat < beats.length; beat++) {
+    const width = (beats[beat] - beats[beat - 1]) / steps;
+    let before = totalUpTo(beats[beat - 1] - width / 2);
+    for (let step = 0; step < steps; step++) {
+      const after = totalUpTo(beats[beat - 1] + (step + 0.5) * width);
+      values.push((after - before) / width);
+      before = after;
+    }
+  }
+  return values;
 }

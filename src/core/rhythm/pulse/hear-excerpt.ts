@@ -1,78 +1,38 @@
-import { rms, softmax } from '@/lib/numbers';
+import { sigmoid } from '@/lib/numbers';
 
-import { listen, type ExcerptCues } from './excerpt-cues';
-import type { NetworkWeights } from '../network';
-import { trackBeats } from './beats';
-import { describePulse } from './pulse-features';
-import { judgePulse, type RhythmEstimate } from './pulse-model';
-import type { Hit } from '../onsets/drum-hits';
+import { measureCues } from './excerpt-cues';
+import type { PulseNetworks } from './networks';
+import { beatChances, OUTPUT_AT, readEstimate, type RhythmEstimate } from './rhythm-estimate';
+import { TEMPO_INPUTS, trackCandidate, type TrackedCandidate } from './tempo-inputs';
+import { measureInputs } from '../network';
 import type { Spectrum } from '../signal/spectrum';
-import { framesPerBeat, FRAMES_PER_SEC } from '../signal/timebase';
 import type { Sliced } from '../types';
 
-/** A held tone or chord ripples under this. */
-const FAINTEST_ONSETS = 0.6;
-/** Noise stays under the first, and unmeasured playing under the second. */
-const CHANCE_PULSE = 0.26;
-const CERTAIN_PULSE = 0.8;
-
-export interface Weights {
-  readonly drums: NetworkWeights;
-  readonly pulses: readonly NetworkWeights[];
-}
+/** Under this chance of being music, an excerpt is taken for noise, hum or a crowd. */
+const LEAST_MUSIC_CHANCE = 0.5;
 
 /** One way to tap along to an excerpt. */
-export interface TempoHypothesis {
-  readonly bpm: number;
+export interface TempoHypothesis extends TrackedCandidate {
   readonly chance: number;
-  /** In frames. */
-  readonly beats: readonly number[];
-  readonly style: RhythmEstimate;
+  readonly estimate: RhythmEstimate;
 }
 
-export interface HeardExcerpt {
-  readonly readings: readonly TempoHypothesis[];
-  /** How strongly the onsets repeat, from 0 to 1. */
-  readonly clarity: number;
-  readonly hits: readonly Hit[];
-  readonly envelope: Float32Array;
-  readonly spectrum: Spectrum;
-}
-
-/** How sure it is, from 0 to 1, that there is a pulse at all. */
-function pulseEvidence({ curves, bestSalience }: ExcerptCues): number {
-  if (rms(curves.all) < FAINTEST_ONSETS) return 0;
-  // Chance correlations shrink with the square root of the length.
-  const aboveChance = bestSalience * Math.sqrt(curves.all.length / FRAMES_PER_SEC);
-  return aboveChance < CHANCE_PULSE ? 0 : Math.min(1, aboveChance / CERTAIN_PULSE);
-}
-
-/** Gives null for an excerpt with no pulse. */
-export function* hearExcerpt(spectrum: Spectrum, weights: Weights): Sliced<HeardExcerpt | null> {
-  const listening = yield* listen(spectrum, weights.drums);
-  const evidence = pulseEvidence(listening);
-  if (evidence === 0) return null;
+/** Judges each tempo that an excerpt could have. Gives none where it holds no music. */
+export function* hearExcerpt(spectrum: Spectrum, networks: PulseNetworks): Sliced<TempoHypothesis[]> {
+  const cues = yield* measureCues(spectrum, networks.onsets);
   const judged = [];
-  for (const candidate of listening.candidates) {
+  for (const candidate of cues.candidates) {
     yield 'beats';
-    const beats = trackBeats(listening.beatStrength, framesPerBeat(candidate.bpm));
-    judged.push({
-      bpm: candidate.bpm,
-      beats,
-      ...judgePulse(weights.pulses, describePulse(listening, candidate, beats)),
-    });
+    const tracked = trackCandidate(cues, candidate);
+    const outputs = networks.tempo(measureInputs(TEMPO_INPUTS, tracked));
+    // The first candidate is the one that repeats best, and it speaks for the excerpt.
+    if (judged.length === 0 && sigmoid(outputs[OUTPUT_AT.music]) < LEAST_MUSIC_CHANCE) return [];
+    judged.push({ tracked, outputs });
   }
-  const chances = softmax(judged.map(({ score }) => score));
-  return {
-    readings: judged.map(({ bpm, beats, style }, i) => ({
-      bpm,
-      beats,
-      style,
-      chance: evidence * chances[i],
-    })),
-    clarity: listening.bestSalience,
-    hits: listening.hits,
-    envelope: listening.curves.all,
-    spectrum,
-  };
+  const chances = beatChances(judged.map(({ outputs }) => outputs[OUTPUT_AT.beat]));
+  return judged.map(({ tracked, outputs }, i) => ({
+    ...tracked,
+    chance: chances[i],
+    estimate: readEstimate(outputs),
+  }));
 }

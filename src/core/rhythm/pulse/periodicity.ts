@@ -1,81 +1,94 @@
 import FFT from 'fft.js';
 
-import { mean, rms, zeros } from '@/lib/numbers';
+import { memoize } from '@/lib/memoize';
+import { mean, rms, valueAt, zeros } from '@/lib/numbers';
 
 import { CURVE_NAMES, type CurveName, type Curves } from '../onsets/curves';
 import type { Sliced } from '../types';
 
-/** Holds an excerpt and, without wrapping round, lags of eight slow beats. */
-const FFT_SIZE = 4096;
-const LAG_COUNT = 1100;
+/** In frames. Holds the longest excerpt and, without wrapping round, lags of eight slow beats. */
+const FFT_FRAMES = 4096;
+const LAG_FRAMES = 1100;
 /** Keeps a curve that is all but flat, such as an absent drum's, from looking periodic. */
 const VARIANCE_FLOOR = 2e-3;
-/** Low against high sounds: where they alternate shows which level carries the backbeat. */
+/** The last two set low against high sounds: where they alternate shows which level carries the backbeat. */
 const PAIRS: readonly (readonly [CurveName, CurveName])[] = [
   ...CURVE_NAMES.map((name) => [name, name] as const),
   ['kick', 'snare'],
   ['bass', 'treble'],
 ];
+export const CORRELATION_COUNT = PAIRS.length;
 
-/** Correlation by lag in frames: of each curve with itself, the onset envelope first, then of the pairs. */
-export type Correlations = readonly Float32Array[];
-
-interface Transformed {
-  readonly bins: Float32Array;
-  readonly variance: number;
+export interface Correlation {
+  readonly values: Float32Array;
+  readonly framesPerLag: number;
 }
 
-/** One FFT and its arrays, which every transform shares. */
-const createWorkspace = () => ({
-  fft: new FFT(FFT_SIZE),
-  input: zeros(FFT_SIZE),
-  output: zeros(2 * FFT_SIZE),
-});
-type Workspace = ReturnType<typeof createWorkspace>;
-let sharedWorkspace: Workspace | undefined;
+/** Of each curve with itself, the onset envelope first, then of the pairs. */
+export type Correlations = readonly Correlation[];
 
-function transform({ fft, input, output }: Workspace, curve: Float32Array): Transformed {
+interface Transformed {
+  readonly bins: readonly number[];
+  readonly variance: number;
+  readonly length: number;
+}
+
+const workspaceOf = memoize((size: number) => ({
+  fft: new FFT(size),
+  input: zeros(size),
+  output: zeros(2 * size),
+}));
+
+function atHalfRate(curve: Float32Array): Float32Array {
+  const half = new Float32Array((curve.length - 1) >> 1);
+  for (let i = 1; i < half.length; i++)
+    half[i] = (curve[2 * i - 1] + 2 * curve[2 * i] + curve[2 * i + 1]) / 4;
+  return half;
+}
+
+function transform(curve: Float32Array, size: number): Transformed {
+  const { fft, input, output } = workspaceOf(size);
   const average = mean(curve);
   for (let i = 0; i < curve.length; i++) input[i] = curve[i] - average;
   fft.realTransform(output, input.fill(0, curve.length));
-  return {
-    bins: new Float32Array(output.slice(0, FFT_SIZE + 2)),
-    variance: rms(curve) ** 2 - average ** 2 + VARIANCE_FLOOR,
-  };
+  const variance = rms(curve) ** 2 - average ** 2 + VARIANCE_FLOOR;
+  return { bins: output.slice(0, size + 2), variance, length: curve.length };
 }
 
-/** The real part of the cross spectrum. It is even, so the forward transform inverts it. */
-function multiplySpectra(a: Float32Array, b: Float32Array, product: number[]) {
-  product[0] = 0;
-  for (let bin = 1; bin <= FFT_SIZE / 2; bin++) {
-    product[bin] = product[FFT_SIZE - bin] = a[2 * bin] * b[2 * bin] + a[2 * bin + 1] * b[2 * bin + 1];
+function correlatePair(a: Transformed, b: Transformed, framesPerLag: number): Correlation {
+  const size = FFT_FRAMES / framesPerLag;
+  const { fft, input, output } = workspaceOf(size);
+  const [first, second] = [a.bins, b.bins];
+  // The real part of the cross spectrum is even, so the forward transform inverts it.
+  input[0] = 0;
+  for (let bin = 1, re = 2; re <= size; bin++, re += 2) {
+    input[bin] = input[size - bin] = first[re] * second[re] + first[re + 1] * second[re + 1];
   }
-}
-
-function correlatePair(
-  { fft, input, output }: Workspace,
-  a: Transformed,
-  b: Transformed,
-  frames: number,
-): Float32Array {
-  multiplySpectra(a.bins, b.bins, input);
   fft.realTransform(output, input);
-  const scale = 1 / (FFT_SIZE * Math.sqrt(a.variance * b.variance));
-  const correlation = new Float32Array(LAG_COUNT);
-  for (let lag = 0; lag < LAG_COUNT; lag++) {
-    correlation[lag] = (output[2 * lag] * scale) / (lag < frames / 2 ? frames - lag : frames / 2);
+  const scale = 1 / (size * Math.sqrt(a.variance * b.variance));
+  const values = new Float32Array(LAG_FRAMES / framesPerLag);
+  for (let lag = 0, half = a.length / 2; lag < values.length; lag++) {
+    values[lag] = (output[2 * lag] * scale) / (lag < half ? a.length - lag : half);
   }
-  return correlation;
+  return { values, framesPerLag };
 }
 
+/** Only the onset envelope, which gives the tempos, needs every frame. Half the rate halves the cost of the rest. */
 export function* correlate(curves: Curves): Sliced<Correlations> {
-  const workspace = (sharedWorkspace ??= createWorkspace());
-  const transformed: Partial<Record<CurveName, Transformed>> = {};
-  const spectrumOf = (name: CurveName) => (transformed[name] ??= transform(workspace, curves[name]));
-  const correlations: Float32Array[] = [];
+  const transformOf = memoize((name: CurveName) =>
+    name === 'all' ? transform(curves.all, FFT_FRAMES) : transform(atHalfRate(curves[name]), FFT_FRAMES / 2),
+  );
+  const correlations: Correlation[] = [];
   for (const [a, b] of PAIRS) {
     yield 'periodicity';
-    correlations.push(correlatePair(workspace, spectrumOf(a), spectrumOf(b), curves.all.length));
+    correlations.push(correlatePair(transformOf(a), transformOf(b), a === 'all' ? 1 : 2));
   }
   return correlations;
+}
+
+/** The best correlation near a lag in frames, since a played tempo wanders further over a longer one. */
+export function correlationNear({ values, framesPerLag }: Correlation, frames: number): number {
+  const lag = frames / framesPerLag;
+  const slack = (0.4 + 0.004 * frames) / framesPerLag;
+  return Math.max(valueAt(values, lag - slack), valueAt(values, lag + slack));
 }

@@ -4,11 +4,16 @@ import { framesPerBeat } from '../signal/timebase';
 
 /** Reaches under 60, since a slow 6/8 has to be recognized before it is counted in quarter notes. */
 const SLOWEST_BPM = 41;
+/** A song played at 200 may measure a little over. */
 const FASTEST_BPM = 203;
+/** Fine enough that four slow beats move by about one frame. */
 const STEP = 1.003;
+/** A true beat also repeats over the rest of its bar. */
 const MULTIPLES = [1, 2, 3, 4];
+/** Each candidate costs a beat tracking and a judging, and the beat is hardly ever further down. */
 const STRONGEST_KEPT = 6;
 const RELATED_LEVELS = [1, 2, 1 / 2, 3, 1 / 3];
+/** The field's usual tolerance (Gouyon and others 2006). */
 const SAME_TEMPO = 1.04;
 
 export interface PulseCandidate {
