@@ -116,6 +116,8 @@ describe('the stage', () => {
     const restart = async () => {
       const stored = [...phone.storage];
       screen.unmount();
+      // What unmounting writes goes to the old storage, as a stopped app would write nothing.
+      await jest.advanceTimersByTimeAsync(100);
       await start('/', stored);
     };
     await start(`/stage/${set.id}`);

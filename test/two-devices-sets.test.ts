@@ -99,7 +99,7 @@ test('a deleted song leaves its sets, and Undo puts it back in its places', asyn
 });
 
 test('keeping the suggestions leaves a choice of the player’s own as it is', async () => {
-  const own = aChoice('Pop 10', 77);
+  const own = aChoice('Rock 10', 77);
   const app = await on('first', async (app) => {
     const before = app.setSongs().map(({ song }) => song);
     await app.editSong(songs.A.id, { chosenPattern: own });
