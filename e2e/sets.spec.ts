@@ -131,13 +131,10 @@ test.describe('on a touch screen', () => {
 
 test('deleting a song names its sets, and two quick Undos put two songs back in them', async ({ page }) => {
   await openWithSets(page, songs, [friday, aSet('Wedding', [songs[1]], '2026-04-01T10:00:00.000Z')], '/');
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
   await button(page, 'Delete “Ballad”').press('Enter');
-  await button(page, 'Delete “Waltz”').press('Enter');
   await expect(shownText(page, 'Also removed from 2 sets: “Wedding”, “Friday”')).toBeVisible();
+  await button(page, 'Delete “Waltz”').press('Enter');
   await expect(shownText(page, 'Also removed from the set “Friday”')).toBeVisible();
-  await page.clock.resume();
   await button(page, 'Undo').last().dblclick({ delay: 120 });
   await expect(shown(page, 'song-row')).toHaveCount(4);
   await openTab(page, 'Sets');

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/constants/theme';
+import { useStore } from '@/hooks/use-store';
 
 import { NotSavedToast, openCovers } from './not-saved-toast';
 
@@ -18,6 +19,8 @@ interface CoverProps {
 export function Cover({ label, onRequestClose, children }: CoverProps) {
   const id = useId();
   const top = useSafeAreaInsets().top + space.sm;
+  // In a browser, the cover under another is no longer a dialog, and must not be read as part of the page.
+  const underAnother = { inert: useStore(openCovers).slice(0, -1).includes(id) };
   useEffect(() => {
     openCovers.set([...openCovers.get(), id]);
     return () => openCovers.set(openCovers.get().filter((other) => other !== id));
@@ -31,6 +34,7 @@ export function Cover({ label, onRequestClose, children }: CoverProps) {
       // An iPhone would otherwise turn it upright.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
+      {...underAnother}
       onRequestClose={onRequestClose}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -1,9 +1,8 @@
+import { UNDO_MS } from '@/data/collection/deletion';
 import { createStore } from '@/lib/store';
 
 import { setStore } from './set-store';
 import { entryFields, removedEntryField, type SetEntry } from './song-set';
-
-const UNDO_MS = 5000;
 
 export interface Removal {
   readonly setId: string;
