@@ -39,6 +39,7 @@ export const BROKEN_FILES: Record<string, () => string> = {
   'MP3 after a jingle of its own kind': () => afterJingle('a.mp3', ''),
   'AAC that turns from mono to stereo': () => afterJingle('a.aac', MONO),
   'AAC that turns from stereo at 32 kHz to mono': () => afterJingle('a.aac', '-ar 32000', MONO),
+  'FLAC after a jingle of its own kind': () => afterJingle('a.flac', ''),
   'FLAC after a jingle at 48 kHz': () => afterJingle('a.flac', '-ar 48000'),
 };
 

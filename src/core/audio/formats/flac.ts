@@ -11,11 +11,14 @@ const MAX_BLOCKS = 10_000;
 /** Some taggers leave padding behind an ID3 tag that its size does not count. */
 const MAX_PADDING_BYTES = 256 * 1024;
 
-export async function findFlac(source: ByteSource, from: number): Promise<number | null> {
-  const bytes = await source.read(from, MAX_PADDING_BYTES);
+/** Where a stream begins: at its signature, with a block of the right size after it. */
+export async function findFlac(source: ByteSource, from: number, to = from + MAX_PADDING_BYTES) {
   const [letter] = tagBytes('f');
-  for (let i = bytes.indexOf(letter); i >= 0; i = bytes.indexOf(letter, i + 1)) {
-    if (tagAt(bytes, i) === 'fLaC' && bytes[i + 7] === STREAM_INFO_BYTES) return from + i;
+  for (let offset = from; offset < to; offset += MAX_PADDING_BYTES) {
+    const bytes = await source.read(offset, MAX_PADDING_BYTES + 8);
+    for (let i = bytes.indexOf(letter); i >= 0; i = bytes.indexOf(letter, i + 1)) {
+      if (bytes[i + 7] === STREAM_INFO_BYTES && tagAt(bytes, i) === 'fLaC') return offset + i;
+    }
   }
   return null;
 }
@@ -79,22 +82,25 @@ async function clipStream(source: ByteSource, start: number, span: TimeSpan) {
     toSec: to.sample / sampleRate,
     durationSec: total / sampleRate,
   };
-  return { clip, nextStream: await findFlac(source, last.offset) };
+  // A frame past the stated length is from a longer file that was joined on, somewhere before it.
+  const stated = viewOf(info).getUint32(14);
+  const searchStart = stated > 0 && total > stated ? first.offset : last.offset;
+  return { clip, nextStream: await findFlac(source, searchStart, last.offset + MAX_PADDING_BYTES) };
 }
 
-/** Where files of another rate or depth were joined, the clip ends but the song's length goes on. */
+/** Where files were joined, the clip ends but the song's length goes on. */
 export async function clipFlac(source: ByteSource, start: number, span: TimeSpan): Promise<Clip> {
-  const { clip, nextStream } = await clipStream(source, start, span);
+  const { clip: whole, nextStream } = await clipStream(source, start, span);
+  if (nextStream === null) return whole;
+  const upToNext: ByteSource = {
+    size: nextStream,
+    read: (from, length) => source.read(from, Math.min(length, nextStream - from)),
+  };
+  const { clip } = await clipStream(upToNext, start, span);
   const shift = clip.durationSec;
-  if (nextStream === null || shift >= span.toSec) return clip;
+  if (shift >= span.toSec) return clip;
   const restSpan = { fromSec: Math.max(0, span.fromSec - shift), toSec: span.toSec - shift };
   const rest = await clipFlac(source, nextStream, restSpan);
-  const durationSec = shift + rest.durationSec;
-  if (clip.ranges.length === 0)
-    return { ...rest, fromSec: shift + rest.fromSec, toSec: shift + rest.toSec, durationSec };
-  return {
-    ...clip,
-    ranges: clip.ranges.map(({ start, end }) => ({ start, end: Math.min(end, nextStream) })),
-    durationSec,
-  };
+  const later = { ...rest, fromSec: shift + rest.fromSec, toSec: shift + rest.toSec };
+  return { ...(clip.ranges.length > 0 ? clip : later), durationSec: shift + rest.durationSec };
 }
