@@ -61,7 +61,7 @@ test('each file shows its outcome, and the songs become a set in the order of th
   await button(page, 'Put 3 songs in a set').click();
   await button(page, 'Create set').click();
   await expect(page).toHaveURL(/\/set\//);
-  await expect.poll(() => textsFromTop(page, 'entry-title')).toEqual(['Opener', 'Ballad', 'Closer']);
+  await expect.poll(() => textsFromTop(page, 'entry-title')).toEqual(['1. Opener', '2. Ballad', '3. Closer']);
 });
 
 test('the queue works on while the player browses', async ({ page }) => {
@@ -116,4 +116,16 @@ test('with storage full it says so, and saves each song once there is room', asy
   await expect(shown(page, 'queue-state')).toHaveText([SONG_READY, SONG_READY, SONG_READY], {
     timeout: 60_000,
   });
+});
+
+test('a long queue is back at the song that was opened from it', async ({ page }) => {
+  const texts = Array.from({ length: 30 }, (_, index) => rawFile(`${index}.txt`, 'Verse'));
+  await pickWith(page, 'Analyze song', [...texts, song('Closer', 132)]);
+  await expect(button(page, 'Put 1 song in a set')).toBeVisible({ timeout: 60_000 });
+  await shown(page, 'queue-row').first().hover();
+  await page.mouse.wheel(0, 3000);
+  const closer = page.getByRole('button', { name: /Closer\.mp3/ });
+  await closer.click();
+  await button(page, 'Back').click();
+  await expect(closer).toBeInViewport();
 });

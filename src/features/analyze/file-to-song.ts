@@ -68,7 +68,13 @@ export async function takeBack(state: FileState): Promise<void> {
   if (state.status !== 'saved') return;
   if (!state.before) return void (await watchWrite(songStore.erase(state.songId)));
   const { source, analysis, correction } = state.before;
-  await watchWrite(songStore.edit(state.songId, () => ({ source, analysis, correction })));
+  await watchWrite(
+    songStore.edit(state.songId, (now) => ({
+      source,
+      analysis,
+      ...((correction ?? now.correction) && { correction }),
+    })),
+  );
 }
 
 async function run(file: SongFile, options: Options): Promise<FileOutcome> {

@@ -1,2 +1,2 @@
-// Some providers report an M4A as video, or any song as plain bytes.
-export const PICKER_TYPES = ['audio/*', 'video/mp4', 'application/octet-stream'];
+// An MP4 or MOV counts as video, and some providers report any song as plain bytes.
+export const PICKER_TYPES = ['audio/*', 'video/mp4', 'video/quicktime', 'application/octet-stream'];

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { router, type Href } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
@@ -8,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { PillButton } from '@/components/ui/pill-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { createStore } from '@/lib/store';
 
 import { cancelEntries, closeQueue, retryUnsaved } from './file-queue';
 import { isForWantOfSpace } from './file-to-song';
@@ -18,6 +20,14 @@ import { useQueue } from './use-queue';
 
 /** More than these take the whole height, in a list that draws only what shows. */
 const MAX_PLAIN_ROWS = 6;
+
+/** The row that last led away from the sheet, where the list opens again. */
+const openedKey = createStore<number | null>(null);
+
+function open({ key }: QueueEntry, route: Href) {
+  openedKey.set(key);
+  router.navigate(route);
+}
 
 interface QueuePanelProps {
   onMakeSet: (songIds: string[]) => void;
@@ -31,10 +41,16 @@ export function QueuePanel({ onMakeSet, children }: QueuePanelProps) {
   const isWorking = counts.pending > 0;
   const songIds = songIdsOf(entries, songs);
   const tall = entries.length > MAX_PLAIN_ROWS;
+  const [firstShown] = useState(() => entries.findIndex(({ key }) => key === openedKey.get()));
   useAnnouncement(isWorking ? null : summary);
 
   const row = (entry: QueueEntry) => (
-    <QueueRow key={entry.key} entry={entry} song={songOfEntry(entry, songs)} />
+    <QueueRow
+      key={entry.key}
+      entry={entry}
+      song={songOfEntry(entry, songs)}
+      onOpen={(route) => open(entry, route)}
+    />
   );
   const notice = !isWorking && <WhatIsLeft entries={entries} />;
   const footer = isWorking ? (
@@ -58,6 +74,7 @@ export function QueuePanel({ onMakeSet, children }: QueuePanelProps) {
       {tall ? (
         <FlashList
           data={entries}
+          initialScrollIndex={firstShown > 0 ? firstShown : undefined}
           extraData={songs}
           maintainVisibleContentPosition={{ disabled: true }}
           keyExtractor={({ key }) => String(key)}

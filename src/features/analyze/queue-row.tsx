@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +40,13 @@ function describeSong(song: Song, state: EntryState, catalog: Catalog, t: TFunct
   return pedalBpm === null ? name : t('queue.setup', { name, pedalBpm });
 }
 
-export function QueueRow({ entry, song }: { entry: QueueEntry; song?: Song }) {
+interface QueueRowProps {
+  entry: QueueEntry;
+  song?: Song;
+  onOpen: (route: Href) => void;
+}
+
+export function QueueRow({ entry, song, onOpen }: QueueRowProps) {
   const { t } = useTranslation();
   const catalog = useStore(catalogStore);
   const { file, state } = entry;
@@ -74,7 +80,7 @@ export function QueueRow({ entry, song }: { entry: QueueEntry; song?: Song }) {
       borderRadius={corner.row}
       backgroundColor={state.status === 'running' ? colors.accentWash : 'transparent'}>
       {route ? (
-        <Touchable onPress={() => router.navigate(route)} style={styles.row}>
+        <Touchable onPress={() => onOpen(route)} style={styles.row}>
           {content}
           <Icon name="chevron-forward" size={16} tone="quiet" />
         </Touchable>
