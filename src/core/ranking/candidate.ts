@@ -9,22 +9,26 @@ import { styleOf, type Style } from './style';
 const PLAYABLE_PARTS = 3;
 const MOST_LISTED_SONGS = 250;
 
-/** What the ranking needs of a pattern for any song. The costly fields are filled when first needed. */
+/** What the ranking needs of a pattern for any song. */
 export interface Candidate {
   readonly pattern: KnownPattern;
   /** Patterns with the same key are paired with a song in the same ways. */
   readonly meterKey: string;
+  /** Null for a sound check or one song's arrangement. */
+  readonly style: Style | null;
   /** From 0, for the pattern that players list most, to 1. */
   readonly disuse: number;
-  style: Style | null;
+  readonly defaultOctave: number;
+  /** Unpacked when first compared. */
   parts: readonly PartStrokes[] | null;
 }
 
 export const toCandidate = (pattern: KnownPattern): Candidate => ({
   pattern,
-  meterKey: `${pattern.timeSig} ${pattern.swingUnit}`,
+  meterKey: `${pattern.timeSig} ${pattern.swingUnit} ${pattern.groove}`,
+  style: pattern.role === 'groove' ? styleOf(pattern) : null,
   disuse: 1 - Math.min(1, Math.log1p(pattern.listedSongs) / Math.log1p(MOST_LISTED_SONGS)),
-  style: null,
+  defaultOctave: Math.log2(pattern.defaultBpm),
   parts: null,
 });
 
@@ -32,9 +36,6 @@ export const candidatesOf = memoize(
   (patterns: readonly Pattern[]) => patterns.filter((pattern) => pattern.role !== 'unread').map(toCandidate),
   new WeakMap(),
 );
-
-export const candidateStyle = (candidate: Candidate): Style =>
-  (candidate.style ??= styleOf(candidate.pattern));
 
 export const candidateParts = (candidate: Candidate): readonly PartStrokes[] =>
   (candidate.parts ??= patternStrokes(candidate.pattern, PLAYABLE_PARTS));

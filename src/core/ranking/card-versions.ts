@@ -16,7 +16,7 @@ const FORGIVEN_TITLE = 14;
 interface Version {
   readonly pattern: Pattern;
   readonly title: string;
-  readonly artist: readonly string[];
+  readonly artist: string;
   /** Whether the title may really be the artist, and the artist the title. */
   readonly maySwap: boolean;
 }
@@ -34,19 +34,15 @@ function readName(pattern: Pattern): Version[] {
   const toVersion = (name: string, by: string) => ({
     pattern,
     title: wordsOf(name.split(SEPARATOR)[0]).join(''),
-    artist: wordsOf(by),
+    artist: by,
     maySwap,
   });
   return [toVersion(title, artist ?? ''), ...(maySwap ? [toVersion(artist, title)] : [])];
 }
 
 /** An owner's song may be named by its title alone, and then passes for a general beat. */
-const mayBeASong = ({ role, folder, name }: Pattern) =>
-  role === 'song' ||
-  (role !== 'utility' &&
-    name.length >= DISTINCT_TITLE &&
-    !/\d/.test(name) &&
-    !findBundledPattern(folder, name));
+const mayBeASong = ({ role, name }: Pattern) =>
+  role === 'song' || (role !== 'utility' && name.length >= DISTINCT_TITLE && !/\d/.test(name));
 
 const versionsIn = memoize(
   (patterns: readonly Pattern[]) =>
@@ -85,15 +81,15 @@ export function cardVersions(songTitle: string, { patterns }: Catalog): Pattern[
   const titles = [...new Set(pieces.map((piece) => wordsOf(piece).join('')))];
   const words = wordsOf(spellings[1]);
   const ends = endsOf(words);
-  const namesArtist = ({ artist }: Version) => artist.some((word) => words.includes(word));
+  const namesArtist = ({ artist }: Version) => wordsOf(artist).some((word) => words.includes(word));
   const bareTitles = spellings.map((title) => wordsOf(title.split(/[([]/)[0]).join(''));
   const found = versionsIn(patterns).filter((version) => {
     const { pattern, title, artist, maySwap } = version;
     if (maySwap && !bareTitles.includes(title) && !namesArtist(version)) return false;
+    if (pattern.role === 'groove') return titles.includes(title) && !findBundledPattern(pattern.folder, pattern.name);
     if (titles.includes(title)) return true;
-    if (pattern.role === 'groove') return false;
     const rest = ends.get(title);
-    if (rest) return title.length >= DISTINCT_TITLE || artist.some((word) => rest.includes(word));
+    if (rest) return title.length >= DISTINCT_TITLE || wordsOf(artist).some((word) => rest.includes(word));
     return title.length >= FORGIVEN_TITLE && titles.some((other) => differByALetter(title, other));
   });
   const byArtist = found.filter(namesArtist);

@@ -1,84 +1,93 @@
 import { SPEEDS, type Speed } from '@/core/music/pedal-tempo';
-import { clamp } from '@/lib/numbers';
 
-import { candidateParts, candidateStyle, type Candidate } from './candidate';
+import { candidateParts, type Candidate } from './candidate';
 import { GRADING } from './grading';
 import { songLikeness } from './likeness';
-import { scoreOf, tempoFit } from './matches';
-import type { Pairing, SongProfile } from './song-profile';
+import { tempoFit, WEIGHTS } from './matches';
+import type { Pairing } from './pairing';
+import type { SongProfile } from './song-profile';
 
-/** grooveMatch spans this much more than likeness does, to leave room for the costs on either side. */
+/** grooveMatch spans this much more than likeness does, so that costs seldom take it to 0. */
 const GROOVE_MARGIN = 0.2;
+const POINTS_PER_LIKENESS = WEIGHTS.groove / (1 + GROOVE_MARGIN);
+/** Stands for the likeness of strokes that are not compared. */
+const UNCOMPARED = 0.3;
+/** Scores are rounded to a tenth, and one that ties may still win. */
+const ROUNDING = 0.051;
 
 export interface Grade {
   readonly candidate: Candidate;
   readonly pairing: Pairing;
+  /** Out of 100, to one decimal, so that scores which look the same are the ones that tie. */
   readonly score: number;
   /** From the pedal tempo to the pattern's default. */
   readonly distance: number;
-  /** To expect between the pattern and the song's own drums, from 0 to 1. Null where bars do not line up. */
+  /** To expect between the pattern and the song's own drums, from 0 to 1. Null where they are not compared. */
   readonly likeness: number | null;
 }
 
-/** In likeness: what speaks against the pattern, whatever its strokes are. */
-function costOf(
-  { song, feltSpeed, styleCosts }: SongProfile,
-  candidate: Candidate,
-  { speed, pedalBpm }: Pairing,
-): number {
-  const { pattern, disuse } = candidate;
+function groovePoints(likeness: number, cost: number): number {
+  const points = POINTS_PER_LIKENESS * (likeness - cost + GROOVE_MARGIN);
+  return points < 0 ? 0 : points > WEIGHTS.groove ? WEIGHTS.groove : points;
+}
+
+/** In likeness: what speaks against the pattern at this speed, apart from its strokes and style. */
+function costOf({ song, feltSpeed }: SongProfile, candidate: Candidate, pairing: Pairing): number {
+  const octaves = pairing.octave - candidate.defaultOctave;
+  const hatCost = candidate.pattern.groove === song.groove ? 0 : GRADING.hatRateCost;
   return (
-    GRADING.style * styleCosts[candidateStyle(candidate)] +
-    GRADING.unusedCost * disuse +
-    GRADING.octaveCost * Math.abs(Math.log2(pedalBpm / pattern.defaultBpm)) +
-    (speed === feltSpeed ? 0 : GRADING.speedCost) +
-    (speed === feltSpeed && pattern.groove !== song.groove ? GRADING.hatRateCost : 0)
+    GRADING.unusedCost * candidate.disuse +
+    GRADING.octaveCost * (octaves < 0 ? -octaves : octaves) +
+    (pairing.speed === feltSpeed ? hatCost : GRADING.speedCost)
   );
 }
 
-const grooveMatch = (likeness: number, cost: number) =>
-  clamp((likeness - cost + GROOVE_MARGIN) / (1 + GROOVE_MARGIN), 0, 1);
-
-function gradePairing(profile: SongProfile, candidate: Candidate, pairing: Pairing): Grade {
-  const { meter, feel, laid, pedalBpm } = pairing;
-  const tempo = tempoFit(pedalBpm, candidate.pattern);
-  const distance = Math.abs(pedalBpm - candidate.pattern.defaultBpm);
+/** Null if the score would stay under `toReach`, which is mostly known without comparing every stroke. */
+function gradePairing(profile: SongProfile, candidate: Candidate, pairing: Pairing, toReach: number): Grade | null {
+  const { pattern, style } = candidate;
+  let points = WEIGHTS.tempo * tempoFit(pairing.pedalBpm, pattern);
+  let likeness: number | null = null;
   // A sound check or another song's arrangement is no beat to play along with, in any meter or feel.
-  if (candidate.pattern.role !== 'groove')
-    return { candidate, pairing, distance, score: scoreOf(0, 0, 0, tempo), likeness: null };
-  const likeness = meter > 0 ? songLikeness(laid, candidateParts(candidate)) : null;
-  const groove = grooveMatch(likeness ?? 0, costOf(profile, candidate, pairing));
-  return { candidate, pairing, distance, score: scoreOf(meter, groove, feel, tempo), likeness };
-}
-
-/** Whether a perfect likeness would bring the score that high. Far cheaper than comparing the strokes. */
-function mayReach(profile: SongProfile, candidate: Candidate, pairing: Pairing, score: number): boolean {
-  const { meter, feel, pedalBpm } = pairing;
-  const tempo = tempoFit(pedalBpm, candidate.pattern);
-  if (candidate.pattern.role !== 'groove') return scoreOf(0, 0, 0, tempo) >= score;
-  return (
-    scoreOf(meter, 1, feel, tempo) >= score &&
-    scoreOf(meter, grooveMatch(1, costOf(profile, candidate, pairing)), feel, tempo) >= score
-  );
+  if (style !== null) {
+    points += pairing.points;
+    const lacking = toReach - ROUNDING - points;
+    if (lacking > WEIGHTS.groove) return null;
+    const cost = profile.styleCosts[style] + costOf(profile, candidate, pairing);
+    if (pairing.laid) {
+      const needed = lacking > 0 ? lacking / POINTS_PER_LIKENESS + cost - GROOVE_MARGIN : 0;
+      if (needed > profile.ceiling) return null;
+      likeness = songLikeness(pairing.laid, candidateParts(candidate), profile.ceilings, needed);
+      if (likeness === null) return null;
+    }
+    points += groovePoints(likeness ?? UNCOMPARED, cost);
+  }
+  const distance = Math.abs(pairing.pedalBpm - pattern.defaultBpm);
+  return { candidate, pairing, distance, score: Math.round(10 * points) / 10, likeness };
 }
 
 /** By falling score, then by distance to the default tempo. */
 export const compareGrades = (a: Grade, b: Grade): number => b.score - a.score || a.distance - b.distance;
 
-/** The best of the speeds at which the pattern may reach the score, if there are any. */
-export function gradeIfReaching(profile: SongProfile, candidate: Candidate, score: number): Grade | null {
+/** At the pattern's best speed. May be null if that stays under `toReach`. */
+export function gradeIfReaching(profile: SongProfile, candidate: Candidate, toReach: number): Grade | null {
   const pairings = profile.pairingsFor(candidate);
   let best: Grade | null = null;
   for (let index = 0; index < pairings.length; index++) {
-    if (!mayReach(profile, candidate, pairings[index], Math.max(score, best?.score ?? 0))) continue;
-    const grade = gradePairing(profile, candidate, pairings[index]);
-    if (best === null || compareGrades(grade, best) < 0) best = grade;
+    const grade = gradePairing(profile, candidate, pairings[index], best && best.score > toReach ? best.score : toReach);
+    if (grade && (best === null || compareGrades(grade, best) < 0)) best = grade;
   }
   return best;
 }
 
-export const gradeAt = (profile: SongProfile, candidate: Candidate, speed: Speed): Grade =>
-  gradePairing(profile, candidate, profile.pairingsFor(candidate)[SPEEDS.indexOf(speed)]);
+export const gradeBest = (profile: SongProfile, candidate: Candidate) => gradeIfReaching(profile, candidate, 0)!;
 
-export const gradeBest = (profile: SongProfile, candidate: Candidate): Grade =>
-  gradeIfReaching(profile, candidate, 0) ?? gradeAt(profile, candidate, 'same');
+export const gradeAt = (profile: SongProfile, candidate: Candidate, speed: Speed) =>
+  gradePairing(profile, candidate, profile.pairingsFor(candidate)[SPEEDS.indexOf(speed)], 0)!;
+
+/** The highest score of any pattern with this one's meter, swing and style. */
+export function scoreCeiling(profile: SongProfile, candidate: Candidate): number {
+  if (candidate.style === null) return WEIGHTS.tempo;
+  const points = Math.max(...profile.pairingsFor(candidate).map((pairing) => pairing.points));
+  const likeness = Math.max(profile.ceiling, UNCOMPARED);
+  return points + WEIGHTS.tempo + groovePoints(likeness, profile.styleCosts[candidate.style]) + ROUNDING;
+}

@@ -1,77 +1,36 @@
-import { STEPS_PER_QUARTER, type PartStrokes } from '@/core/catalog/parts/types';
-import { digitPositions } from '@/core/music/bar';
-import type { Drum } from '@/core/music/drum-part';
-import { readTimeSig } from '@/core/music/time-signature';
-import { memoize } from '@/lib/memoize';
-import { zeros } from '@/lib/numbers';
+import type { PartStrokes } from '@/core/catalog/parts/types';
+import { DRUMS, type Drum } from '@/core/music/drum-part';
+import { sum, weightedMean } from '@/lib/numbers';
 
-import { mapDrums, type WrittenLoop } from './song/written-loop';
-import type { SongDescription } from './types';
+import type { LaidLoop, LaidRow, LaidSong } from './laid-song';
+import type { WrittenLoop } from './song/written-loop';
 
 export const DRUM_WEIGHTS: Record<Drum, number> = { kick: 0.4, snare: 0.4, hat: 0.2 };
 
-/** One drum of a song's loop on the steps of a pattern's, twice over so that any start reads straight on. */
-interface LaidRow {
-  readonly chances: readonly number[];
-  /** The hits to expect while the pattern's loop plays once. */
-  readonly hits: number;
-  /** The chance that there are none. */
-  readonly silent: number;
-}
-
-interface LaidLoop extends Readonly<Record<Drum, LaidRow>> {
-  readonly share: number;
-  /** In the pattern's steps. */
-  readonly length: number;
-}
-
-/** The song's loops, for a pattern's loop of so many steps. */
-export type LaidSong = (steps: number) => readonly LaidLoop[];
-
-/** `pace` is the pattern's quarter notes to one of the song's. */
-export function laySong(song: SongDescription, loops: readonly WrittenLoop[], pace: number): LaidSong {
-  const barSteps = readTimeSig(song.timeSig).quarters * pace * STEPS_PER_QUARTER;
-  const places = digitPositions(song.timeSig, song.swingUnit).map((position) => position * barSteps);
-  return memoize((steps: number) =>
-    loops.map(({ share, bars }) => {
-      const rows = mapDrums((drum) => bars.flatMap((bar) => bar[drum]));
-      const length = Math.round((rows.kick.length / places.length) * barSteps);
-      const span = Math.ceil(steps / length) * length;
-      const lay = (row: readonly number[]): LaidRow => {
-        const chances = zeros(2 * steps);
-        let hits = 0;
-        for (let slot = 0; slot < (row.length * span) / length; slot++) {
-          const chance = (row[slot % row.length] * steps) / span;
-          const place = Math.floor(slot / places.length) * barSteps + places[slot % places.length];
-          const step = Math.round(place) % steps;
-          hits += chance;
-          if (Math.abs(place - Math.round(place)) < 0.25) chances[step + steps] = chances[step] += chance;
-        }
-        return { chances, hits, silent: Math.exp((-hits * span) / steps) };
-      };
-      return { share, length, ...mapDrums((drum) => lay(rows[drum])) };
-    }),
-  );
-}
+const { kick: KICK_WEIGHT, snare: SNARE_WEIGHT, hat: HAT_WEIGHT } = DRUM_WEIGHTS;
 
 /** The F-measure to expect of these strokes against the song's. */
-function rowLikeness({ chances, hits, silent }: LaidRow, strokes: readonly number[], start: number): number {
+function rowLikeness(row: LaidRow, strokes: readonly number[], start: number): number {
   const count = strokes.length;
-  if (count === 0) return silent;
+  if (count === 0) return row.silent;
+  const { chances } = row;
   let shared = 0;
   for (let stroke = 0; stroke < count; stroke++) shared += chances[strokes[stroke] + start];
-  return (2 * shared) / (hits + count);
+  return (2 * shared) / (row.hits + count);
 }
 
-/** From 0 to 1, with the part started from its best bar. */
-function partLikeness(loop: LaidLoop, { kick, snare, time, bars, stepsPerBar }: PartStrokes): number {
-  const starts = Math.min(bars * stepsPerBar, loop.length);
-  let best = 0;
+/** From 0 to 1, with the part started from its best bar, or `toBeat` if that is more. */
+function partLikeness(loop: LaidLoop, part: PartStrokes, toBeat: number): number {
+  const { stepsPerBar } = part;
+  const steps = part.bars * stepsPerBar;
+  const starts = steps < loop.length ? steps : loop.length;
+  let best = toBeat;
   for (let start = 0; start < starts; start += stepsPerBar) {
-    const likeness =
-      DRUM_WEIGHTS.kick * rowLikeness(loop.kick, kick, start) +
-      DRUM_WEIGHTS.snare * rowLikeness(loop.snare, snare, start) +
-      DRUM_WEIGHTS.hat * rowLikeness(loop.hat, time, start);
+    const drums =
+      KICK_WEIGHT * rowLikeness(loop.kick, part.kick, start) + SNARE_WEIGHT * rowLikeness(loop.snare, part.snare, start);
+    // The hats are most of the strokes.
+    if (drums + HAT_WEIGHT <= best) continue;
+    const likeness = drums + HAT_WEIGHT * rowLikeness(loop.hat, part.time, start);
     if (likeness > best) best = likeness;
   }
   return best;
@@ -80,32 +39,50 @@ function partLikeness(loop: LaidLoop, { kick, snare, time, bars, stepsPerBar }: 
 /** For each of the song's loops, the likeness of each part. */
 export function likenessTable(song: LaidSong, parts: readonly PartStrokes[]): number[][] {
   const laid = parts.map(({ bars, stepsPerBar }) => song(bars * stepsPerBar));
-  return laid[0].map((_, loop) => parts.map((part, index) => partLikeness(laid[index][loop], part)));
+  return laid[0].map((_, loop) => parts.map((part, index) => partLikeness(laid[index][loop], part, 0)));
 }
 
-/** The likeness to expect over the whole song, each loop played with its better part. */
-export function songLikeness(song: LaidSong, parts: readonly PartStrokes[]): number {
+/**
+ * The likeness to expect over the whole song, each loop played with its better part. Null as soon as it is
+ * sure to stay under `needed`, given the most that each loop allows.
+ */
+export function songLikeness(song: LaidSong, parts: readonly PartStrokes[], ceilings: readonly number[], needed: number) {
+  const loops = song(parts[0].bars * parts[0].stepsPerBar);
   let total = 0;
-  const first = song(parts[0].bars * parts[0].stepsPerBar);
-  for (let loop = 0; loop < first.length; loop++) {
-    let best = 0;
+  for (let loop = 0; loop < loops.length; loop++) total += loops[loop].share * ceilings[loop];
+  for (let loop = 0; loop < loops.length; loop++) {
+    const { share } = loops[loop];
+    total -= share * ceilings[loop];
+    const floor = share > 0 ? (needed - total) / share : 0;
+    let best = floor > 0 ? floor : 0;
     for (let index = 0; index < parts.length; index++) {
       const part = parts[index];
-      const likeness = partLikeness(song(part.bars * part.stepsPerBar)[loop], part);
-      if (likeness > best) best = likeness;
+      best = partLikeness(song(part.bars * part.stepsPerBar)[loop], part, best);
     }
-    total += first[loop].share * best;
+    if (floor > 0 && best === floor) return null;
+    total += share * best;
   }
   return total;
 }
 
-/** The same for kick and snare alone. */
+/** The likeness of kick and snare alone. */
 export function kickAndSnareLikeness(song: LaidSong, parts: readonly PartStrokes[]): number {
   const noHats = { chances: [], hits: 0, silent: 0 };
   const withoutHats = (steps: number) => song(steps).map((loop) => ({ ...loop, hat: noHats }));
-  const likeness = songLikeness(
-    withoutHats,
-    parts.map((part) => ({ ...part, time: [] })),
-  );
-  return likeness / (DRUM_WEIGHTS.kick + DRUM_WEIGHTS.snare);
+  const table = likenessTable(withoutHats, parts.map((part) => ({ ...part, time: [] })));
+  const loops = song(parts[0].bars * parts[0].stepsPerBar).map(({ share }) => ({ weight: share }));
+  return weightedMean(loops, (_, loop) => Math.max(...table[loop])) / (KICK_WEIGHT + SNARE_WEIGHT);
 }
+
+/** No strokes do better than the likeliest few, however many those are. */
+function rowCeiling(row: number[]): number {
+  const hits = sum(row);
+  let best = Math.exp(-hits);
+  let shared = 0;
+  row.sort((a, b) => b - a).forEach((chance, index) => (best = Math.max(best, (2 * (shared += chance)) / (hits + index + 1))));
+  return best;
+}
+
+/** The most likeness that any pattern could have with the loop. */
+export const likenessCeiling = ({ bars }: WrittenLoop): number =>
+  sum(DRUMS.map((drum) => DRUM_WEIGHTS[drum] * rowCeiling(([] as number[]).concat(...bars.map((bar) => bar[drum])))));

@@ -1,14 +1,18 @@
 import type { KnownPattern } from '@/core/catalog/types';
 import { readTimeSig } from '@/core/music/time-signature';
-import { clamp } from '@/lib/numbers';
 
 import { GRADING } from './grading';
 import type { SongDescription } from './types';
 
+/** The points that each match gives when it is 1. */
+export const WEIGHTS = { meter: 35, groove: 25, feel: 20, tempo: 20 } as const;
+/** Kin meters can play the very same strokes, so they only just give way. */
+export const METER_MATCH = { sameMeter: 1, tripletKin: 0.98, waltzKin: 0.98, oddKin: 0.98, otherMeter: 0 };
+
 const TEMPO_FALLOFF_BPM = 20;
 const OTHER_SWING = 0.35;
 
-export type MeterKinship = 'sameMeter' | 'tripletKin' | 'waltzKin' | 'oddKin' | 'otherMeter';
+export type MeterKinship = keyof typeof METER_MATCH;
 
 type Metered = Pick<KnownPattern, 'timeSig' | 'swingUnit'>;
 
@@ -25,11 +29,6 @@ export function kinshipOf(song: Metered, pattern: Metered): MeterKinship {
   const { family } = readTimeSig(simple.timeSig);
   if (family === 'triple') return 'waltzKin';
   return family === 'duple' && simple.swingUnit !== null ? 'tripletKin' : 'otherMeter';
-}
-
-export function meterMatch(kinship: MeterKinship): number {
-  if (kinship === 'otherMeter') return 0;
-  return kinship === 'sameMeter' ? 1 : GRADING.kin;
 }
 
 /** In quarter notes, the span that is split long-short, or 0. Beside a shuffle, a compound beat is one. */
@@ -56,18 +55,19 @@ export function feelKinshipOf(
   return ofPattern === 0 ? 'patternStraight' : 'otherSwing';
 }
 
-/** The other feel counts by its odds against the one that was heard. */
-export function feelMatch(kinship: FeelKinship, { feelConfidence = 100 }: SongDescription): number {
+/** The other feel counts by its odds against the one that was heard. A feel that the player states has no other. */
+export function feelMatch(kinship: FeelKinship, song: SongDescription, pattern: KnownPattern, pace: number): number {
+  const { feelConfidence = 100 } = song;
   if (kinship === 'sameFeel') return 1;
   if (kinship === 'otherSwing') return OTHER_SWING;
-  return Math.min(GRADING.neutralFeel, (100 - feelConfidence) / feelConfidence);
+  // Straight eighths never meet a swung sixteenth.
+  const isNeutral = song.swingUnit === 'sixteenth' && pattern.groove === 'eighth' && pace <= 1 && kinship === 'patternStraight';
+  if (isNeutral && feelConfidence < 100) return GRADING.neutralFeel;
+  return Math.min(GRADING.doubtFeel, ((100 - feelConfidence) / feelConfidence) ** GRADING.doubtPower);
 }
 
 export function tempoFit(pedalBpm: number, { bpmMin, bpmMax }: KnownPattern): number {
-  return clamp(1 - Math.max(bpmMin - pedalBpm, pedalBpm - bpmMax) / TEMPO_FALLOFF_BPM, 0, 1);
-}
-
-/** Out of 100, to one decimal, so that scores which look the same are the ones that tie. */
-export function scoreOf(meter: number, groove: number, feel: number, tempo: number): number {
-  return Math.round(1000 * (0.35 * meter + 0.25 * groove + 0.2 * feel + 0.2 * tempo)) / 10;
+  const outside = pedalBpm < bpmMin ? bpmMin - pedalBpm : pedalBpm - bpmMax;
+  if (outside <= 0) return 1;
+  return outside < TEMPO_FALLOFF_BPM ? 1 - outside / TEMPO_FALLOFF_BPM : 0;
 }

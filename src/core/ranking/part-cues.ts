@@ -15,9 +15,9 @@ const USUAL_ORDER = 0.02;
 
 export function partCues(
   { song: { drumPart } }: SongProfile,
-  { candidate, pairing, likeness }: Grade,
+  { candidate, pairing }: Grade,
 ): PartCue[] {
-  if (!drumPart || drumPart.loops.length === 0 || likeness === null) return [];
+  if (!drumPart || drumPart.loops.length === 0 || pairing.laid === null || candidate.style === null) return [];
   const parts = candidateParts(candidate);
   const timekeepers = patternParts(candidate.pattern).map(timekeeperOf);
   const firstLoop = drumPart.sections.find(({ loop }) => loop !== null)?.loop;

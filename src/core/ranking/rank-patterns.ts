@@ -3,32 +3,14 @@ import type { Speed } from '@/core/music/pedal-tempo';
 
 import { candidatesOf, toCandidate } from './candidate';
 import { cardVersions } from './card-versions';
-import { compareGrades, gradeAt, gradeBest, gradeIfReaching, type Grade } from './grade';
-import { partCues } from './part-cues';
-import { explain, type Reason } from './reasons';
-import { profileSong, type SongProfile } from './song-profile';
+import { compareGrades, gradeAt, gradeBest } from './grade';
+import { GradedItem } from './graded-item';
+import { profileSong } from './song-profile';
 import { strengthOf } from './strength';
-import type { AdviceStrength, PartCue, RankItem, SongDescription } from './types';
+import { topGrade } from './top-grade';
+import type { AdviceStrength, RankItem, SongDescription } from './types';
 
 export type { RankItem } from './types';
-
-/** Reasons and cues are worked out when they are read, since few of a card's thousands of rows ever are. */
-function toItem(profile: SongProfile, grade: Grade): RankItem {
-  let reasons: readonly Reason[] | undefined;
-  let cues: readonly PartCue[] | undefined;
-  return {
-    pattern: grade.candidate.pattern,
-    score: grade.score,
-    pedalBpm: grade.pairing.pedalBpm,
-    speed: grade.pairing.speed,
-    get reasons() {
-      return (reasons ??= explain(profile, grade));
-    },
-    get partCues() {
-      return (cues ??= partCues(profile, grade));
-    },
-  };
-}
 
 const unreadItem = (pattern: Pattern): RankItem => ({
   pattern,
@@ -39,22 +21,13 @@ const unreadItem = (pattern: Pattern): RankItem => ({
   partCues: [],
 });
 
-function topGrade(profile: SongProfile, { patterns }: Catalog): Grade | null {
-  let best: Grade | null = null;
-  for (const candidate of candidatesOf(patterns)) {
-    const grade = gradeIfReaching(profile, candidate, best?.score ?? 0);
-    if (grade && (best === null || compareGrades(grade, best) < 0)) best = grade;
-  }
-  return best;
-}
-
 /** Every pattern of the catalog by falling score, then by distance to its default tempo, then in card order. */
 export function rankPatterns(song: SongDescription, { patterns }: Catalog): RankItem[] {
   const profile = profileSong(song);
   return candidatesOf(patterns)
     .map((candidate) => gradeBest(profile, candidate))
     .sort(compareGrades)
-    .map((grade) => toItem(profile, grade))
+    .map((grade): RankItem => new GradedItem(profile, grade))
     .concat(patterns.filter(({ role }) => role === 'unread').map(unreadItem));
 }
 
@@ -63,19 +36,18 @@ export function ratePattern(song: SongDescription, pattern: Pattern, speed?: Spe
   if (pattern.role === 'unread') return unreadItem(pattern);
   const profile = profileSong(song);
   const candidate = toCandidate(pattern);
-  return toItem(profile, speed ? gradeAt(profile, candidate, speed) : gradeBest(profile, candidate));
+  return new GradedItem(profile, speed ? gradeAt(profile, candidate, speed) : gradeBest(profile, candidate));
 }
 
 /**
  * What to play until the player chooses: the card's own version of the song, or else the first of the ranking.
- * Patterns that could not beat the best so far are not compared.
  */
 export function suggestPattern(song: SongDescription, title: string, catalog: Catalog): RankItem {
   const [version] = cardVersions(title, catalog);
   if (version) return ratePattern(song, version);
   const profile = profileSong(song);
-  const grade = topGrade(profile, catalog);
-  return grade ? toItem(profile, grade) : unreadItem(catalog.patterns[0]);
+  const grade = topGrade(profile, catalog.patterns);
+  return grade ? new GradedItem(profile, grade) : unreadItem(catalog.patterns[0]);
 }
 
 export function adviceStrength(song: SongDescription, { pattern, speed }: RankItem): AdviceStrength {

@@ -1,11 +1,12 @@
 import type { KnownPattern } from '@/core/catalog/types';
 import { SIXTEENTH_HATS } from '@/core/music/rules';
 
-import { candidateParts, candidateStyle } from './candidate';
+import { candidateParts } from './candidate';
 import type { Grade } from './grade';
 import { kickAndSnareLikeness } from './likeness';
+import type { Pairing } from './pairing';
 import { NAMED_BEATS } from './song/character';
-import type { Pairing, SongProfile } from './song-profile';
+import type { SongProfile } from './song-profile';
 import { HOME_STYLES } from './style-costs';
 import { traitsOf, type Trait } from './traits';
 
@@ -57,13 +58,13 @@ export function kindOfReason(reason: Reason): 'trait' | 'match' | 'miss' {
   return misses.has(reason) ? 'miss' : 'trait';
 }
 
-function beatReason({ character }: SongProfile, { candidate, pairing, likeness }: Grade): Reason | null {
-  if (likeness === null) return null;
-  const style = candidateStyle(candidate);
+function beatReason({ character }: SongProfile, { candidate, pairing }: Grade): Reason | null {
+  const { style } = candidate;
+  if (pairing.laid === null || style === null) return null;
   const fit = kickAndSnareLikeness(pairing.laid, candidateParts(candidate));
   const name = NAMED_BEATS.find((beat) => character[beat] > 0.5 && HOME_STYLES[beat].includes(style));
   if (name && (fit >= OTHER_ACCENTS || name === 'jazzTime')) return name;
-  if (character.soft * character.drumless > 0.5 && HOME_STYLES.gentle.includes(style)) return 'gentle';
+  if (character.gentle > 0.5 && HOME_STYLES.gentle.includes(style)) return 'gentle';
   if (character.drumsHeard < 0.5) return fit >= PLAIN_BEAT ? 'plainBeat' : null;
   if (fit >= CLOSE_ACCENTS) return fit >= SAME_ACCENTS ? 'sameAccents' : 'closeAccents';
   return fit < OTHER_ACCENTS ? 'otherAccents' : null;

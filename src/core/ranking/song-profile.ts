@@ -1,24 +1,11 @@
-import type { KnownPattern } from '@/core/catalog/types';
-import {
-  patternQuartersPerBeat,
-  pedalBpm,
-  SPEED_FACTORS,
-  SPEEDS,
-  type Speed,
-} from '@/core/music/pedal-tempo';
-import { readTimeSig } from '@/core/music/time-signature';
+import { SPEED_FACTORS, SPEEDS, type Speed } from '@/core/music/pedal-tempo';
 import { memoize } from '@/lib/memoize';
+import { sum } from '@/lib/numbers';
 
 import type { Candidate } from './candidate';
-import { laySong, type LaidSong } from './likeness';
-import {
-  feelKinshipOf,
-  feelMatch,
-  kinshipOf,
-  meterMatch,
-  type FeelKinship,
-  type MeterKinship,
-} from './matches';
+import { laySong } from './laid-song';
+import { likenessCeiling } from './likeness';
+import { pair, type Pairing } from './pairing';
 import { characterOf, type Character } from './song/character';
 import { songLoops } from './song/expected-loops';
 import type { Style } from './style';
@@ -28,19 +15,6 @@ import type { SongDescription } from './types';
 /** Above this, what was counted in a soft song without drums is its picking, and the beat is half as fast. */
 const FASTEST_GENTLE_BPM = 140;
 
-/** One way to play patterns of some meter and swing to the song. */
-export interface Pairing {
-  readonly speed: Speed;
-  readonly pedalBpm: number;
-  /** The pattern's quarter notes to one of the song's. */
-  readonly pace: number;
-  readonly kinship: MeterKinship;
-  readonly feelKinship: FeelKinship;
-  readonly meter: number;
-  readonly feel: number;
-  readonly laid: LaidSong;
-}
-
 /** What the ranking needs of a song, worked out once for all patterns. */
 export interface SongProfile {
   readonly song: SongDescription;
@@ -48,39 +22,27 @@ export interface SongProfile {
   readonly feltSpeed: Speed;
   readonly character: Character;
   readonly styleCosts: Readonly<Record<Style, number>>;
-  /** The same speed first. */
+  /** The most likeness that a pattern could have with each loop, and with the whole song. */
+  readonly ceilings: readonly number[];
+  readonly ceiling: number;
+  /** One for each of `SPEEDS`. */
   readonly pairingsFor: (candidate: Candidate) => readonly Pairing[];
 }
 
 export function profileSong(song: SongDescription): SongProfile {
   const { heard, expected } = songLoops(song);
   const character = characterOf(song, heard);
-  const isGentle = character.soft * character.drumless > 0.5;
-  const feltSpeed = isGentle && song.timeSig === '4/4' && song.bpm > FASTEST_GENTLE_BPM ? 'half' : 'same';
+  const feltSpeed = character.gentle > 0.5 && song.timeSig === '4/4' && song.bpm > FASTEST_GENTLE_BPM ? 'half' : 'same';
+  const ceilings = expected.map(likenessCeiling);
   const laidAt = memoize((pace: number) => laySong(song, expected, pace / SPEED_FACTORS[feltSpeed]));
-
-  function pair(pattern: KnownPattern, speed: Speed): Pairing {
-    const pace =
-      patternQuartersPerBeat(song, pattern.timeSig, speed) / readTimeSig(song.timeSig).quartersPerBeat;
-    const kinship = kinshipOf(song, pattern);
-    const feelKinship = feelKinshipOf(song, pattern, kinship, pace);
-    return {
-      ...{ speed, pedalBpm: pedalBpm(song, pattern.timeSig, speed), pace, kinship, feelKinship },
-      ...{
-        meter: meterMatch(kinship),
-        feel: feelMatch(feelKinship, song),
-        laid: laidAt(Number(pace.toFixed(4))),
-      },
-    };
-  }
-
-  const pairingsByMeter = new Map<string, readonly Pairing[]>();
-
-  function pairingsFor({ pattern, meterKey }: Candidate): readonly Pairing[] {
-    let pairings = pairingsByMeter.get(meterKey);
-    if (!pairings) pairingsByMeter.set(meterKey, (pairings = SPEEDS.map((speed) => pair(pattern, speed))));
-    return pairings;
-  }
-
-  return { song, feltSpeed, character, styleCosts: styleCosts(character), pairingsFor };
+  const pairings: Record<string, readonly Pairing[]> = {};
+  return {
+    song,
+    feltSpeed,
+    character,
+    styleCosts: styleCosts(character),
+    ceilings,
+    ceiling: sum(expected.map(({ share }, loop) => share * ceilings[loop])),
+    pairingsFor: ({ pattern, meterKey }) => (pairings[meterKey] ??= SPEEDS.map((speed) => pair(song, pattern, speed, laidAt))),
+  };
 }

@@ -1,3 +1,4 @@
+import { GRADING } from './grading';
 import type { Character, NamedBeat } from './song/character';
 import type { Style } from './style';
 
@@ -18,7 +19,6 @@ export const HOME_STYLES: Record<NamedBeat | 'gentle', readonly Style[]> = {
 /** The likeness by which a pattern of each style must beat a general one to lead. Below 0 where it is at home. */
 export function styleCosts(song: Character): Record<Style, number> {
   const unless = (degree: number, cost: number, atHome = AT_HOME) => (1 - degree) * cost - degree * atHome;
-  const gentle = song.soft * song.drumless;
   return {
     exercise: FOREIGN,
     marching: FOREIGN,
@@ -27,16 +27,16 @@ export function styleCosts(song: Character): Record<Style, number> {
     beatbox: FOREIGN,
     train: unless(song.twoBeat, UNUSUAL),
     jazz: unless(song.jazzTime, UNUSUAL, 3 * AT_HOME),
-    brushes: unless(song.soft, FOREIGN, 1.5 * AT_HOME * Math.max(song.drumless, song.brushed)),
-    hands: unless(gentle, FOREIGN),
+    brushes: unless(song.soft, FOREIGN, 1.5 * AT_HOME * Math.max(song.gentle, song.brushed)),
+    hands: unless(song.gentle, FOREIGN),
     drumAndBass: unless(song.twoStep, FOREIGN, 3 * AT_HOME),
-    dance: unless(song.fourOnTheFloor, FOREIGN, -0.06),
+    dance: unless(song.fourOnTheFloor, FOREIGN, -GRADING.danceHome),
     reggae: unless(song.oneDrop, UNUSUAL),
     ska: OTHER_SOUND,
     metal: OTHER_SOUND,
     hipHop: OTHER_SOUND,
     country: unless(song.twoBeat, 0),
-    ballad: unless(gentle, 0, 1.5 * AT_HOME),
+    ballad: unless(song.gentle, 0, 1.5 * AT_HOME),
     kit: 0,
   };
 }

@@ -1,43 +1,40 @@
 import type { KnownPattern } from '@/core/catalog/types';
 import { memoize } from '@/lib/memoize';
 
-/** The first that a pattern's folder, name or kit shows is its style. */
+/** The first that a pattern's folder, name or kit shows is its style. Plain words, since Hermes is slow at regexes. */
 const STYLE_WORDS = {
-  exercise: /metronome|beat elements|\bclick\b|cymbal beats|mallet/i,
-  marching: /march/i,
-  polka: /polka/i,
-  latin:
-    /latin|brazil|samba|bossa|flamenco|rumba|buleria|spanish|tango|piazzolla|ethno|afro|world percussion|\(perc\)/i,
-  beatbox: /beatbox|voice/i,
-  train: /train/i,
-  jazz: /jazz/i,
-  brushes: /brush|\bbrsh\b/i,
-  hands: /hand percussion|cajon|\/percussion$/i,
-  drumAndBass: /drum ?(&|and|n) ?bass|\bdnb\b/i,
-  dance: /techno|disco|house|\bedm\b/i,
-  reggae: /reggae/i,
-  ska: /\bska\b/i,
-  metal: /metal/i,
-  hipHop: /hip.?hop|r&b|\/dance$/i,
-  country: /country/i,
-  ballad: /ballad/i,
-  kit: /(?:)/,
+  exercise: ['metronome', 'beat elements', 'cymbal beats', 'mallet'],
+  marching: ['march'],
+  polka: ['polka'],
+  latin: ['latin', 'brazil', 'samba', 'bossa', 'flamenco', 'buleria', 'spanish', 'tango', 'piazzolla', 'ethno', 'world percussion'],
+  beatbox: ['beatbox'],
+  train: [' train'],
+  jazz: ['jazz'],
+  brushes: ['brush', 'brsh'],
+  hands: ['hand percussion', 'cajon', '/percussion'],
+  drumAndBass: ['drum & bass', 'drum&bass', 'drum and bass'],
+  dance: ['techno', 'disco', ' house'],
+  reggae: ['reggae'],
+  ska: [' ska '],
+  metal: ['metal'],
+  hipHop: ['hip hop', 'r&b', '/dance'],
+  country: ['country'],
+  ballad: ['ballad'],
 };
 
-export type Style = keyof typeof STYLE_WORDS;
+export type Style = keyof typeof STYLE_WORDS | 'kit';
 
-const STYLES = Object.keys(STYLE_WORDS) as Style[];
-/** One pass that clears most names, which hold no such word. */
-const ANY_STYLE_WORD = new RegExp(
-  STYLES.filter((style) => style !== 'kit')
-    .map((style) => STYLE_WORDS[style].source)
-    .join('|'),
-  'i',
-);
+const WORDS = Object.values(STYLE_WORDS).flat();
+const STYLES = Object.entries(STYLE_WORDS).flatMap(([style, words]) => words.map(() => style as Style));
 
-const placeOfText = memoize((text: string) =>
-  ANY_STYLE_WORD.test(text) ? STYLES.findIndex((style) => STYLE_WORDS[style].test(text)) : STYLES.length - 1,
-);
+function firstWordIn(text: string): number {
+  const lower = ` ${text.toLowerCase()} `;
+  let index = 0;
+  while (index < WORDS.length && !lower.includes(WORDS[index])) index++;
+  return index;
+}
+
+const firstWordInFolder = memoize(firstWordIn);
 
 export const styleOf = ({ folder, name, kit }: KnownPattern): Style =>
-  STYLES[Math.min(placeOfText(`${folder}/${kit ?? ''}`), placeOfText(name))];
+  STYLES[Math.min(firstWordInFolder(`${folder} /${kit}`), firstWordIn(name))] ?? 'kit';

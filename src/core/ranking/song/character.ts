@@ -8,8 +8,8 @@ import type { WrittenBar, WrittenLoop } from './written-loop';
 export const NAMED_BEATS = ['oneDrop', 'fourOnTheFloor', 'twoStep', 'twoBeat', 'jazzTime'] as const;
 export type NamedBeat = (typeof NAMED_BEATS)[number];
 
-/** Each from 0, surely not, to 1, surely so. */
-export type Character = Readonly<Record<NamedBeat | 'soft' | 'drumless' | 'drumsHeard' | 'brushed', number>>;
+/** Each from 0, surely not, to 1, surely so. A gentle song is soft and has no drums. */
+export type Character = Readonly<Record<NamedBeat | 'soft' | 'gentle' | 'drumsHeard' | 'brushed', number>>;
 
 export const ramp = (value: number, none: number, full: number) =>
   clamp((value - none) / (full - none), 0, 1);
@@ -64,15 +64,16 @@ export function characterOf(song: SongDescription, loops: readonly WrittenLoop[]
           0.7,
         )
       : 0;
+  const soft = drumPart ? ramp(drumPart.drive, 0.5, 0.3) : 0;
   return {
     oneDrop: named('oneDrop'),
     fourOnTheFloor: named('fourOnTheFloor'),
     twoStep: named('twoStep'),
     twoBeat: named('twoBeat'),
     jazzTime: swingUnit === 'eighth' ? named('jazzTime') : 0,
-    drumless: 1 - hasDrums,
+    gentle: soft * (1 - hasDrums),
     drumsHeard,
-    soft: drumPart ? ramp(drumPart.drive, 0.5, 0.3) : 0,
+    soft,
     brushed: Number(drumPart?.loops[0]?.snareVoice === 'brushes'),
   };
 }
