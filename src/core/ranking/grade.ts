@@ -2,14 +2,12 @@ import { SPEEDS, type Speed } from '@/core/music/pedal-tempo';
 
 import { candidateParts, type Candidate } from './candidate';
 import { GRADING } from './grading';
+import { costOf, groovePoints, heldBehind, likenessFor } from './groove-points';
 import { songLikeness } from './likeness';
 import { tempoFit, WEIGHTS } from './matches';
 import type { Pairing } from './pairing';
 import type { SongProfile } from './song-profile';
 
-/** grooveMatch spans this much more than likeness does, so that costs seldom take it to 0. */
-const GROOVE_MARGIN = 0.2;
-const POINTS_PER_LIKENESS = WEIGHTS.groove / (1 + GROOVE_MARGIN);
 /** Stands for the likeness of strokes that are not compared. */
 const UNCOMPARED = 0.3;
 /** Scores are rounded to a tenth, and one that ties may still win. */
@@ -26,22 +24,6 @@ export interface Grade {
   readonly likeness: number | null;
 }
 
-function groovePoints(likeness: number, cost: number): number {
-  const points = POINTS_PER_LIKENESS * (likeness - cost + GROOVE_MARGIN);
-  return points < 0 ? 0 : points > WEIGHTS.groove ? WEIGHTS.groove : points;
-}
-
-/** In likeness: what speaks against the pattern at this speed, apart from its strokes and style. */
-function costOf({ song, feltSpeed }: SongProfile, candidate: Candidate, pairing: Pairing): number {
-  const octaves = pairing.octave - candidate.defaultOctave;
-  const hatCost = candidate.pattern.groove === song.groove ? 0 : GRADING.hatRateCost;
-  return (
-    GRADING.unusedCost * candidate.disuse +
-    GRADING.octaveCost * (octaves < 0 ? -octaves : octaves) +
-    (pairing.speed === feltSpeed ? hatCost : GRADING.speedCost)
-  );
-}
-
 /** Null if the score would stay under `toReach`, which is mostly known without comparing every stroke. */
 function gradePairing(profile: SongProfile, candidate: Candidate, pairing: Pairing, toReach: number): Grade | null {
   const { pattern, style } = candidate;
@@ -52,14 +34,19 @@ function gradePairing(profile: SongProfile, candidate: Candidate, pairing: Pairi
     points += pairing.points;
     const lacking = toReach - ROUNDING - points;
     if (lacking > WEIGHTS.groove) return null;
-    const cost = profile.styleCosts[style] + costOf(profile, candidate, pairing);
+    const styleCost = profile.styleCosts[style];
+    const cost = costOf(profile, candidate, pairing);
+    const mayOnlyFollow = profile.leadScore > 0 && styleCost > GRADING.followerCost;
+    const leastCost = cost + (mayOnlyFollow ? GRADING.followerCost : styleCost);
     if (pairing.laid) {
-      const needed = lacking > 0 ? lacking / POINTS_PER_LIKENESS + cost - GROOVE_MARGIN : 0;
+      const needed = lacking > 0 ? likenessFor(lacking, leastCost) : 0;
       if (needed > profile.ceiling) return null;
       likeness = songLikeness(pairing.laid, candidateParts(candidate), profile.ceilings, needed);
       if (likeness === null) return null;
     }
-    points += groovePoints(likeness ?? UNCOMPARED, cost);
+    const fit = likeness ?? UNCOMPARED;
+    const asFollower = mayOnlyFollow ? heldBehind(points + groovePoints(fit, leastCost), profile.leadScore) : 0;
+    points = Math.max(points + groovePoints(fit, cost + styleCost), asFollower);
   }
   const distance = Math.abs(pairing.pedalBpm - pattern.defaultBpm);
   return { candidate, pairing, distance, score: Math.round(10 * points) / 10, likeness };

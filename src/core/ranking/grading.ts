@@ -1,18 +1,25 @@
+/** Chosen on the corpus's tuning part, by the measure in bench/advice. */
 export const GRADING = {
-  trust: { kick: 1, snare: 1, hat: 1 },
-  accentTrust: 0.5,
-  bassTrust: 0.25,
-  leastChance: 0.04,
-  surest: 0.04,
-  usualOdds: { kick: 0.5, snare: 0.35, hat: 1 },
+  /** The share of a heard chance that stands. The rest comes from what drummers play. */
   keptAsHeard: 0.7,
+  /** How far the first engine's accents count as evidence of kick and snare. */
+  accentTrust: 0.85,
+  /** And how far a bass line does, of the kick. */
+  bassTrust: 0.25,
+  /** By this much another bar line must explain the drums better than the one that was heard. */
   downbeatLogOdds: 4,
-  unusedCost: 0.02,
-  speedCost: 0.05,
+
+  // Costs, in likeness. Small ones decide between beats that fit alike, and so keep the first pattern steady.
+  /** For a pattern that no player lists. */
+  disuseCost: 0.02,
+  /** For each octave from the pattern's default tempo. */
   octaveCost: 0.02,
-  hatRateCost: 0.02,
-  neutralFeel: 0.95,
-  doubtFeel: 0.97,
-  doubtPower: 1,
-  danceHome: 0.06,
+  /** For half or double time. */
+  speedCost: 0.04,
+  /** For the other hi-hat rate, beyond the strokes that differ. */
+  hatRateCost: 0.01,
+  /** For a dance pattern under four on the floor, which rock drummers play too. */
+  danceCost: 0.045,
+  /** For a style that may not lead, while it stays behind the first pattern. */
+  followerCost: 0.02,
 };

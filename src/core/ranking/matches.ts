@@ -1,7 +1,6 @@
 import type { KnownPattern } from '@/core/catalog/types';
 import { readTimeSig } from '@/core/music/time-signature';
 
-import { GRADING } from './grading';
 import type { SongDescription } from './types';
 
 /** The points that each match gives when it is 1. */
@@ -11,6 +10,7 @@ export const METER_MATCH = { sameMeter: 1, tripletKin: 0.98, waltzKin: 0.98, odd
 
 const TEMPO_FALLOFF_BPM = 20;
 const OTHER_SWING = 0.35;
+const NEARLY_SAME_FEEL = 0.95;
 
 export type MeterKinship = keyof typeof METER_MATCH;
 
@@ -62,8 +62,8 @@ export function feelMatch(kinship: FeelKinship, song: SongDescription, pattern: 
   if (kinship === 'otherSwing') return OTHER_SWING;
   // Straight eighths never meet a swung sixteenth.
   const isNeutral = song.swingUnit === 'sixteenth' && pattern.groove === 'eighth' && pace <= 1 && kinship === 'patternStraight';
-  if (isNeutral && feelConfidence < 100) return GRADING.neutralFeel;
-  return Math.min(GRADING.doubtFeel, ((100 - feelConfidence) / feelConfidence) ** GRADING.doubtPower);
+  if (isNeutral && feelConfidence < 100) return NEARLY_SAME_FEEL;
+  return Math.min(NEARLY_SAME_FEEL, (100 - feelConfidence) / feelConfidence);
 }
 
 export function tempoFit(pedalBpm: number, { bpmMin, bpmMax }: KnownPattern): number {

@@ -1,3 +1,4 @@
+import { bundledPatterns } from '@/core/catalog/catalog';
 import type { Catalog, Pattern } from '@/core/catalog/types';
 import type { Speed } from '@/core/music/pedal-tempo';
 
@@ -5,12 +6,11 @@ import { candidatesOf, toCandidate } from './candidate';
 import { cardVersions } from './card-versions';
 import { compareGrades, gradeAt, gradeBest } from './grade';
 import { GradedItem } from './graded-item';
-import { profileSong } from './song-profile';
+import { profileSong, type SongProfile } from './song-profile';
 import { strengthOf } from './strength';
 import { topGrade } from './top-grade';
 import type { AdviceStrength, RankItem, SongDescription } from './types';
 
-export type { RankItem } from './types';
 
 const unreadItem = (pattern: Pattern): RankItem => ({
   pattern,
@@ -21,9 +21,16 @@ const unreadItem = (pattern: Pattern): RankItem => ({
   partCues: [],
 });
 
+/** The bundled catalog counts for any card, so that a pattern rated alone scores as it does in the ranking. */
+function profileWithLead(song: SongDescription, patterns: readonly Pattern[] = bundledPatterns): SongProfile {
+  const profile = profileSong(song);
+  const leads = [...new Set([bundledPatterns, patterns])].map((among) => topGrade(profile, among)?.score ?? 0);
+  return { ...profile, leadScore: Math.min(...leads) };
+}
+
 /** Every pattern of the catalog by falling score, then by distance to its default tempo, then in card order. */
 export function rankPatterns(song: SongDescription, { patterns }: Catalog): RankItem[] {
-  const profile = profileSong(song);
+  const profile = profileWithLead(song, patterns);
   return candidatesOf(patterns)
     .map((candidate) => gradeBest(profile, candidate))
     .sort(compareGrades)
@@ -34,7 +41,7 @@ export function rankPatterns(song: SongDescription, { patterns }: Catalog): Rank
 /** One pattern against the song, at its best speed unless one is given. */
 export function ratePattern(song: SongDescription, pattern: Pattern, speed?: Speed): RankItem {
   if (pattern.role === 'unread') return unreadItem(pattern);
-  const profile = profileSong(song);
+  const profile = profileWithLead(song);
   const candidate = toCandidate(pattern);
   return new GradedItem(profile, speed ? gradeAt(profile, candidate, speed) : gradeBest(profile, candidate));
 }
@@ -55,6 +62,3 @@ export function adviceStrength(song: SongDescription, { pattern, speed }: RankIt
   const profile = profileSong(song);
   return strengthOf(profile, gradeAt(profile, toCandidate(pattern), speed));
 }
-
-export const topPattern = (song: SongDescription, catalog: Catalog): Pattern =>
-  suggestPattern(song, '', catalog).pattern;

@@ -22,6 +22,8 @@ export interface SongProfile {
   readonly feltSpeed: Speed;
   readonly character: Character;
   readonly styleCosts: Readonly<Record<Style, number>>;
+  /** The score of the first pattern, behind which those of other styles may follow closely. 0 while it is sought. */
+  readonly leadScore: number;
   /** The most likeness that a pattern could have with each loop, and with the whole song. */
   readonly ceilings: readonly number[];
   readonly ceiling: number;
@@ -41,6 +43,7 @@ export function profileSong(song: SongDescription): SongProfile {
     feltSpeed,
     character,
     styleCosts: styleCosts(character),
+    leadScore: 0,
     ceilings,
     ceiling: sum(expected.map(({ share }, loop) => share * ceilings[loop])),
     pairingsFor: ({ pattern, meterKey }) => (pairings[meterKey] ??= SPEEDS.map((speed) => pair(song, pattern, speed, laidAt))),

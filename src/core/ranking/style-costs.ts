@@ -2,10 +2,15 @@ import { GRADING } from './grading';
 import type { Character, NamedBeat } from './song/character';
 import type { Style } from './style';
 
+// In likeness. One kick of three in the wrong place is about 0.1.
 const FOREIGN = 0.2;
 const UNUSUAL = 0.08;
 const OTHER_SOUND = 0.03;
-const AT_HOME = 0.1;
+const NEARLY_GENERAL = 0.015;
+const AT_HOME = -0.1;
+/** For styles whose kick and snare follow no fixed figure, so that likeness says little. */
+const AT_HOME_BY_NAME = -0.3;
+const GENTLE = -0.15;
 
 export const HOME_STYLES: Record<NamedBeat | 'gentle', readonly Style[]> = {
   oneDrop: ['reggae'],
@@ -16,27 +21,29 @@ export const HOME_STYLES: Record<NamedBeat | 'gentle', readonly Style[]> = {
   gentle: ['brushes', 'hands', 'ballad'],
 };
 
+/** From the cost elsewhere to the cost at home, by how surely the song is the style's own music. */
+const by = (degree: number, elsewhere: number, atHome: number) => elsewhere + degree * (atHome - elsewhere);
+
 /** The likeness by which a pattern of each style must beat a general one to lead. Below 0 where it is at home. */
 export function styleCosts(song: Character): Record<Style, number> {
-  const unless = (degree: number, cost: number, atHome = AT_HOME) => (1 - degree) * cost - degree * atHome;
   return {
     exercise: FOREIGN,
     marching: FOREIGN,
     polka: FOREIGN,
     latin: FOREIGN,
     beatbox: FOREIGN,
-    train: unless(song.twoBeat, UNUSUAL),
-    jazz: unless(song.jazzTime, UNUSUAL, 3 * AT_HOME),
-    brushes: unless(song.soft, FOREIGN, 1.5 * AT_HOME * Math.max(song.gentle, song.brushed)),
-    hands: unless(song.gentle, FOREIGN),
-    drumAndBass: unless(song.twoStep, FOREIGN, 3 * AT_HOME),
-    dance: unless(song.fourOnTheFloor, FOREIGN, -GRADING.danceHome),
-    reggae: unless(song.oneDrop, UNUSUAL),
+    train: by(song.twoBeat, FOREIGN, AT_HOME),
+    jazz: by(song.jazzTime, UNUSUAL, AT_HOME_BY_NAME),
+    brushes: by(song.soft, FOREIGN, 0) + GENTLE * Math.max(song.gentle, song.soft * song.brushed),
+    hands: by(song.gentle, FOREIGN, AT_HOME),
+    drumAndBass: by(song.twoStep, FOREIGN, AT_HOME_BY_NAME),
+    dance: by(song.fourOnTheFloor, FOREIGN, GRADING.danceCost),
+    reggae: by(song.oneDrop, UNUSUAL, AT_HOME),
     ska: OTHER_SOUND,
     metal: OTHER_SOUND,
     hipHop: OTHER_SOUND,
-    country: unless(song.twoBeat, 0),
-    ballad: unless(song.gentle, 0, 1.5 * AT_HOME),
+    country: by(song.twoBeat, NEARLY_GENERAL, AT_HOME),
+    ballad: by(song.gentle, -OTHER_SOUND * song.slow, GENTLE),
     kit: 0,
   };
 }

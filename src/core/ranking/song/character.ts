@@ -9,7 +9,7 @@ export const NAMED_BEATS = ['oneDrop', 'fourOnTheFloor', 'twoStep', 'twoBeat', '
 export type NamedBeat = (typeof NAMED_BEATS)[number];
 
 /** Each from 0, surely not, to 1, surely so. A gentle song is soft and has no drums. */
-export type Character = Readonly<Record<NamedBeat | 'soft' | 'gentle' | 'drumsHeard' | 'brushed', number>>;
+export type Character = Readonly<Record<NamedBeat | 'soft' | 'slow' | 'gentle' | 'drumsHeard' | 'brushed', number>>;
 
 export const ramp = (value: number, none: number, full: number) =>
   clamp((value - none) / (full - none), 0, 1);
@@ -22,10 +22,11 @@ const between = (bpm: number, low: number, high: number) =>
 
 /** Several are counted at either of two tempos, an octave apart, so each has its two spellings. */
 const IN_A_BAR: Record<NamedBeat, (bar: WrittenBar, bpm: number) => number> = {
-  oneDrop: ({ kick }) =>
+  // The bass is often taken for a kick on 1, so the drop need only stand out.
+  oneDrop: ({ kick }, bpm) =>
     Math.max(
-      played(kick, 4, 12) * left(kick, 0, 8),
-      played(kick, 8) * left(kick, 0) * left(kick, 4, 12) * left(kick, 6, 10),
+      played(kick, 4, 12) * ramp(at(kick, 4, 12) - at(kick, 0, 8), 0.15, 0.4) * between(bpm, 55, 105),
+      played(kick, 8) * ramp(kick[8] - kick[0], 0.25, 0.5) * left(kick, 4, 12) * left(kick, 6, 10) * between(bpm / 2, 55, 90),
     ),
   fourOnTheFloor: ({ kick, snare }, bpm) =>
     played(kick, 0, 8) *
@@ -43,7 +44,8 @@ const IN_A_BAR: Record<NamedBeat, (bar: WrittenBar, bpm: number) => number> = {
       played(kick, 0, 8) * left(kick, 6, 10) * played(snare, 4, 12) * ramp(bpm, 175, 190),
       played(kick, 0, 4, 8, 12) * played(snare, 2, 6, 10, 14) * ramp(2 * bpm, 175, 190),
     ),
-  jazzTime: ({ snare }) => left(snare, 4, 12) * left(snare, 8),
+  jazzTime: ({ kick, snare }) =>
+    ramp(Math.max(at(snare, 4, 12), snare[8]), 0.6, 0.4) * ramp(at(kick, 0, 8), 0.85, 0.6),
 };
 
 export function characterOf(song: SongDescription, loops: readonly WrittenLoop[]): Character {
@@ -74,6 +76,7 @@ export function characterOf(song: SongDescription, loops: readonly WrittenLoop[]
     gentle: soft * (1 - hasDrums),
     drumsHeard,
     soft,
+    slow: ramp(bpm, 80, 68),
     brushed: Number(drumPart?.loops[0]?.snareVoice === 'brushes'),
   };
 }

@@ -10,6 +10,9 @@ import { mapDrums, turnBars, type WrittenBar, type WrittenLoop } from './written
 
 /** A typical bar that explains under this share of a heard one is left out, for speed. */
 const NEGLIGIBLE = 0.005;
+const LEAST_DOUBT = 0.02;
+/** A heard chance with these odds says nothing, since most slots have no kick or snare. */
+const NEUTRAL_ODDS = { kick: 0.5, snare: 0.35, hat: 1 };
 
 type Trust = HeardLoops['trust'];
 
@@ -18,8 +21,8 @@ function hitOdds(bar: WrittenBar, drums: readonly Drum[], trust: Trust): number[
   const odds: number[] = [];
   for (const drum of drums) {
     for (const heard of bar[drum]) {
-      const chance = clamp(heard, GRADING.surest, 1 - GRADING.surest);
-      odds.push((chance / (1 - chance) / GRADING.usualOdds[drum]) ** trust[drum]);
+      const chance = clamp(heard, LEAST_DOUBT, 1 - LEAST_DOUBT);
+      odds.push((chance / (1 - chance) / NEUTRAL_ODDS[drum]) ** trust[drum]);
     }
   }
   return odds;
@@ -59,7 +62,7 @@ function expectedBar(bar: WrittenBar, trust: Trust, typical: TypicalBars): Writt
   const expected = { kick: kickAndSnare, snare: kickAndSnare.slice(slots), hat };
   return mapDrums((drum) => {
     // A chance may be a hit that is played in every other bar, which Bayes' rule would round up or down.
-    const kept = GRADING.keptAsHeard * Math.min(1, trust[drum]);
+    const kept = GRADING.keptAsHeard * trust[drum];
     return bar[drum].map((heard, slot) => kept * heard + (1 - kept) * expected[drum][slot]);
   });
 }
@@ -71,21 +74,28 @@ function inTypicalBars({ share, bars }: WrittenLoop, slots: number): WrittenLoop
   return { share, bars: bars[0].kick.length > slots ? bars.flatMap(halves) : bars };
 }
 
+/** In a fast two-beat the snare is often taken for the beat, which puts the kicks between the beats. */
+function mayBeOffTheBeat({ timeSig, swingUnit }: SongDescription, { kick }: WrittenBar): boolean {
+  const kicksOn = (sixteenth: number) => sum(kick.filter((_, slot) => slot % 4 === sixteenth));
+  return timeSig === '4/4' && swingUnit === null && kicksOn(2) > kicksOn(0);
+}
+
 /** The sixteenth on which the bar most likely starts: a backbeat heard on 1 and 3 is a late bar line. */
 function likeliestTurn(song: SongDescription, heard: HeardLoops, { kickAndSnare }: TypicalBars): number {
-  const slotsPerBeat = 4 * readTimeSig(song.timeSig).quartersPerBeat;
-  const beats = heard.loops[0].bars[0].kick.length / slotsPerBeat;
-  if (!Number.isInteger(beats)) return 0;
-  const logChances = Array.from({ length: beats }, (_, beat) => {
+  const [mainBar] = heard.loops[0].bars;
+  const isDoubtful = mayBeOffTheBeat(song, mainBar);
+  const stride = isDoubtful ? 2 : 4 * readTimeSig(song.timeSig).quartersPerBeat;
+  const turns = mainBar.kick.length / stride;
+  if (!Number.isInteger(turns)) return 0;
+  const logOddsAsHeard = heard.knowsDownbeat ? GRADING.downbeatLogOdds / (isDoubtful ? 2 : 1) : 0;
+  const logChances = Array.from({ length: turns }, (_, turn) => {
     const fits = heard.loops.map(({ share, bars }) => {
-      const [bar] = turnBars(bars, beat * slotsPerBeat);
-      return (
-        share * Math.log(sum(explanations(hitOdds(bar, DRUM_GROUPS.kickAndSnare, heard.trust), kickAndSnare)))
-      );
+      const [bar] = turnBars(bars, turn * stride);
+      return share * Math.log(sum(explanations(hitOdds(bar, DRUM_GROUPS.kickAndSnare, heard.trust), kickAndSnare)));
     });
-    return sum(fits) + (beat === 0 && heard.knowsDownbeat ? GRADING.downbeatLogOdds : 0);
+    return sum(fits) + (turn === 0 ? logOddsAsHeard : 0);
   });
-  return indexOfMax(logChances) * slotsPerBeat;
+  return indexOfMax(logChances) * stride;
 }
 
 export interface SongLoops {

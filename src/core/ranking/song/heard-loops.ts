@@ -64,7 +64,7 @@ function fromDrumPart(song: SongDescription, part: DrumPart): HeardLoops {
         bars: bars.map((bar) => ({ ...bar, hat: statedHats(song) })),
       }))
     : heard;
-  return { loops, trust: GRADING.trust, knowsDownbeat: true };
+  return { loops, trust: mapDrums(() => 1), knowsDownbeat: true };
 }
 
 /** The first engine's one bar of loudnesses. A tapped song has none, and says only how the hats go. */

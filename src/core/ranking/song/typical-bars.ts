@@ -4,8 +4,10 @@ import { readTimeSig } from '@/core/music/time-signature';
 import { memoize } from '@/lib/memoize';
 import { clamp } from '@/lib/numbers';
 
-import { GRADING } from '../grading';
 import fitted from './typical-bars.json';
+
+/** No bar is ever played exactly, which leaves room for a beat that the fitted songs lacked. */
+const LEAST_CHANCE = 0.04;
 
 /** Kick and snare go together. The hats of one beat are played over any other. */
 export const DRUM_GROUPS = { kickAndSnare: ['kick', 'snare'], hats: ['hat'] } as const;
@@ -63,7 +65,7 @@ const toMixture = (rows: Rows[DrumGroup]) =>
   rows.map(([weight, ...digits]) => ({
     weight: Number(weight),
     chances: toChances(digits.join('')).map((chance) =>
-      clamp(chance, GRADING.leastChance, 1 - GRADING.leastChance),
+      clamp(chance, LEAST_CHANCE, 1 - LEAST_CHANCE),
     ),
   }));
 
