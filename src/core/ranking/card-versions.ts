@@ -86,7 +86,8 @@ export function cardVersions(songTitle: string, { patterns }: Catalog): Pattern[
   const found = versionsIn(patterns).filter((version) => {
     const { pattern, title, artist, maySwap } = version;
     if (maySwap && !bareTitles.includes(title) && !namesArtist(version)) return false;
-    if (pattern.role === 'groove') return titles.includes(title) && !findBundledPattern(pattern.folder, pattern.name);
+    if (pattern.role === 'groove')
+      return titles.includes(title) && !findBundledPattern(pattern.folder, pattern.name);
     if (titles.includes(title)) return true;
     const rest = ends.get(title);
     if (rest) return title.length >= DISTINCT_TITLE || wordsOf(artist).some((word) => rest.includes(word));

@@ -25,7 +25,12 @@ export interface Grade {
 }
 
 /** Null if the score would stay under `toReach`, which is mostly known without comparing every stroke. */
-function gradePairing(profile: SongProfile, candidate: Candidate, pairing: Pairing, toReach: number): Grade | null {
+function gradePairing(
+  profile: SongProfile,
+  candidate: Candidate,
+  pairing: Pairing,
+  toReach: number,
+): Grade | null {
   const { pattern, style } = candidate;
   let points = WEIGHTS.tempo * tempoFit(pairing.pedalBpm, pattern);
   let likeness: number | null = null;
@@ -45,7 +50,9 @@ function gradePairing(profile: SongProfile, candidate: Candidate, pairing: Pairi
       if (likeness === null) return null;
     }
     const fit = likeness ?? UNCOMPARED;
-    const asFollower = mayOnlyFollow ? heldBehind(points + groovePoints(fit, leastCost), profile.leadScore) : 0;
+    const asFollower = mayOnlyFollow
+      ? heldBehind(points + groovePoints(fit, leastCost), profile.leadScore)
+      : 0;
     points = Math.max(points + groovePoints(fit, cost + styleCost), asFollower);
   }
   const distance = Math.abs(pairing.pedalBpm - pattern.defaultBpm);
@@ -60,13 +67,19 @@ export function gradeIfReaching(profile: SongProfile, candidate: Candidate, toRe
   const pairings = profile.pairingsFor(candidate);
   let best: Grade | null = null;
   for (let index = 0; index < pairings.length; index++) {
-    const grade = gradePairing(profile, candidate, pairings[index], best && best.score > toReach ? best.score : toReach);
+    const grade = gradePairing(
+      profile,
+      candidate,
+      pairings[index],
+      best && best.score > toReach ? best.score : toReach,
+    );
     if (grade && (best === null || compareGrades(grade, best) < 0)) best = grade;
   }
   return best;
 }
 
-export const gradeBest = (profile: SongProfile, candidate: Candidate) => gradeIfReaching(profile, candidate, 0)!;
+export const gradeBest = (profile: SongProfile, candidate: Candidate) =>
+  gradeIfReaching(profile, candidate, 0)!;
 
 export const gradeAt = (profile: SongProfile, candidate: Candidate, speed: Speed) =>
   gradePairing(profile, candidate, profile.pairingsFor(candidate)[SPEEDS.indexOf(speed)], 0)!;

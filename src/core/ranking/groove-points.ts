@@ -16,7 +16,8 @@ export function groovePoints(likeness: number, cost: number): number {
   return points < 0 ? 0 : points > WEIGHTS.groove ? WEIGHTS.groove : points;
 }
 
-export const likenessFor = (points: number, cost: number): number => points / POINTS_PER_LIKENESS + cost - GROOVE_MARGIN;
+export const likenessFor = (points: number, cost: number): number =>
+  points / POINTS_PER_LIKENESS + cost - GROOVE_MARGIN;
 
 /** Brings a score under the first pattern's, keeping the order of those that it holds back. */
 export function heldBehind(points: number, leadScore: number): number {
@@ -34,4 +35,3 @@ export function costOf({ song, feltSpeed }: SongProfile, candidate: Candidate, p
     (pairing.speed === feltSpeed ? hatCost : GRADING.speedCost)
   );
 }
-

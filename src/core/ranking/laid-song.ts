@@ -28,7 +28,12 @@ export interface LaidLoop extends Readonly<Record<Drum, LaidRow>> {
 /** The song's loops, for a pattern's loop of so many steps. */
 export type LaidSong = (steps: number) => readonly LaidLoop[];
 
-function layLoop({ share, bars }: WrittenLoop, places: readonly number[], barSteps: number, steps: number): LaidLoop {
+function layLoop(
+  { share, bars }: WrittenLoop,
+  places: readonly number[],
+  barSteps: number,
+  steps: number,
+): LaidLoop {
   const rows = mapDrums((drum) => ([] as number[]).concat(...bars.map((bar) => bar[drum])));
   const slots = rows.kick.length;
   const length = Math.round((slots / places.length) * barSteps);

@@ -27,7 +27,8 @@ function partLikeness(loop: LaidLoop, part: PartStrokes, toBeat: number): number
   let best = toBeat;
   for (let start = 0; start < starts; start += stepsPerBar) {
     const drums =
-      KICK_WEIGHT * rowLikeness(loop.kick, part.kick, start) + SNARE_WEIGHT * rowLikeness(loop.snare, part.snare, start);
+      KICK_WEIGHT * rowLikeness(loop.kick, part.kick, start) +
+      SNARE_WEIGHT * rowLikeness(loop.snare, part.snare, start);
     // The hats are most of the strokes.
     if (drums + HAT_WEIGHT <= best) continue;
     const likeness = drums + HAT_WEIGHT * rowLikeness(loop.hat, part.time, start);
@@ -46,7 +47,12 @@ export function likenessTable(song: LaidSong, parts: readonly PartStrokes[]): nu
  * The likeness to expect over the whole song, each loop played with its better part. Null as soon as it is
  * sure to stay under `needed`, given the most that each loop allows.
  */
-export function songLikeness(song: LaidSong, parts: readonly PartStrokes[], ceilings: readonly number[], needed: number) {
+export function songLikeness(
+  song: LaidSong,
+  parts: readonly PartStrokes[],
+  ceilings: readonly number[],
+  needed: number,
+) {
   const loops = song(parts[0].bars * parts[0].stepsPerBar);
   let total = 0;
   for (let loop = 0; loop < loops.length; loop++) total += loops[loop].share * ceilings[loop];
@@ -69,7 +75,10 @@ export function songLikeness(song: LaidSong, parts: readonly PartStrokes[], ceil
 export function kickAndSnareLikeness(song: LaidSong, parts: readonly PartStrokes[]): number {
   const noHats = { chances: [], hits: 0, silent: 0 };
   const withoutHats = (steps: number) => song(steps).map((loop) => ({ ...loop, hat: noHats }));
-  const table = likenessTable(withoutHats, parts.map((part) => ({ ...part, time: [] })));
+  const table = likenessTable(
+    withoutHats,
+    parts.map((part) => ({ ...part, time: [] })),
+  );
   const loops = song(parts[0].bars * parts[0].stepsPerBar).map(({ share }) => ({ weight: share }));
   return weightedMean(loops, (_, loop) => Math.max(...table[loop])) / (KICK_WEIGHT + SNARE_WEIGHT);
 }
@@ -79,10 +88,16 @@ function rowCeiling(row: number[]): number {
   const hits = sum(row);
   let best = Math.exp(-hits);
   let shared = 0;
-  row.sort((a, b) => b - a).forEach((chance, index) => (best = Math.max(best, (2 * (shared += chance)) / (hits + index + 1))));
+  row
+    .sort((a, b) => b - a)
+    .forEach((chance, index) => (best = Math.max(best, (2 * (shared += chance)) / (hits + index + 1))));
   return best;
 }
 
 /** The most likeness that any pattern could have with the loop. */
 export const likenessCeiling = ({ bars }: WrittenLoop): number =>
-  sum(DRUMS.map((drum) => DRUM_WEIGHTS[drum] * rowCeiling(([] as number[]).concat(...bars.map((bar) => bar[drum])))));
+  sum(
+    DRUMS.map(
+      (drum) => DRUM_WEIGHTS[drum] * rowCeiling(([] as number[]).concat(...bars.map((bar) => bar[drum]))),
+    ),
+  );

@@ -56,12 +56,21 @@ export function feelKinshipOf(
 }
 
 /** The other feel counts by its odds against the one that was heard. A feel that the player states has no other. */
-export function feelMatch(kinship: FeelKinship, song: SongDescription, pattern: KnownPattern, pace: number): number {
+export function feelMatch(
+  kinship: FeelKinship,
+  song: SongDescription,
+  pattern: KnownPattern,
+  pace: number,
+): number {
   const { feelConfidence = 100 } = song;
   if (kinship === 'sameFeel') return 1;
   if (kinship === 'otherSwing') return OTHER_SWING;
   // Straight eighths never meet a swung sixteenth.
-  const isNeutral = song.swingUnit === 'sixteenth' && pattern.groove === 'eighth' && pace <= 1 && kinship === 'patternStraight';
+  const isNeutral =
+    song.swingUnit === 'sixteenth' &&
+    pattern.groove === 'eighth' &&
+    pace <= 1 &&
+    kinship === 'patternStraight';
   if (isNeutral && feelConfidence < 100) return NEARLY_SAME_FEEL;
   return Math.min(NEARLY_SAME_FEEL, (100 - feelConfidence) / feelConfidence);
 }

@@ -3,7 +3,15 @@ import { patternQuartersPerBeat, pedalBpm, type Speed } from '@/core/music/pedal
 import { readTimeSig } from '@/core/music/time-signature';
 
 import type { LaidSong } from './laid-song';
-import { feelKinshipOf, feelMatch, kinshipOf, METER_MATCH, WEIGHTS, type FeelKinship, type MeterKinship } from './matches';
+import {
+  feelKinshipOf,
+  feelMatch,
+  kinshipOf,
+  METER_MATCH,
+  WEIGHTS,
+  type FeelKinship,
+  type MeterKinship,
+} from './matches';
 import type { SongDescription } from './types';
 
 /** With less feelMatch, a pattern in 4/4 cannot come near the top. A card has hundreds of them. */
@@ -25,8 +33,14 @@ export interface Pairing {
   readonly laid: LaidSong | null;
 }
 
-export function pair(song: SongDescription, pattern: KnownPattern, speed: Speed, laidAt: (pace: number) => LaidSong): Pairing {
-  const pace = patternQuartersPerBeat(song, pattern.timeSig, speed) / readTimeSig(song.timeSig).quartersPerBeat;
+export function pair(
+  song: SongDescription,
+  pattern: KnownPattern,
+  speed: Speed,
+  laidAt: (pace: number) => LaidSong,
+): Pairing {
+  const pace =
+    patternQuartersPerBeat(song, pattern.timeSig, speed) / readTimeSig(song.timeSig).quartersPerBeat;
   const bpm = pedalBpm(song, pattern.timeSig, speed);
   const kinship = kinshipOf(song, pattern);
   const feelKinship = feelKinshipOf(song, pattern, kinship, pace);

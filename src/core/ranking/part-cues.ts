@@ -13,11 +13,9 @@ const SAME_TIMEKEEPER = 0.04;
 /** In likeness. Where nothing else decides, the song starts on the first part and changes with its drums. */
 const USUAL_ORDER = 0.02;
 
-export function partCues(
-  { song: { drumPart } }: SongProfile,
-  { candidate, pairing }: Grade,
-): PartCue[] {
-  if (!drumPart || drumPart.loops.length === 0 || pairing.laid === null || candidate.style === null) return [];
+export function partCues({ song: { drumPart } }: SongProfile, { candidate, pairing }: Grade): PartCue[] {
+  if (!drumPart || drumPart.loops.length === 0 || pairing.laid === null || candidate.style === null)
+    return [];
   const parts = candidateParts(candidate);
   const timekeepers = patternParts(candidate.pattern).map(timekeeperOf);
   const firstLoop = drumPart.sections.find(({ loop }) => loop !== null)?.loop;

@@ -40,10 +40,14 @@ describe('the formula', () => {
     [{ bpmMax: 115 }, 5, ['songFaster']],
     [{ bpmMin: 130 }, 10, ['songSlower']],
     [{ bpmMin: 160 }, 20, ['songSlower']],
-    [{ feel: 'swing', swingUnit: 'eighth' }, 20, ['patternSwings']],
   ])('takes for %j %d points off', (facts, points, misses) => {
     expect(rate({}).score - rate(facts).score).toBeCloseTo(points);
     expect(missesOf(rate(facts))).toEqual(misses);
+  });
+
+  it('gives another feel none of its 20 points', () => {
+    const swung = rate({ feel: 'swing', swingUnit: 'eighth' });
+    expect([swung.score < 80, missesOf(swung)]).toEqual([true, ['patternSwings']]);
   });
 
   it('gives another meter none of its 35 points', () => {

@@ -11,7 +11,6 @@ import { strengthOf } from './strength';
 import { topGrade } from './top-grade';
 import type { AdviceStrength, RankItem, SongDescription } from './types';
 
-
 const unreadItem = (pattern: Pattern): RankItem => ({
   pattern,
   score: 0,
@@ -24,7 +23,9 @@ const unreadItem = (pattern: Pattern): RankItem => ({
 /** The bundled catalog counts for any card, so that a pattern rated alone scores as it does in the ranking. */
 function profileWithLead(song: SongDescription, patterns: readonly Pattern[] = bundledPatterns): SongProfile {
   const profile = profileSong(song);
-  const leads = [...new Set([bundledPatterns, patterns])].map((among) => topGrade(profile, among)?.score ?? 0);
+  const leads = [...new Set([bundledPatterns, patterns])].map(
+    (among) => topGrade(profile, among)?.score ?? 0,
+  );
   return { ...profile, leadScore: Math.min(...leads) };
 }
 

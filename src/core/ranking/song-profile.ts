@@ -34,7 +34,8 @@ export interface SongProfile {
 export function profileSong(song: SongDescription): SongProfile {
   const { heard, expected } = songLoops(song);
   const character = characterOf(song, heard);
-  const feltSpeed = character.gentle > 0.5 && song.timeSig === '4/4' && song.bpm > FASTEST_GENTLE_BPM ? 'half' : 'same';
+  const feltSpeed =
+    character.gentle > 0.5 && song.timeSig === '4/4' && song.bpm > FASTEST_GENTLE_BPM ? 'half' : 'same';
   const ceilings = expected.map(likenessCeiling);
   const laidAt = memoize((pace: number) => laySong(song, expected, pace / SPEED_FACTORS[feltSpeed]));
   const pairings: Record<string, readonly Pairing[]> = {};
@@ -46,6 +47,7 @@ export function profileSong(song: SongDescription): SongProfile {
     leadScore: 0,
     ceilings,
     ceiling: sum(expected.map(({ share }, loop) => share * ceilings[loop])),
-    pairingsFor: ({ pattern, meterKey }) => (pairings[meterKey] ??= SPEEDS.map((speed) => pair(song, pattern, speed, laidAt))),
+    pairingsFor: ({ pattern, meterKey }) =>
+      (pairings[meterKey] ??= SPEEDS.map((speed) => pair(song, pattern, speed, laidAt))),
   };
 }

@@ -9,7 +9,9 @@ export const NAMED_BEATS = ['oneDrop', 'fourOnTheFloor', 'twoStep', 'twoBeat', '
 export type NamedBeat = (typeof NAMED_BEATS)[number];
 
 /** Each from 0, surely not, to 1, surely so. A gentle song is soft and has no drums. */
-export type Character = Readonly<Record<NamedBeat | 'soft' | 'slow' | 'gentle' | 'drumsHeard' | 'brushed', number>>;
+export type Character = Readonly<
+  Record<NamedBeat | 'soft' | 'slow' | 'gentle' | 'drumsHeard' | 'brushed', number>
+>;
 
 export const ramp = (value: number, none: number, full: number) =>
   clamp((value - none) / (full - none), 0, 1);
@@ -26,7 +28,11 @@ const IN_A_BAR: Record<NamedBeat, (bar: WrittenBar, bpm: number) => number> = {
   oneDrop: ({ kick }, bpm) =>
     Math.max(
       played(kick, 4, 12) * ramp(at(kick, 4, 12) - at(kick, 0, 8), 0.15, 0.4) * between(bpm, 55, 105),
-      played(kick, 8) * ramp(kick[8] - kick[0], 0.25, 0.5) * left(kick, 4, 12) * left(kick, 6, 10) * between(bpm / 2, 55, 90),
+      played(kick, 8) *
+        ramp(kick[8] - kick[0], 0.25, 0.5) *
+        left(kick, 4, 12) *
+        left(kick, 6, 10) *
+        between(bpm / 2, 55, 90),
     ),
   fourOnTheFloor: ({ kick, snare }, bpm) =>
     played(kick, 0, 8) *

@@ -91,7 +91,9 @@ function likeliestTurn(song: SongDescription, heard: HeardLoops, { kickAndSnare 
   const logChances = Array.from({ length: turns }, (_, turn) => {
     const fits = heard.loops.map(({ share, bars }) => {
       const [bar] = turnBars(bars, turn * stride);
-      return share * Math.log(sum(explanations(hitOdds(bar, DRUM_GROUPS.kickAndSnare, heard.trust), kickAndSnare)));
+      return (
+        share * Math.log(sum(explanations(hitOdds(bar, DRUM_GROUPS.kickAndSnare, heard.trust), kickAndSnare)))
+      );
     });
     return sum(fits) + (turn === 0 ? logOddsAsHeard : 0);
   });

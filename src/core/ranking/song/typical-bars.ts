@@ -64,9 +64,7 @@ export function kindOfBar({ timeSig, swingUnit }: Pick<KnownPattern, 'timeSig' |
 const toMixture = (rows: Rows[DrumGroup]) =>
   rows.map(([weight, ...digits]) => ({
     weight: Number(weight),
-    chances: toChances(digits.join('')).map((chance) =>
-      clamp(chance, LEAST_CHANCE, 1 - LEAST_CHANCE),
-    ),
+    chances: toChances(digits.join('')).map((chance) => clamp(chance, LEAST_CHANCE, 1 - LEAST_CHANCE)),
   }));
 
 /** What drummers play, as mixtures. `npm run fit:advice` writes them. */
