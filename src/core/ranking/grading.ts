@@ -18,7 +18,7 @@ export const GRADING = {
   speedCost: 0.04,
   /** For the other hi-hat rate, beyond the strokes that differ. */
   hatRateCost: 0.01,
-  /** For a dance pattern under four on the floor, which rock drummers play too. */
+  /** For a dance pattern under four on the floor with hats on the beats, which rock drummers play too. */
   danceCost: 0.045,
   /** For a style that may not lead, while it stays behind the first pattern. */
   followerCost: 0.02,

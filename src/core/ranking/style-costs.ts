@@ -7,7 +7,7 @@ const FOREIGN = 0.2;
 const UNUSUAL = 0.08;
 const OTHER_SOUND = 0.03;
 const NEARLY_GENERAL = 0.015;
-const AT_HOME = -0.1;
+export const AT_HOME = -0.1;
 /** For styles whose kick and snare follow no fixed figure, so that likeness says little. */
 const AT_HOME_BY_NAME = -0.3;
 const GENTLE = -0.15;
@@ -37,7 +37,7 @@ export function styleCosts(song: Character): Record<Style, number> {
     brushes: by(song.soft, FOREIGN, 0) + GENTLE * Math.max(song.gentle, song.soft * song.brushed),
     hands: by(song.gentle, FOREIGN, AT_HOME),
     drumAndBass: by(song.twoStep, FOREIGN, AT_HOME_BY_NAME),
-    dance: by(song.fourOnTheFloor, FOREIGN, GRADING.danceCost),
+    dance: by(song.fourOnTheFloor, FOREIGN, by(song.offbeatHats, GRADING.danceCost, 0)),
     reggae: by(song.oneDrop, UNUSUAL, AT_HOME),
     ska: OTHER_SOUND,
     metal: OTHER_SOUND,

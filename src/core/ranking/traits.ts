@@ -83,7 +83,8 @@ function secondPartTrait(first: PatternPart, second: PatternPart | undefined) {
   const time = timeTrait(second);
   if (time !== null && time !== timeTrait(first)) return `${time}InPart2` as const;
   if (beatsOf(first, 'snare').length === 0 && beatsOf(second, 'snare').length > 0) return 'snareInPart2';
-  if (kickTrait(second) === 'kickEveryBeat' && kickTrait(first) !== 'kickEveryBeat') return 'kickEveryBeatInPart2';
+  if (kickTrait(second) === 'kickEveryBeat' && kickTrait(first) !== 'kickEveryBeat')
+    return 'kickEveryBeatInPart2';
   if (second.hatsPerQuarter >= first.hatsPerQuarter + 1) return 'busierHatsInPart2';
   const kicks = (part: PatternPart) => beatsOf(part, 'kick').length / part.bars;
   return kicks(second) > kicks(first) ? 'busierKickInPart2' : null;

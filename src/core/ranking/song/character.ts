@@ -10,7 +10,7 @@ export type NamedBeat = (typeof NAMED_BEATS)[number];
 
 /** Each from 0, surely not, to 1, surely so. A gentle song is soft and has no drums. */
 export type Character = Readonly<
-  Record<NamedBeat | 'soft' | 'slow' | 'gentle' | 'drumsHeard' | 'brushed', number>
+  Record<NamedBeat | 'offbeatHats' | 'soft' | 'slow' | 'gentle' | 'drumsHeard' | 'brushed', number>
 >;
 
 export const ramp = (value: number, none: number, full: number) =>
@@ -21,6 +21,8 @@ const played = (row: readonly number[], ...slots: number[]) => ramp(at(row, ...s
 const left = (row: readonly number[], ...slots: number[]) => ramp(at(row, ...slots), 0.5, 0.25);
 const between = (bpm: number, low: number, high: number) =>
   ramp(bpm, low - 8, low) * ramp(bpm, high + 8, high);
+
+const offbeatLead = (row: readonly number[]) => at(row, 2, 6, 10, 14) - at(row, 0, 4, 8, 12);
 
 /** Several are counted at either of two tempos, an octave apart, so each has its two spellings. */
 const IN_A_BAR: Record<NamedBeat, (bar: WrittenBar, bpm: number) => number> = {
@@ -81,6 +83,14 @@ export function characterOf(song: SongDescription, loops: readonly WrittenLoop[]
     jazzTime: swingUnit === 'eighth' ? named('jazzTime') : 0,
     gentle: soft * (1 - hasDrums),
     drumsHeard,
+    offbeatHats:
+      timeSig === '4/4'
+        ? ramp(
+            weightedMean(bars, ({ bar }) => offbeatLead(bar.hat)),
+            0.15,
+            0.4,
+          )
+        : 0,
     soft,
     slow: ramp(bpm, 80, 68),
     brushed: Number(drumPart?.loops[0]?.snareVoice === 'brushes'),
