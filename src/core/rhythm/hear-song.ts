@@ -30,7 +30,6 @@ export function* readSong(
   weights: PartWeights = fittedWeights,
 ): Sliced<WholeSong> {
   const { steps, grid } = song;
-  yield 'drumPart';
   const heard = yield* hearSteps(song, loadPartNetworks(weights));
   yield 'bars';
   const bars = audibleBars(barsOf(heard.places, grid), steps);

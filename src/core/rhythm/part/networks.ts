@@ -1,11 +1,8 @@
-import { memoize } from '@/lib/memoize';
-
 import { STROKE_INPUTS, STROKE_OUTPUTS } from './hear-strokes';
 import { PART_INPUTS, PART_OUTPUTS } from './use-repeats';
 import { PLACE_INPUTS } from '../bars/bar-cues';
 import { PLACE_OUTPUTS } from '../bars/bar-lines';
 import { layoutOf, loadNetwork, type Network, type NetworkWeights } from '../network';
-import { compileNetwork } from '../run-network';
 
 /** In the order in which they hear a song. Each is fitted on what the ones before it say. */
 export const PART_LAYOUTS = {
@@ -17,17 +14,13 @@ export const PART_LAYOUTS = {
 export type PartNetworkName = keyof typeof PART_LAYOUTS;
 export type PartWeights = Readonly<Record<PartNetworkName, NetworkWeights>>;
 
-export const loadPartNetwork = (name: PartNetworkName, weights: NetworkWeights): Network => {
+export const loadPartNetwork = (name: PartNetworkName, weights: NetworkWeights): Network =>
   loadNetwork(weights, PART_LAYOUTS[name].inputs, PART_LAYOUTS[name].outputs);
-  return compileNetwork(weights);
-};
 
 export type PartNetworks = Readonly<Record<PartNetworkName, Network>>;
 
-export const loadPartNetworks = memoize(
-  (weights: PartWeights): PartNetworks => ({
-    strokes: loadPartNetwork('strokes', weights.strokes),
-    places: loadPartNetwork('places', weights.places),
-    part: loadPartNetwork('part', weights.part),
-  }),
-);
+export const loadPartNetworks = (weights: PartWeights): PartNetworks => ({
+  strokes: loadPartNetwork('strokes', weights.strokes),
+  places: loadPartNetwork('places', weights.places),
+  part: loadPartNetwork('part', weights.part),
+});
