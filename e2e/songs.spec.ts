@@ -63,12 +63,13 @@ test('the list and the ranking keep their places after Back', async ({ page }) =
     await page.waitForTimeout(1000);
   };
   const textAtCentre = () =>
-    page.evaluate(() => document.elementFromPoint(150, 400).closest('button')?.textContent);
+    page.evaluate(() => document.elementFromPoint(150, 400).closest('button').textContent);
 
   await scrollDown('song-row', 3000);
   const song = await textAtCentre();
   await page.mouse.click(150, 400);
-  await scrollDown('pattern-row', 600);
+  await button(page, 'Show all 236').click();
+  await scrollDown('ranking', 2000);
   const pattern = await textAtCentre();
   await page.mouse.click(150, 400);
   await expect(shown(page, 'pedal-bpm')).toBeVisible();

@@ -38,7 +38,7 @@ const openResult = (song) => openScreen(`/song/${song.id}`, [song]);
 async function touchTapPad(times: number[], { lifts = true } = {}) {
   for (const timestamp of times) {
     fireEvent(control('Tap tempo'), 'pressIn', { nativeEvent: { timestamp } });
-    if (lifts) await tap(control('Tap tempo'), 200);
+    if (lifts) await tap(control('Tap tempo'), timestamp === times[0] ? 1000 : 200);
   }
   await pass(100);
 }

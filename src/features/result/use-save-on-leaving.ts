@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 export function useSaveOnLeaving(save: () => unknown): void {
   const saveNow = useEffectEvent(save);
   useEffect(() => {
-    const listener = AppState.addEventListener('change', () => saveNow());
+    const listener = AppState.addEventListener('change', () => void saveNow());
     return () => {
       listener.remove();
       saveNow();
