@@ -50,6 +50,7 @@ test('the first pattern is in the upper half of the screen, whatever else is ask
   await expect(shown(page, 'folder-question')).toBeVisible();
   expect((await firstRow(page).boundingBox()).y).toBeLessThan(844 / 2);
   await expect(firstRow(page)).toContainText(/Folder \d+ · Song \d+/);
+  await expect(shown(page, 'row-parts')).toContainText(/^Part \d/);
   await expect(shown(page, 'strength')).toBeInViewport();
 });
 

@@ -11,7 +11,7 @@ import { watchWrite } from '@/lib/failed-write';
 
 import { MidiBadge, PositionText } from './address-badge';
 import { CHOOSE_BUTTON_WIDTH, ChooseButton } from './choose-button';
-import { describeReasons, describeSpeed } from './describe-reasons';
+import { describeParts, describeReasons, describeSpeed } from './describe-reasons';
 import { openPattern } from './pattern-segment';
 import { RowContext } from './row-context';
 import { Copy } from '../ui/copy';
@@ -39,6 +39,7 @@ export function PatternRow({ songId, rank, item, aiReason }: PatternRowProps) {
   const chosen = ownBpm !== undefined;
   const playing = shared?.playingId === pattern.id;
   const byAi = aiReason !== undefined;
+  const parts = rank === 1 && !byAi ? describeParts(item.partCues, t) : null;
   const podiumTone = byAi ? 'amber' : 'accent';
 
   return (
@@ -83,6 +84,11 @@ export function PatternRow({ songId, rank, item, aiReason }: PatternRowProps) {
             {rank !== null && (
               <Copy testID="reasons" kind="note" tone="quiet">
                 {aiReason ?? describeReasons(item.reasons, t, pattern)}
+              </Copy>
+            )}
+            {parts !== null && (
+              <Copy testID="row-parts" kind="note" tone="onWash">
+                {parts}
               </Copy>
             )}
             <Settings item={item} ownBpm={ownBpm} />

@@ -17,7 +17,7 @@ const DRIVING = 0.5;
 function stretchesOf({ sections, accompaniment, drive }: DrumPart, t: TFunction): Stretch[] {
   const rest = t(accompaniment ? `sections.${drive < DRIVING ? 'soft' : 'driving'}` : 'sections.rest');
   return sections.map(({ loop, ...times }) => {
-    if (loop === null) return { ...times, kind: null, mark: accompaniment ? rest : '–', name: rest };
+    if (loop === null) return { ...times, kind: null, mark: '–', name: rest };
     const letter = LOOP_LETTERS[loop];
     return { ...times, kind: loop, mark: letter, name: t('sections.beat', { letter }) };
   });

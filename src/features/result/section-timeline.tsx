@@ -13,6 +13,7 @@ export interface Stretch {
   readonly toSec: number;
   /** From 0. Stretches of one kind look alike, and a rest has none. */
   readonly kind: number | null;
+  /** Stands for the name where that does not fit. */
   readonly mark: string;
   readonly name: string;
 }
@@ -24,9 +25,10 @@ const LOOKS = [
 ] as const;
 const REST = { ground: colors.inset, tone: 'quiet' } as const;
 
-/** The share of the width that a mark, and a time, needs on a small phone. */
+/** The share of the width that a mark, a time and a name each need on a small phone. */
 const MARK_SHARE = 0.06;
 const TIME_SHARE = 0.12;
+const NAME_SHARE = 0.22;
 
 const describe = ({ name, fromSec, toSec }: Stretch) =>
   `${name} · ${minutesAndSeconds(fromSec)}–${minutesAndSeconds(toSec)}`;
@@ -67,7 +69,7 @@ export function SectionTimeline({ stretches, chosen, onChoose }: TimelineProps) 
                   textAlign="center"
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.3}>
-                  {stretch.mark}
+                  {share >= NAME_SHARE ? stretch.name : stretch.mark}
                 </Copy>
               )}
             </YStack>
