@@ -9,7 +9,7 @@ test.each([
   [{ '4/4': 0.7, '3/4': 0.3 }, 'binary', '4/4', '3/4'],
   [{ '4/4': 0.4, '3/4': 0.25, '6/8': 0.15, '12/8': 0.2 }, 'ternary', '12/8', '4/4'],
   [{ '4/4': 0.1, '7/8': 0.9 }, 'binary', '7/8', '4/4'],
-  [{ '4/4': 0.35, '5/4': 0.4, '6/8': 0.25 }, 'binary', '4/4', '6/8'],
+  [{ '4/4': 0.4, '5/4': 0.45, '6/8': 0.15 }, 'binary', '4/4', '6/8'],
 ])('chances of %j are %s, %s, or else %s', (chances, meter, timeSig, alternativeTimeSig) => {
   expect(decideMeter(estimateOf(chances))).toEqual({ meter, timeSig, alternativeTimeSig });
 });

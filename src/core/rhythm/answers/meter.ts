@@ -8,6 +8,9 @@ import type { RhythmEstimate } from '../pulse/rhythm-estimate';
 /** Fives and sevens are rare, and the worst advice for a song in 4/4, so they must beat all the rest together. */
 const LEAST_ODD_CHANCE = 0.5;
 
+/** Ternary wins with this share of 4/4's chance: the networks miss far more ternary songs than they invent. */
+const TERNARY_HANDICAP = 0.6;
+
 type TimeSigChances = Pick<RhythmEstimate, 'timeSigs'>;
 
 const inFamily = (family: string) =>
@@ -27,7 +30,9 @@ const likeliestTernary = (estimate: TimeSigChances) =>
 
 export function likeliestTimeSig(estimate: TimeSigChances): SongTimeSig {
   if (chanceOf(estimate, ODD) > LEAST_ODD_CHANCE) return likeliestOf(estimate, ODD);
-  return chanceOf(estimate, TERNARY) > chanceOf(estimate, ['4/4']) ? likeliestTernary(estimate) : '4/4';
+  return chanceOf(estimate, TERNARY) > TERNARY_HANDICAP * chanceOf(estimate, ['4/4'])
+    ? likeliestTernary(estimate)
+    : '4/4';
 }
 
 export function decideMeter(
