@@ -1,5 +1,5 @@
 import { kitVoices } from '@/core/catalog/card/kit-voices';
-import { unpackParts } from '@/core/catalog/parts/packed-parts';
+import { unpackParts } from '@/core/catalog/parts/unpack-parts';
 import { STEPS_PER_QUARTER, type Voice } from '@/core/catalog/parts/types';
 import type { PatternFacts } from '@/core/catalog/types';
 import { digitPositions } from '@/core/music/bar';

@@ -1,9 +1,9 @@
 import { Directory } from 'expo-file-system';
 
 import type { CardDirectory } from '@/core/catalog/card/types';
+import { pickFolder } from '@/lib/pick-folder';
 
 const ANDROID_STORAGE = 'content://com.android.externalstorage.documents/';
-const CANCEL_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 /** An entry's `name` is only the end of its URI, which on Android need not be what the entry is called. */
 function namesOf(directory: Directory, entries: readonly { name: string }[]): string[] {
@@ -31,10 +31,6 @@ function toCardDirectory(directory: Directory): CardDirectory {
 
 /** Null when the player closes the picker. */
 export async function pickCardFolder(): Promise<CardDirectory | null> {
-  try {
-    return toCardDirectory(await Directory.pickDirectoryAsync());
-  } catch (error) {
-    if (CANCEL_CODES.includes((error as { code: string }).code)) return null;
-    throw error;
-  }
+  const folder = await pickFolder();
+  return folder && toCardDirectory(folder);
 }

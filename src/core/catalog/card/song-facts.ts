@@ -2,7 +2,7 @@ import { SIXTEENTH_HATS } from '@/core/music/rules';
 
 import { findBundledPattern } from '../catalog';
 import { patternFactsSchema } from '../facts-schema';
-import { packParts } from '../parts/packed-parts';
+import { packParts } from '../parts/pack-parts';
 import type { PatternFacts } from '../types';
 import { gridLoop } from './grid-loop';
 import { measureBar, measureFeel } from './measure-loop';

@@ -1,13 +1,14 @@
 import * as fc from 'fast-check';
 
+import { patternParts, patternStrokes } from './pattern-parts';
+import { VOICE_LINES } from './types';
 import { songFileBytes } from '../../../../test/support/card-song';
 import { patternWithId } from '../../../../test/support/patterns';
 import { songFacts } from '../card/song-facts';
 import { parseSongFile } from '../card/song-file';
 import { bundledCatalog, bundledPatterns } from '../catalog';
-import { packParts, unpackParts } from './packed-parts';
-import { patternParts, patternStrokes } from './pattern-parts';
-import { VOICE_LINES } from './types';
+import { packParts } from './pack-parts';
+import { unpackParts } from './unpack-parts';
 
 const readParts = (options) => patternParts(songFacts('Mine', 'Song', parseSongFile(songFileBytes(options))));
 const at = (note, quarters, velocity = 100) =>

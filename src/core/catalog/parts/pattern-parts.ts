@@ -1,8 +1,9 @@
 import { findBundledPattern } from '../catalog';
 import type { KnownPattern } from '../types';
 import { accentPart } from './accent-part';
-import { packParts, unpackParts, unpackStrokes } from './packed-parts';
+import { packParts } from './pack-parts';
 import type { PartStrokes, PatternPart } from './types';
+import { unpackParts, unpackStrokes } from './unpack-parts';
 
 function bundledLoops({ folder, name, timeSig }: KnownPattern): string | null {
   const bundled = findBundledPattern(folder, name);
