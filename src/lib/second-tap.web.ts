@@ -1,5 +1,4 @@
 import type { GestureResponderEvent } from 'react-native';
 
-// A browser counts the clicks or taps in one spot itself.
-export const isSecondTap = ({ nativeEvent }: GestureResponderEvent) =>
-  'detail' in nativeEvent && nativeEvent.detail === 2;
+// A browser counts the clicks or taps in one spot itself. A key press comes as a bare event, with no `nativeEvent`.
+export const isSecondTap = (event: GestureResponderEvent) => 'detail' in event && event.detail === 2;
