@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { pedalBpm } from './pedal-tempo';
+import { patternQuartersPerBeat, pedalBpm, speedOfPedalBpm } from './pedal-tempo';
 import { anyRhythm } from '../../../test/support/rhythms';
 
 it.each([
@@ -38,4 +38,16 @@ it('is always a whole number that the pedal accepts', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+it.each([
+  [174, 'quarter', '4/4', '4/4', 'half', 87, 0.5],
+  [105, 'quarter', '4/4', '4/4', 'double', 210, 2],
+  [63, 'dottedQuarter', '6/8', '12/8', 'double', 189, 3],
+  [63, 'dottedQuarter', '6/8', '6/8', 'same', 95, 1.5],
+])('plays %d %s in %s on %s at %s time', (bpm, beatUnit, timeSig, patternSig, speed, expected, quarters) => {
+  const song = { bpm, beatUnit, timeSig };
+  expect(pedalBpm(song, patternSig, speed)).toBe(expected);
+  expect(patternQuartersPerBeat(song, patternSig, speed)).toBeCloseTo(quarters);
+  expect(speedOfPedalBpm(song, patternSig, expected + 6)).toBe(speed);
 });

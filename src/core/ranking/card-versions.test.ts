@@ -21,6 +21,7 @@ const NAMES = [
   ...['Too Sweet by Hozier', 'Just What I Needed (The Cars)', '25 or 6 to 4- Chicago', 'Oasis - Wonderwall'],
   ...[
     'My Own Little Tune',
+    'Hallelujah- Leonard Cohen',
     'Calypso',
     'Rock Basic 5 8ths',
     'Chicago- Graham Nash',
@@ -52,6 +53,7 @@ it.each([
   ['toto-africa', 'Africa- Toto'],
   ['Stand by Me', 'Stand By Me- Ben E King'],
   ['X and Y', 'X & Y- Coldplay'],
+  ['Africa live 1982', 'Africa- Toto'],
   ['Too Sweet', 'Too Sweet by Hozier'],
   ['Just What I Needed', 'Just What I Needed (The Cars)'],
   ['25 or 6 to 4', '25 or 6 to 4- Chicago'],
@@ -67,6 +69,7 @@ it.each([
   ...[
     'One Love',
     'Time After Time',
+    'Sing Hallelujah',
     'Mary',
     'CCR - Lodi',
     'Pink Floyd',

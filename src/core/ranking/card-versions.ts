@@ -7,8 +7,10 @@ import { foldedWords } from '@/lib/search-words';
 /** What stands between a title and an artist or a remark: "Proud Mary- CCR", "Too Sweet (live)". */
 const SEPARATOR = /_-_| by (?=[A-Z])|\s[-–—]|[-–—]\s|[()[\]|]/;
 const TRACK_NUMBER = /^\s*(?:\d[-.])?\d{1,3}(?:[\s._-]+|\))/;
+const REMARKS =
+  /([\s_-]+(live|acoustic|remaster(ed)?|demo|karaoke|backing|track|official|audio|video|lyrics|(19|20)\d\d))+$/i;
 const FILLERS = new Set(['the', 'a', 'and', 'n']);
-/** In letters. A title this long is no part of another by chance, as "One" is of "One Love". */
+/** In letters. A title of several words and this long is no part of another by chance, as "One" is of "One Love". */
 const DISTINCT_TITLE = 9;
 /** In letters. From here one wrong letter is a slip, as in "Run Trough The Jungle". */
 const FORGIVEN_TITLE = 14;
@@ -76,23 +78,28 @@ function endsOf(words: readonly string[]): Map<string, readonly string[]> {
  * title. Those by an artist that the title names leave the others out.
  */
 export function cardVersions(songTitle: string, { patterns }: Catalog): Pattern[] {
-  const spellings = [songTitle, songTitle.replace(TRACK_NUMBER, '')];
+  const spellings = [songTitle, songTitle.replace(TRACK_NUMBER, '').replace(REMARKS, '')];
   const pieces = spellings.flatMap((title) => [title, ...title.split(SEPARATOR)]);
   const titles = [...new Set(pieces.map((piece) => wordsOf(piece).join('')))];
   const words = wordsOf(spellings[1]);
   const ends = endsOf(words);
   const namesArtist = ({ artist }: Version) => wordsOf(artist).some((word) => words.includes(word));
   const bareTitles = spellings.map((title) => wordsOf(title.split(/[([]/)[0]).join(''));
-  const found = versionsIn(patterns).filter((version) => {
-    const { pattern, title, artist, maySwap } = version;
-    if (maySwap && !bareTitles.includes(title) && !namesArtist(version)) return false;
-    if (pattern.role === 'groove')
-      return titles.includes(title) && !findBundledPattern(pattern.folder, pattern.name);
-    if (titles.includes(title)) return true;
+
+  function hasTitle(version: Version): boolean {
+    const { pattern, title } = version;
+    if (titles.includes(title))
+      return pattern.role !== 'groove' || !findBundledPattern(pattern.folder, pattern.name);
+    if (pattern.role === 'groove') return false;
     const rest = ends.get(title);
-    if (rest) return title.length >= DISTINCT_TITLE || wordsOf(artist).some((word) => rest.includes(word));
-    return title.length >= FORGIVEN_TITLE && titles.some((other) => differByALetter(title, other));
-  });
+    if (!rest) return title.length >= FORGIVEN_TITLE && titles.some((other) => differByALetter(title, other));
+    const isDistinct = title.length >= DISTINCT_TITLE && words.length - rest.length > 1;
+    return isDistinct || wordsOf(version.artist).some((word) => rest.includes(word));
+  }
+
+  const found = versionsIn(patterns)
+    .filter(hasTitle)
+    .filter((version) => !version.maySwap || bareTitles.includes(version.title) || namesArtist(version));
   const byArtist = found.filter(namesArtist);
   const versions = new Set((byArtist.length > 0 ? byArtist : found).map(({ pattern }) => pattern));
   // An unread song has no pedal tempo, so one that was read goes before it.

@@ -4,7 +4,7 @@ import { candidateParts, type Candidate } from './candidate';
 import { GRADING } from './grading';
 import { costOf, groovePoints, heldBehind, likenessFor } from './groove-points';
 import { songLikeness } from './likeness';
-import { tempoFit, WEIGHTS } from './matches';
+import { kinshipOf, tempoFit, WEIGHTS } from './matches';
 import type { Pairing } from './pairing';
 import type { SongProfile } from './song-profile';
 
@@ -87,6 +87,7 @@ export const gradeAt = (profile: SongProfile, candidate: Candidate, speed: Speed
 /** The highest score of any pattern with this one's meter, swing and style. */
 export function scoreCeiling(profile: SongProfile, candidate: Candidate): number {
   if (candidate.style === null) return WEIGHTS.tempo;
+  if (kinshipOf(profile.song, candidate.pattern) === 'otherMeter') return 100 - WEIGHTS.meter;
   const points = Math.max(...profile.pairingsFor(candidate).map((pairing) => pairing.points));
   const likeness = Math.max(profile.ceiling, UNCOMPARED);
   return points + WEIGHTS.tempo + groovePoints(likeness, profile.styleCosts[candidate.style]) + ROUNDING;

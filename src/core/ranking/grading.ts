@@ -15,11 +15,11 @@ export const GRADING = {
   /** For each octave from the pattern's default tempo. */
   octaveCost: 0.02,
   /** For half or double time. */
-  speedCost: 0.04,
+  speedCost: 0.03,
   /** For the other hi-hat rate, beyond the strokes that differ. */
   hatRateCost: 0.01,
-  /** For a dance pattern under four on the floor with hats on the beats, which rock drummers play too. */
-  danceCost: 0.045,
+  /** For a dance pattern under four on the floor with a firm backbeat, which rock drummers play too. */
+  danceCost: 0.055,
   /** For a style that may not lead, while it stays behind the first pattern. */
   followerCost: 0.02,
 };

@@ -154,9 +154,25 @@ it('suggests the card’s own version of the song, at the speed it was made for'
   expect(suggestPattern(stated(), 'Hey You', card).pattern.pc).toBe(0);
 });
 
+const anyRow = fc.string({ unit: fc.constantFrom(...'0000000159'), minLength: 16, maxLength: 16 });
+const anyLoop = fc.record({ kick: anyRow, snare: anyRow, hat: anyRow }).map(aLoop);
+const anySong = fc.oneof(
+  anyRhythm,
+  fc
+    .tuple(fc.integer({ min: 60, max: 200 }), fc.array(anyLoop, { minLength: 1, maxLength: 3 }))
+    .map(([bpm, loops]) => aRhythm({ bpm, drumPart: aDrumPart(loops) })),
+);
+
+it('keeps a polka pattern among the first rows for its own beat, behind a general one', () => {
+  const names = rank(
+    playing({ bpm: 84 }, { kick: '9000900090009000', snare: '0090009000900090', hat: '0090009000900090' }),
+  ).map(({ pattern }) => pattern.name);
+  expect(names.slice(1, 10)).toContain('Polka');
+});
+
 it('ranks the whole catalog for any song, in time with it, with no sound check or fixed song in the top 10', () => {
   fc.assert(
-    fc.property(anyRhythm, (song) => {
+    fc.property(anySong, (song) => {
       const ranking = rank(song);
       const topTen = ranking.slice(0, 10);
       expect(new Set(ranking.map(({ pattern }) => pattern.id)).size).toBe(236);

@@ -5,7 +5,7 @@ import { candidateParts } from './candidate';
 import type { Grade } from './grade';
 import { kickAndSnareLikeness } from './likeness';
 import type { Pairing } from './pairing';
-import { NAMED_BEATS } from './song/character';
+import { NAMED_BEATS } from './song/named-beats';
 import type { SongProfile } from './song-profile';
 import { HOME_STYLES } from './style-costs';
 import { traitsOf, type Trait } from './traits';

@@ -4,13 +4,13 @@ import type { SongProfile } from './song-profile';
 import { AT_HOME } from './style-costs';
 import type { AdviceStrength } from './types';
 
-const CLOSE = 0.76;
-const USABLE = 0.65;
+const CLOSE = 0.85;
+const USABLE = 0.74;
 /** The share of the likeness that is lost with a tempo or meter that is wholly in doubt. Many wrong ones stay in time. */
 const LOST_TO_DOUBT = 0.35;
 
-/** What a plain beat reaches on average, when nothing is known of the drums. */
-const PLAIN_LIKENESS = 0.74;
+/** The right kind of beat is usable where strokes say little: in a named beat, or when no drums were heard. */
+const RIGHT_KIND = 0.82;
 
 /** The likeness to expect of a pattern, less for doubts about the song and for a poor feel or tempo. */
 export function assuredLikeness(
@@ -21,7 +21,7 @@ export function assuredLikeness(
   const goesByKind = character.drumsHeard < 0.5 || styleCosts[candidate.style] < AT_HOME / 2;
   const sureness = Math.min(song.bpmConfidence ?? 100, song.meterConfidence ?? 100) / 100;
   const fit = (pairing.feel + tempoFit(pairing.pedalBpm, candidate.pattern)) / 2;
-  return Math.max(likeness, goesByKind ? PLAIN_LIKENESS : 0) * fit * (1 - LOST_TO_DOUBT * (1 - sureness));
+  return Math.max(likeness, goesByKind ? RIGHT_KIND : 0) * fit * (1 - LOST_TO_DOUBT * (1 - sureness));
 }
 
 export function strengthOf(profile: SongProfile, grade: Grade): AdviceStrength {

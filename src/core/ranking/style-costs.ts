@@ -1,5 +1,6 @@
 import { GRADING } from './grading';
-import type { Character, NamedBeat } from './song/character';
+import type { Character } from './song/character';
+import type { NamedBeat } from './song/named-beats';
 import type { Style } from './style';
 
 // In likeness. One kick of three in the wrong place is about 0.1.
@@ -37,7 +38,7 @@ export function styleCosts(song: Character): Record<Style, number> {
     brushes: by(song.soft, FOREIGN, 0) + GENTLE * Math.max(song.gentle, song.soft * song.brushed),
     hands: by(song.gentle, FOREIGN, AT_HOME),
     drumAndBass: by(song.twoStep, FOREIGN, AT_HOME_BY_NAME),
-    dance: by(song.fourOnTheFloor, FOREIGN, by(song.offbeatHats, GRADING.danceCost, 0)),
+    dance: by(song.fourOnTheFloor, FOREIGN, by(song.clubBeat, GRADING.danceCost, 0)),
     reggae: by(song.oneDrop, UNUSUAL, AT_HOME),
     ska: OTHER_SOUND,
     metal: OTHER_SOUND,
