@@ -1,3 +1,5 @@
+import { applyCorrection } from '@/core/music/apply-correction';
+
 import { styleOf } from './style';
 import { itemFor, playing, rank, stated } from '../../../test/support/ranked';
 import { aRhythm, aShuffle, aSixEight, aSongWithoutDrums, aWaltz } from '../../../test/support/rhythms';
@@ -83,6 +85,17 @@ describe('by the song’s drums', () => {
     expect(first(song)).toMatchObject(expected);
   });
 
+  it('keeps the heard bar line under a two-bar beat whose second bar is the usual one', () => {
+    const loop = {
+      bars: 2,
+      kick: '90000000009000009090000000900000',
+      snare: '0000900900009000'.repeat(2),
+      hat: '9090'.repeat(8),
+    };
+    const leaders = rank(playing({ bpm: 107 }, loop)).slice(0, 3);
+    expect(leaders.map(({ pattern }) => pattern.name)).toContain('Rock 13');
+  });
+
   it('tells the 6/8 patterns apart under sixteenth hats', () => {
     const loop = { kick: '900000000040', snare: '000000900000', hat: '9'.repeat(12) };
     const ranking = rank(playing({ ...aSixEight(55), groove: 'sixteenth' }, loop));
@@ -160,11 +173,15 @@ describe('by what a player states', () => {
     expect(first(stated(song))).toMatchObject(expected);
   });
 
-  it('follows a corrected groove or feel, whatever was heard', () => {
-    expect(first(playing({ bpm: 96, groove: 'sixteenth', grooveConfidence: 100 }, {})).groove).toBe(
-      'sixteenth',
-    );
-    expect(first(playing({ ...SHUFFLE, feelConfidence: 100 }, {})).swingUnit).toBe('eighth');
+  it.each([
+    [{ groove: 'sixteenth' }, { groove: 'sixteenth', pedalBpm: 96 }],
+    [{ feel: 'swing' }, { swingUnit: 'eighth', pedalBpm: 96 }],
+    [{ timeSig: '3/4' }, { timeSig: '3/4', pedalBpm: 96 }],
+    // The drummer's strokes stay where they were, so the same beat fits as before.
+    [{ beatBpm: 192 }, { style: 'kit', pedalBpm: 96, speed: 'half' }],
+    [{ beatBpm: 48 }, { pedalBpm: 96, speed: 'double' }],
+  ])('follows the correction %j', (correction, expected) => {
+    expect(first(applyCorrection(playing({ bpm: 96 }, {}), correction))).toMatchObject(expected);
   });
 });
 

@@ -7,7 +7,7 @@ export const GRADING = {
   /** And how far a bass line does, of the kick. */
   bassTrust: 0.25,
   /** By this much another bar line must explain the drums better than the one that was heard. */
-  downbeatLogOdds: 4,
+  downbeatLogOdds: 7,
 
   // Costs, in likeness. Small ones decide between beats that fit alike, and so keep the first pattern steady.
   /** For a pattern that no player lists. */

@@ -80,22 +80,29 @@ function mayBeOffTheBeat({ timeSig, swingUnit }: SongDescription, { kick }: Writ
   return timeSig === '4/4' && swingUnit === null && kicksOn(2) > kicksOn(0);
 }
 
+/** The log odds, before the drums are weighed, that the bar starts so many sixteenths after the line that was heard. */
+function turnLogOdds(slots: number, barSlots: number, { knowsDownbeat }: HeardLoops): number {
+  if (slots === 0) return 0;
+  if (barSlots === 16 && slots % 4 !== 0) return -GRADING.downbeatLogOdds / 2;
+  if (!knowsDownbeat) return 0;
+  // Half a bar later the backbeat is the same, and the chords, which placed the line, know better than the kick.
+  return barSlots === 16 && slots === 8 ? -Infinity : -GRADING.downbeatLogOdds;
+}
+
 /** The sixteenth on which the bar most likely starts: a backbeat heard on 1 and 3 is a late bar line. */
 function likeliestTurn(song: SongDescription, heard: HeardLoops, { kickAndSnare }: TypicalBars): number {
   const [mainBar] = heard.loops[0].bars;
-  const isDoubtful = mayBeOffTheBeat(song, mainBar);
-  const stride = isDoubtful ? 2 : 4 * readTimeSig(song.timeSig).quartersPerBeat;
-  const turns = mainBar.kick.length / stride;
-  if (!Number.isInteger(turns)) return 0;
-  const logOddsAsHeard = heard.knowsDownbeat ? GRADING.downbeatLogOdds / (isDoubtful ? 2 : 1) : 0;
-  const logChances = Array.from({ length: turns }, (_, turn) => {
+  const barSlots = mainBar.kick.length;
+  const stride = mayBeOffTheBeat(song, mainBar) ? 2 : 4 * readTimeSig(song.timeSig).quartersPerBeat;
+  if (barSlots % stride !== 0) return 0;
+  const logChances = Array.from({ length: barSlots / stride }, (_, turn) => {
     const fits = heard.loops.map(({ share, bars }) => {
       const [bar] = turnBars(bars, turn * stride);
       return (
         share * Math.log(sum(explanations(hitOdds(bar, DRUM_GROUPS.kickAndSnare, heard.trust), kickAndSnare)))
       );
     });
-    return sum(fits) + (turn === 0 ? logOddsAsHeard : 0);
+    return sum(fits) + turnLogOdds(turn * stride, barSlots, heard);
   });
   return indexOfMax(logChances) * stride;
 }

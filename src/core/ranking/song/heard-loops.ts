@@ -1,7 +1,6 @@
 import { secondsPerLoop, toChances, type DrumPart, type StepGrid } from '@/core/music/drum-part';
-import { SIXTEENTH_HATS } from '@/core/music/rules';
 import { readTimeSig } from '@/core/music/time-signature';
-import { clamp, mean, sum } from '@/lib/numbers';
+import { clamp, sum } from '@/lib/numbers';
 
 import { GRADING } from '../grading';
 import type { SongDescription } from '../types';
@@ -42,28 +41,15 @@ function writtenBars(song: SongDescription, grid: StepGrid, row: string): number
   );
 }
 
-/** A groove that the player has stated overrules hats that were heard otherwise. */
-function overrulesHats(song: SongDescription, loops: readonly WrittenLoop[]): boolean {
-  const perQuarter = sum(loops.map(({ share, bars }) => share * 4 * mean(bars.flatMap(({ hat }) => hat))));
-  const isStated = (song.grooveConfidence ?? 100) === 100;
-  return isStated && perQuarter >= SIXTEENTH_HATS !== (song.groove === 'sixteenth');
-}
-
 function fromDrumPart(song: SongDescription, part: DrumPart): HeardLoops {
   const seconds = secondsPerLoop(part);
-  const heard = part.loops.map((loop, index) => {
+  const loops = part.loops.map((loop, index) => {
     const rows = mapDrums((drum) => writtenBars(song, loop, loop[drum]));
     return {
       share: seconds[index] / sum(seconds) || 0,
       bars: rows.kick.map((_, bar) => mapDrums((drum) => rows[drum][bar])),
     };
   });
-  const loops = overrulesHats(song, heard)
-    ? heard.map(({ share, bars }) => ({
-        share,
-        bars: bars.map((bar) => ({ ...bar, hat: statedHats(song) })),
-      }))
-    : heard;
   return { loops, trust: mapDrums(() => 1), knowsDownbeat: true };
 }
 
