@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, type Href } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
@@ -41,8 +41,13 @@ export function QueuePanel({ onMakeSet, children }: QueuePanelProps) {
   const isWorking = counts.pending > 0;
   const songIds = songIdsOf(entries, songs);
   const tall = entries.length > MAX_PLAIN_ROWS;
-  const [firstShown] = useState(() => entries.findIndex(({ key }) => key === openedKey.get()));
+  const list = useRef<FlashListRef<QueueEntry>>(null);
   useAnnouncement(isWorking ? null : summary);
+
+  function showOpened() {
+    const index = entries.findIndex(({ key }) => key === openedKey.get());
+    if (index > 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
 
   const row = (entry: QueueEntry) => (
     <QueueRow
@@ -74,7 +79,10 @@ export function QueuePanel({ onMakeSet, children }: QueuePanelProps) {
       {tall ? (
         <FlashList
           data={entries}
-          initialScrollIndex={firstShown > 0 ? firstShown : undefined}
+          ref={list}
+          // Not `initialScrollIndex`: at the first layout the sheet has no height yet, so nothing scrolls.
+          onLayout={showOpened}
+          onScrollBeginDrag={() => openedKey.set(null)}
           extraData={songs}
           maintainVisibleContentPosition={{ disabled: true }}
           keyExtractor={({ key }) => String(key)}

@@ -1,6 +1,6 @@
 // Apple Lossless, which Chromium lacks. The packages that decode all its bit depths are under the GPL.
-import type { PieceDecoder } from '../decode-in-pieces';
 import { BitReader } from '../bit-reader';
+import type { PieceDecoder } from '../decode-in-pieces';
 import { predict, readResiduals, STEPS_ONLY, type RiceSettings } from './channel';
 import { concatBytes } from '../formats/bytes';
 

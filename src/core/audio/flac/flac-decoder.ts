@@ -1,9 +1,9 @@
 // FLAC for Node. The WebAssembly build of libFLAC on npm gives infinities at 12, 15 and 20 bits, and stalls at damage.
 import { BitReader } from '../bit-reader';
 import type { Piece, PieceDecoder } from '../decode-in-pieces';
+import { readSubframe } from './subframe';
 import { concatBytes } from '../formats/bytes';
 import { readFrameHeader } from '../formats/flac-frames';
-import { readSubframe } from './subframe';
 
 export interface StreamInfo {
   readonly sampleRate: number;
