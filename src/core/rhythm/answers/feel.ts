@@ -1,14 +1,16 @@
 import type { Rhythm, SwingUnit } from '@/core/music/rhythm';
 import { SWING_RATIO } from '@/core/music/rules';
 import { isCompound } from '@/core/music/time-signature';
-import { indexOfMax, percent, sum, zeros } from '@/lib/numbers';
+import { indexOfMax, percent, zeros } from '@/lib/numbers';
 
-import { likeliestTimeSig } from './meter';
+import { compoundChance, likeliestTimeSig } from './meter';
 import type { ExcerptAtTempo } from '../pulse/choose-pulse';
 import type { RhythmEstimate } from '../pulse/rhythm-estimate';
 
 const EVEN = 0.5;
+/** The ratio is given in hundredths. */
 const STEPS = 100;
+/** Players miss the offbeat by about this much. */
 const BLUR_STEPS = 3;
 /** Where the offbeat is looked for. Near 0.75 lies the last straight sixteenth, which is no swing. */
 const SEARCH = { straight: [44, 62], swing: [52, 77] };
@@ -59,7 +61,7 @@ export function decideFeel(excerpts: readonly ExcerptAtTempo[], estimate: Rhythm
       feel: 'straight',
       swingRatio: EVEN,
       swingUnit: null,
-      feelConfidence: percent(sum(estimate.timeSigs, 2, 4)),
+      feelConfidence: percent(compoundChance(estimate)),
     };
   }
   const swing = { feel: 'swing', feelConfidence: percent(Math.max(0.5, 1 - straight)) } as const;

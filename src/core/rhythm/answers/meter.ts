@@ -24,9 +24,11 @@ const chanceOf = ({ timeSigs }: TimeSigChances, some: readonly SongTimeSig[]) =>
 const likeliestOf = (estimate: TimeSigChances, some: readonly SongTimeSig[]) =>
   some[indexOfMax(some.map((timeSig) => chanceOf(estimate, [timeSig])))];
 
+export const compoundChance = (estimate: TimeSigChances): number => chanceOf(estimate, COMPOUND);
+
 /** 6/8 and 12/8 differ only in where the bar line is drawn, so they stand together against 3/4. */
 const likeliestTernary = (estimate: TimeSigChances) =>
-  chanceOf(estimate, COMPOUND) > chanceOf(estimate, ['3/4']) ? likeliestOf(estimate, COMPOUND) : '3/4';
+  compoundChance(estimate) > chanceOf(estimate, ['3/4']) ? likeliestOf(estimate, COMPOUND) : '3/4';
 
 export function likeliestTimeSig(estimate: TimeSigChances): SongTimeSig {
   if (chanceOf(estimate, ODD) > LEAST_ODD_CHANCE) return likeliestOf(estimate, ODD);

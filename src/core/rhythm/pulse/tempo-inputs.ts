@@ -81,7 +81,7 @@ function backbeat({ placed }: TrackedCandidate): number[] {
   const [kick, snare] = profiles;
   const second = BACKBEAT_STEPS / 2;
   const turn = snare[0] - kick[0] > snare[second] - kick[second] ? second : 0;
-  const cycles = (placed.at(-1)?.position ?? 0) / 2 + 0.5;
+  const cycles = (placed[placed.length - 1]?.position ?? 0) / 2 + 0.5;
   return profiles.flatMap((profile) =>
     profile.map((_, step) => profile[(step + turn) % BACKBEAT_STEPS] / cycles),
   );
