@@ -1,9 +1,10 @@
 import type { MonoAudio } from '@/core/audio/mono-audio';
 import { rms, valueAt } from '@/lib/numbers';
+import type { Pace } from '@/lib/pacer';
 
 import type { ChosenBars } from './choose-bars';
-import { FULL_SCALE, LEAD_IN, PREVIEW_RATE, toSamples, type Excerpt } from './excerpt';
-import { peakOf, writeScaled } from './samples';
+import { excerptLength, FULL_SCALE, LEAD_IN, PREVIEW_RATE, toSamples, type Excerpt } from './excerpt';
+import { inBlocks, peakInBlocks, writeScaled } from './samples';
 
 /** A quieter passage is a pause, whose hiss must not be raised to full scale. */
 const FAINTEST_PEAK = 0.02;
@@ -16,11 +17,16 @@ function stretchOf({ samples, sampleRate }: MonoAudio, from: number, to: number)
   return new Float32Array(to - from).map((_, i) => valueAt(samples, (from + i) * step));
 }
 
-export function cutExcerpt(audio: MonoAudio, { fromSec, ...bars }: ChosenBars): Excerpt {
-  const pcm = new Int16Array(LEAD_IN + toSamples(bars.beats[bars.beats.length - 1]));
+export async function cutExcerpt(
+  audio: MonoAudio,
+  { fromSec, ...bars }: ChosenBars,
+  pace: Pace,
+): Promise<Excerpt> {
+  const pcm = new Int16Array(excerptLength(bars));
   const from = toSamples(fromSec) - LEAD_IN;
   const stretch = stretchOf(audio, Math.max(0, from), from + pcm.length);
-  writeScaled(pcm, Math.max(0, -from), stretch, FULL_SCALE / Math.max(FAINTEST_PEAK, peakOf(stretch)));
+  const gain = FULL_SCALE / Math.max(FAINTEST_PEAK, await peakInBlocks(stretch, pace));
+  await inBlocks(stretch, pace, (block, at) => writeScaled(pcm, at + Math.max(0, -from), block, gain));
   const probes = Array.from(
     { length: LEVEL_PROBES },
     (_, i) => pcm[Math.floor((i * pcm.length) / LEVEL_PROBES)],

@@ -6,7 +6,7 @@ import { toSamples } from './excerpt';
 import { strokeSound } from './kit/stroke-sound';
 import type { KitVoice } from './kit/voices';
 import type { PlacedHit } from './place-hits';
-import { addToLoop, fadedOut, inBlocks, peakOf, saturate } from './samples';
+import { addToLoop, fadedOut, inBlocks, peakInBlocks, saturate } from './samples';
 
 const HI_HAT: readonly KitVoice[] = ['closedHat', 'openHat', 'pedalHat'];
 /** By then a drum's later strokes hide it, and mixing it on would only cost time. */
@@ -49,8 +49,7 @@ export async function drumLoop({ grid, hits }: Arrangement, pace: Pace): Promise
     addToLoop(loop, at + ring, fadedOut(sound.subarray(ring, ring + DAMPING)), gain);
     await pace();
   }
-  let peak = FAINTEST_PEAK;
-  await inBlocks(loop, pace, (block) => (peak = Math.max(peak, peakOf(block))));
+  const peak = Math.max(FAINTEST_PEAK, await peakInBlocks(loop, pace));
   await inBlocks(loop, pace, (block) => saturate(block, 1 / peak));
   return loop;
 }

@@ -36,3 +36,5 @@ export interface Excerpt extends ExcerptBars {
 }
 
 export const toSamples = (seconds: number) => Math.round(seconds * PREVIEW_RATE);
+
+export const excerptLength = ({ beats }: ExcerptBars) => LEAD_IN + toSamples(beats[beats.length - 1]);

@@ -33,7 +33,7 @@ export async function previewWav(
   const arrangement = arrangePreview(drums, { detected: song.rhythm, corrected: song.rhythm }, bars);
   const pace = createPacer();
   const loops = [
-    await songLoop(cutExcerpt(audio, bars), loopSeconds(arrangement.grid), pace),
+    await songLoop(await cutExcerpt(audio, bars, pace), loopSeconds(arrangement.grid), pace),
     await drumLoop(arrangement, pace),
   ];
   return encodeWav(loops.map(repeated), PREVIEW_RATE);

@@ -31,6 +31,12 @@ export function peakOf(samples: Numbers): number {
   return Math.max(high, -low);
 }
 
+export async function peakInBlocks(samples: Float32Array, pace: Pace): Promise<number> {
+  let peak = 0;
+  await inBlocks(samples, pace, (block) => (peak = Math.max(peak, peakOf(block))));
+  return peak;
+}
+
 /** Writes `source` times `gain` into `target`, from `at`, as far as both reach. */
 export function writeScaled(target: Samples, at: number, source: Samples, gain: number): void {
   const length = Math.min(source.length, target.length - at);

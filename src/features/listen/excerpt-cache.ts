@@ -40,10 +40,7 @@ export const keepExcerpts = (songId: string, audio: MonoAudio, song: TrackedSong
     await excerptStorage.remove(songId);
     const pace = createPacer();
     const excerpts: Excerpt[] = [];
-    for (const bars of chooseBars(song)) {
-      excerpts.push(cutExcerpt(audio, bars));
-      await pace();
-    }
+    for (const bars of chooseBars(song)) excerpts.push(await cutExcerpt(audio, bars, pace));
     if (excerpts.length === 0 || !songExists(songId)) return;
     const file = packExcerpts(excerpts, song.rhythm);
     await makeRoom(file.length);

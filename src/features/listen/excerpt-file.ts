@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Rhythm } from '@/core/music/rhythm';
-import { LEAD_IN, toSamples, type Excerpt, type ExcerptBars } from '@/core/preview/excerpt';
+import { excerptLength, type Excerpt } from '@/core/preview/excerpt';
 import { sum } from '@/lib/numbers';
 import { parseJson } from '@/lib/stored-data';
 
@@ -26,10 +26,8 @@ const headerSchema = z.object({
 });
 
 /** Tells an analysis from another of the same song, such as one that a restore brought. */
-export const analysisKey = ({ bpm, timeSig, drumPart }: Rhythm) =>
+const analysisKey = ({ bpm, timeSig, drumPart }: Rhythm) =>
   [bpm, timeSig, ...(drumPart?.sections.map(({ toSec }) => toSec) ?? [])].join(' ');
-
-const sampleCount = ({ beats }: ExcerptBars) => LEAD_IN + toSamples(beats[beats.length - 1]);
 
 function checksum(file: Uint8Array, samplesAt: number): number {
   let total = file.length;
@@ -69,7 +67,7 @@ export function unpackExcerpts(file: Uint8Array, rhythm: Rhythm): Excerpt[] | nu
 
   let at = file.byteOffset + samplesAt;
   return header.data.excerpts.map((facts) => {
-    const pcm = new Int16Array(file.buffer, at, sampleCount(facts));
+    const pcm = new Int16Array(file.buffer, at, excerptLength(facts));
     at += pcm.byteLength;
     return { ...facts, pcm };
   });

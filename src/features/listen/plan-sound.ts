@@ -24,6 +24,8 @@ export interface Wish {
 
 /** What is heard, and what else could be. */
 export interface Plan extends Arrangement {
+  /** Its place in the drum part's sections. Null when none was asked for and no excerpt plays. */
+  readonly section: number | null;
   readonly excerpt: Excerpt | null;
   /** Those with an excerpt, in the song's order. */
   readonly sections: readonly { section: number; fromSec: number }[];
@@ -39,9 +41,16 @@ function drumsFor(song: Song, { pattern, pedalBpm, part }: Wish, section: number
   return { ...suggested, part: part ?? suggested.part, pedalBpm: pedalBpm ?? suggested.pedalBpm };
 }
 
+/** A section with no whole bar has no excerpt, and borrows its neighbour's. */
+function nearestExcerpt(excerpts: readonly Excerpt[], wanted: number): Excerpt | null {
+  const distance = ({ section }: Excerpt) => Math.abs(section - wanted);
+  return [...excerpts].sort((a, b) => distance(a) - distance(b))[0] ?? null;
+}
+
 export function planSound(song: Song, wish: Wish, excerpts: readonly Excerpt[]): Plan {
-  const excerpt = excerpts.find(({ section }) => section === wish.section) ?? excerpts.at(0) ?? null;
-  const drums = drumsFor(song, wish, excerpt?.section ?? null);
+  const section = wish.section ?? excerpts.at(0)?.section ?? null;
+  const excerpt = nearestExcerpt(excerpts, section ?? 0);
+  const drums = drumsFor(song, wish, section);
   const counting = {
     detected: originalRhythm(song),
     corrected: currentRhythm(song),
@@ -50,9 +59,10 @@ export function planSound(song: Song, wish: Wish, excerpts: readonly Excerpt[]):
   const heardSections = song.analysis?.rhythm.drumPart?.sections;
   return {
     ...arrangePreview(drums, counting, excerpt),
+    section,
     excerpt,
     sections: excerpts
-      .map(({ section }) => ({ section, fromSec: heardSections?.[section].fromSec ?? 0 }))
+      .map((kept) => ({ section: kept.section, fromSec: heardSections?.[kept.section].fromSec ?? 0 }))
       .sort((a, b) => a.section - b.section),
     drums,
     parts: wish.pattern ? patternParts(wish.pattern).map(({ number }) => number) : [],

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, corner } from '@/constants/theme';
 import type { Pattern } from '@/core/catalog/types';
 
+import type { Wish } from './plan-sound';
 import { changeWish, listenTo, stopListening } from './player';
 import { useListening } from './use-listening';
 
@@ -16,11 +17,13 @@ interface PlayButtonProps {
   pattern: Pattern;
   /** The player's own tempo, where there is one. */
   pedalBpm?: number;
+  /** The section and part to begin with, where the player has picked them. */
+  from?: Pick<Wish, 'section' | 'part'>;
   /** A pill with its label, in place of a disc. */
   wide?: boolean;
 }
 
-export function PlayButton({ songId, pattern, pedalBpm, wide = false }: PlayButtonProps) {
+export function PlayButton({ songId, pattern, pedalBpm, from, wide = false }: PlayButtonProps) {
   const { t } = useTranslation();
   const playing = useListening(songId, ({ wish }) => wish.pattern?.id === pattern.id) ?? false;
 
@@ -31,7 +34,7 @@ export function PlayButton({ songId, pattern, pedalBpm, wide = false }: PlayButt
 
   if (pattern.role === 'unread') return null;
   const icon = playing ? 'stop' : 'play';
-  const toggle = () => (playing ? stopListening() : listenTo(songId, pattern, pedalBpm));
+  const toggle = () => (playing ? stopListening() : listenTo(songId, pattern, { pedalBpm, ...from }));
   if (wide) return <PillButton icon={icon} label={t(`listen.${icon}`)} onPress={toggle} />;
 
   return (

@@ -101,7 +101,7 @@ function followSong() {
 }
 
 /** Plays a pattern over a song, or with null the click. The section and the balance stay as they are. */
-export function listenTo(songId: string, pattern: Wish['pattern'], pedalBpm?: number) {
+export function listenTo(songId: string, pattern: Wish['pattern'], more: Omit<Wish, 'pattern'> = {}) {
   if (session?.song.id !== songId) {
     stopListening();
     const song = songStore.get().items.get(songId);
@@ -114,7 +114,7 @@ export function listenTo(songId: string, pattern: Wish['pattern'], pedalBpm?: nu
     };
     listeningStore.set({ songId, wish: { pattern }, balance: EVEN_BALANCE, plan: null });
   }
-  changeWish({ pattern, pedalBpm, part: undefined });
+  changeWish({ pattern, pedalBpm: undefined, part: undefined, ...more });
 }
 
 export function setBalance(balance: number) {

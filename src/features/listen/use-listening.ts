@@ -16,9 +16,9 @@ export function useListening<Value>(songId: string, pick: (listening: Listening)
 export const usePlayingPatternId = (songId: string) =>
   useListening(songId, ({ wish }) => wish.pattern?.id ?? null);
 
-/** Its place in the drum part's sections. Null while no excerpt plays. */
+/** Its place in the drum part's sections. Null while no section plays. */
 export const usePlayingSection = (songId: string) =>
-  useListening(songId, ({ plan }) => plan?.excerpt?.section ?? null);
+  useListening(songId, ({ plan }) => plan?.section ?? null);
 
 /** As the pedal counts. Null unless this pattern plays. */
 export const usePlayingPart = (songId: string, patternId: string) =>

@@ -1,7 +1,7 @@
 // What the screens need of native code, for jest-expo. Import it before them.
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-audio-api', () => ({ decodeAudioData: jest.fn() }));
+jest.mock('react-native-audio-api', () => jest.requireActual('./audio-api'));
 
 // Nothing is laid out here, so a list is told that it is one screen high and that each row fits.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

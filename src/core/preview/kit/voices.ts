@@ -57,11 +57,11 @@ export const VOICES: Record<KitVoice, Timbre> = {
     hisses: [band(1900, 0.8, 1, 0.01), band(4600, 0.8, 0.35, 0.035)],
   },
   closedHat: { level: 0.42, hisses: [bronze(8200, 0.8, 1, 0.026), band(3000, 0.5, 0.4, 0.008)] },
-  openHat: { level: 0.42, hisses: [bronze(7400, 0.8, 1, 0.17), band(4200, 1.5, 0.6, 0.006)] },
+  openHat: { level: 0.42, hisses: [bronze(8000, 0.8, 1, 0.15), band(4200, 1.5, 0.6, 0.006)] },
   pedalHat: { level: 0.3, hisses: [bronze(5800, 0.9, 1, 0.014, 0.002), band(900, 2, 0.3, 0.008)] },
   ride: {
     level: 0.34, modes: [[3170, 0.07, 0.1], [3890, 0.06, 0.12], [4730, 0.08, 0.08]],
-    hisses: [bronze(5600, 0.7, 0.3, 0.27), band(7200, 1, 1, 0.008)],
+    hisses: [bronze(4300, 0.9, 0.26, 0.27), band(6400, 1, 1, 0.008)],
   },
   rideBell: {
     level: 0.42, modes: [[735, 0.2, 0.14], [2410, 0.6, 0.16], [3130, 0.55, 0.14], [3710, 0.4, 0.1], [5280, 0.45, 0.08]],
