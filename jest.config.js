@@ -9,6 +9,8 @@ const shared = {
     '^@react-native-community/netinfo$': fake('netinfo'),
     '^react-native-cloud-storage$': fake('cloud-storage'),
   },
+  // Reading a global across Jest's sandbox makes signal processing many times slower.
+  sandboxInjectedGlobals: ['Math'],
   setupFilesAfterEnv: [fake('clean-up')],
 };
 
@@ -31,8 +33,6 @@ module.exports = {
       testMatch: ['<rootDir>/{src,cli,bench,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
       ...shared,
-      // Reading a global across Jest's sandbox makes signal processing many times slower.
-      sandboxInjectedGlobals: ['Math'],
     },
     onPhone('ios'),
     onPhone('android'),
