@@ -1,5 +1,3 @@
-import { roundTo } from '@/lib/numbers';
-
 import { songBar } from './bar';
 import type { Correction } from './correction';
 import { beatBpm, beatsPerBeat, foldTempo, PEDAL_MIN_BPM } from './pedal-tempo';
@@ -13,6 +11,9 @@ import { isCompound, meterOf, readTimeSig } from './time-signature';
 const CERTAIN = 100;
 const HATS_PER_QUARTER = { eighth: 2, sixteenth: 4 };
 const USUAL_RATIO = { straight: 0.5, swing: 0.67 };
+
+// One decimal more than is shown, so that Half and then Double return to the same tempo.
+const toHundredths = (value: number) => Math.round(value * 100) / 100;
 
 /** Into the range in which one would tap it. */
 export const foldBeat = (beat: number) => foldTempo(beat, PEDAL_MIN_BPM + 0.5, MAX_BPM);
@@ -33,9 +34,8 @@ const withHats = (rhythm: Rhythm, hatsPerQuarter: number): Rhythm => ({
 function withBeat(rhythm: Rhythm, timeSig: SongTimeSig, beat: number, unit?: BeatUnit): Rhythm {
   const inQuarters = unit ? unit === 'quarter' : rhythm.bpm > beatBpm(rhythm) && beat < MIN_BPM;
   const dotted = isCompound(timeSig) && !inQuarters;
-  // One decimal more than is shown, so that Half and then Double return to the same tempo.
-  const bpm = roundTo(dotted ? beat : beat * readTimeSig(timeSig).quartersPerBeat, 2);
-  const scaled = (value: number) => roundTo((value * bpm) / rhythm.bpm, 2);
+  const bpm = toHundredths(dotted ? beat : beat * readTimeSig(timeSig).quartersPerBeat);
+  const scaled = (value: number) => toHundredths((value * bpm) / rhythm.bpm);
   const drift = rhythm.tempoDrift;
   return {
     ...rhythm,
@@ -75,7 +75,7 @@ function regrouped(before: Rhythm, after: Rhythm): Rhythm {
   const changesGroups = isCompound(before.timeSig) !== isCompound(after.timeSig);
   if (!changesGroups || !isCrossLevel(beatBpm(after) / beatBpm(before))) return after;
   const hatsPerQuarter = (before.features.hatsPerQuarter * quarterBpm(before)) / quarterBpm(after);
-  return withHats(withSwing(after, null), roundTo(hatsPerQuarter, 2));
+  return withHats(withSwing(after, null), toHundredths(hatsPerQuarter));
 }
 
 /** Moves the drums of `before` onto the bars of `after`. */
