@@ -35,7 +35,7 @@ export function* readSong(
   const bars = audibleBars(barsOf(heard.places, grid), steps);
   const times = beatTimesOf(steps, heard.places, bars, grid);
   const part = yield* writePart({ ...heard, grid, bars, barStarts: times.barStarts, durationSec });
-  return { drumPart: { ...part, drive: measureDrive(song) }, times, steps, heard };
+  return { drumPart: { ...part, drive: measureDrive(song, heard.chances) }, times, steps, heard };
 }
 
 /** Hears a song from end to end, once its tempo and meter are known: its bars, its drum part and its sections. */

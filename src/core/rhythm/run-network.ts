@@ -88,7 +88,9 @@ function takeInputs(features: Numbers, centre: Float64Array, scale: Float64Array
 }
 
 /** Makes a function of standardized inputs, layers of rectified units, and a last layer that is linear. */
-export function compileNetwork(weights: Scaling & { readonly layers: readonly Layer[] }): (features: Numbers) => number[] {
+export function compileNetwork(
+  weights: Scaling & { readonly layers: readonly Layer[] },
+): (features: Numbers) => number[] {
   const centre = Float64Array.from(weights.centre);
   const scale = Float64Array.from(weights.scale, (each) => each * INPUT_SCALE);
   const [layers, units] = [weights.layers.map(pack), weights.layers.map((rows) => rows.length)];

@@ -29,10 +29,22 @@ interface Source {
 export const PLACE_INPUTS: InputBlocks<Source> = {
   here: { size: CUES.length, measure: ({ cues, step }) => cues[step] },
   habit: { size: CUES.length, measure: ({ habits, step }) => habits[step] },
-  steps: { size: 2 * STEP_CUES.length, measure: ({ habits, step, offsets }) => around(habits, step, offsets.steps, STEP_CUES) },
-  offbeats: { size: 2 * OFFBEAT_CUES.length, measure: ({ habits, step, offsets }) => around(habits, step, offsets.offbeats, OFFBEAT_CUES) },
-  beats: { size: 4 * BEAT_CUES.length, measure: ({ habits, step, offsets }) => around(habits, step, offsets.beats, BEAT_CUES) },
-  figure: { size: 6 * FIGURE_CUES.length, measure: ({ habits, step, offsets }) => around(habits, step, offsets.figure, FIGURE_CUES) },
+  steps: {
+    size: 2 * STEP_CUES.length,
+    measure: ({ habits, step, offsets }) => around(habits, step, offsets.steps, STEP_CUES),
+  },
+  offbeats: {
+    size: 2 * OFFBEAT_CUES.length,
+    measure: ({ habits, step, offsets }) => around(habits, step, offsets.offbeats, OFFBEAT_CUES),
+  },
+  beats: {
+    size: 4 * BEAT_CUES.length,
+    measure: ({ habits, step, offsets }) => around(habits, step, offsets.beats, BEAT_CUES),
+  },
+  figure: {
+    size: 6 * FIGURE_CUES.length,
+    measure: ({ habits, step, offsets }) => around(habits, step, offsets.figure, FIGURE_CUES),
+  },
   song: { size: BEAT_CUES.length + 3, measure: ({ song }) => song },
 };
 
@@ -54,10 +66,17 @@ function habitAt(cues: Table, step: number, bar: number, usual: readonly number[
 }
 
 /** `struck` holds the chances of the first six `STROKE_OUTPUTS`. */
-export function* describePlaces({ due, strengths }: Steps, struck: Table, changes: Table, grid: BarGrid): Sliced<StepInputs> {
+export function* describePlaces(
+  { due, strengths }: Steps,
+  struck: Table,
+  changes: Table,
+  grid: BarGrid,
+): Sliced<StepInputs> {
   const { offbeat, stepsPerBar } = grid;
   const beat = grid.places.length;
-  const cues = yield* inSlices('bars', due.length, (step) => cuesAt(struck[step], strengths[step], changes[step]));
+  const cues = yield* inSlices('bars', due.length, (step) =>
+    cuesAt(struck[step], strengths[step], changes[step]),
+  );
   const usual = meanRow(cues);
   const habits = yield* inSlices('bars', due.length, (step) => habitAt(cues, step, stepsPerBar, usual));
   const beatSec = ((due[due.length - 1] - due[0]) / due.length) * beat;

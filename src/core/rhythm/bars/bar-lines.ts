@@ -54,7 +54,10 @@ export interface Bar {
   readonly isWhole: boolean;
 }
 
-export const barsOf = (places: readonly number[], { stepsPerBar }: BarGrid): Bar[] =>
-  upTo(places.length)
+/** A song of a few seconds may hold no bar line, and is then one bar that is cut short. */
+export function barsOf(places: readonly number[], { stepsPerBar }: BarGrid): Bar[] {
+  const bars = upTo(places.length)
     .filter((step) => places[step] === 0)
     .map((firstStep) => ({ firstStep, isWhole: places[firstStep + stepsPerBar - 1] === stepsPerBar - 1 }));
+  return bars.length > 0 ? bars : [{ firstStep: 0, isWhole: false }];
+}

@@ -1,6 +1,7 @@
 import { mean, peakPosition, rms, valueAt } from '@/lib/numbers';
 
 import type { BarGrid } from './bar-grid';
+import { inSlices } from '../part/in-slices';
 import { trackBeats } from '../pulse/beats';
 import type { Recording } from '../signal/recording';
 import { SAMPLES_PER_FRAME } from '../signal/timebase';
@@ -89,8 +90,7 @@ export function* trackSteps(
     .slice(1)
     .flatMap((next, beat) => grid.places.map((place) => beats[beat] + place * (next - beats[beat])))
     .filter((frame) => frame > -reach && frame < onsets.length - 1);
-  yield 'bars';
-  const peaks = frames.map((frame) => nearestOnset(onsets, frame, reach));
+  const peaks = yield* inSlices('bars', frames.length, (step) => nearestOnset(onsets, frames[step], reach));
   const toSec = (frame: number) => Math.max(0, (frame + ONSET_LAG_FRAMES) / framesPerSec);
   return {
     due: frames.map(toSec),

@@ -17,7 +17,11 @@ export interface HeardSteps {
   readonly chances: Table;
 }
 
-export function* countBars({ steps, changes, grid }: MeasuredSong, strokes: Strokes, network: Network): Sliced<number[]> {
+export function* countBars(
+  { steps, changes, grid }: MeasuredSong,
+  strokes: Strokes,
+  network: Network,
+): Sliced<number[]> {
   const describe = yield* describePlaces(steps, strokes.chances, changes, grid);
   const scores = yield* inSlices('bars', steps.due.length, (step) => network(describe(step)));
   return yield* countSteps(scores, grid);
@@ -27,6 +31,8 @@ export function* hearSteps(song: MeasuredSong, networks: PartNetworks): Sliced<H
   const strokes = yield* hearStrokes(song.steps, song.sounds, networks.strokes);
   const places = yield* countBars(song, strokes, networks.places);
   const describe = yield* describePart(strokes, song.sounds, places, song.grid);
-  const chances = yield* inSlices('drumPart', places.length, (step) => chancesOf(networks.part(describe(step))));
+  const chances = yield* inSlices('drumPart', places.length, (step) =>
+    chancesOf(networks.part(describe(step))),
+  );
   return { strokes, places, chances };
 }

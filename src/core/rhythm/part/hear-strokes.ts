@@ -1,7 +1,7 @@
 import { SNARE_VOICES } from '@/core/music/drum-part';
 
 import { inSlices } from './in-slices';
-import { PARTIAL_BANDS, WINDOWS, type StepSounds } from './step-sounds';
+import { LOW_END_SIZE, PARTIAL_BANDS, WINDOWS, type StepSounds } from './step-sounds';
 import { chancesOf, inputsByStep, meanRow, type StepInputs, type Table } from './table';
 import type { Steps } from '../bars/track-steps';
 import { offsetsOf, type InputBlocks, type Network } from '../network';
@@ -38,6 +38,7 @@ export const STROKE_INPUTS: InputBlocks<StrokeSource> = {
   envelope: { size: WINDOWS * FILTER_BANDS, measure: ({ sounds, step }) => sounds.envelopes[step] },
   noise: { size: PARTIAL_BANDS, measure: ({ sounds, step }) => sounds.noise[step] },
   noiseBefore: { size: PARTIAL_BANDS, measure: ({ sounds, step }) => sounds.noise[Math.max(0, step - 1)] },
+  lowEnd: { size: LOW_END_SIZE, measure: ({ sounds, step }) => sounds.lowEnd[step] },
   surroundings: {
     size: 2 * FILTER_BANDS,
     measure: ({ surroundings, step }) => surroundings[Math.floor(step / NEIGHBOURHOOD.every)],
@@ -72,7 +73,9 @@ export interface Strokes {
 }
 
 export function* withChances(odds: Table): Sliced<Strokes> {
-  const chances = yield* inSlices('drumPart', odds.length, (step) => chancesOf(odds[step], STROKE.timekeeper));
+  const chances = yield* inSlices('drumPart', odds.length, (step) =>
+    chancesOf(odds[step], STROKE.timekeeper),
+  );
   return { odds, chances };
 }
 

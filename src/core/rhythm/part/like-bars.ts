@@ -43,21 +43,34 @@ function summarize(chances: readonly number[]): number[] {
 function contextOf(runs: readonly Run[], index: number): BarContext {
   const run = runs[index];
   const near = runs.slice(Math.max(0, index - REACH_BARS), index + REACH_BARS + 1);
-  const likeness = near.map(({ chances }) => Math.exp(-squaredDistance(chances, run.chances) / LIKENESS_STROKES));
+  const likeness = near.map(({ chances }) =>
+    Math.exp(-squaredDistance(chances, run.chances) / LIKENESS_STROKES),
+  );
   return {
-    alike: meanRow(near.map(({ odds }) => odds), likeness),
-    inPhrase: meanRow(PHRASE_OFFSETS.map((away) => (runs[index + away] ?? runs[index - away] ?? run).chances)),
+    alike: meanRow(
+      near.map(({ odds }) => odds),
+      likeness,
+    ),
+    inPhrase: meanRow(
+      PHRASE_OFFSETS.map((away) => (runs[index + away] ?? runs[index - away] ?? run).chances),
+    ),
     summary: [...summarize(run.chances), mean(likeness)],
   };
 }
 
 /** For each step, what the bars like its own play. The voice and the chords change from bar to bar, and the drums repeat. */
-export function* compareBars(strokes: Table, chances: Table, places: readonly number[], stepsPerBar: number): Sliced<BarContext[]> {
+export function* compareBars(
+  strokes: Table,
+  chances: Table,
+  places: readonly number[],
+  stepsPerBar: number,
+): Sliced<BarContext[]> {
   const runs: Run[] = [];
   const runOfStep = yield* inSlices('drumPart', places.length, (step) => {
     const size = stepsPerBar * DRUMS.length;
     // Places that a bar lacks, at the song's ends or where it is cut short, are silent.
-    if (step === 0 || places[step] <= places[step - 1]) runs.push({ odds: zeros(size).fill(-SUREST), chances: zeros(size) });
+    if (step === 0 || places[step] <= places[step - 1])
+      runs.push({ odds: zeros(size).fill(-SUREST), chances: zeros(size) });
     const run = runs[runs.length - 1];
     for (let drum = 0, at = places[step] * DRUMS.length; drum < DRUMS.length; drum++, at++) {
       run.odds[at] = clamp(strokes[step][drum], -SUREST, SUREST);

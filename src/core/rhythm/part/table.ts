@@ -17,14 +17,20 @@ export function meanRow(rows: Table, weights?: readonly number[], width = rows[0
   for (let row = 0; row < rows.length; row++) total += weights ? weights[row] : 1;
   for (let column = 0; column < width; column++) {
     let sum = 0;
-    for (let row = 0, count = rows.length; row < count; row++) sum += weights ? weights[row] * rows[row][column] : rows[row][column];
+    for (let row = 0, count = rows.length; row < count; row++)
+      sum += weights ? weights[row] * rows[row][column] : rows[row][column];
     means[column] = sum / (total || 1);
   }
   return means;
 }
 
 /** The chosen columns of the rows at these distances from a step. Past the song's ends, a row is all zeros. */
-export function around(rows: Table, step: number, offsets: readonly number[], columns: readonly number[]): number[] {
+export function around(
+  rows: Table,
+  step: number,
+  offsets: readonly number[],
+  columns: readonly number[],
+): number[] {
   const values = newRow(offsets.length * columns.length);
   for (let i = 0, to = 0; i < offsets.length; i++) {
     const at = step + offsets[i];
@@ -60,7 +66,10 @@ export const upTo = (count: number): number[] => Array.from({ length: count }, (
 /** Gives a network's inputs for any step, in one row that the next call overwrites. */
 export type StepInputs = (step: number) => Float64Array;
 
-export function inputsByStep<Source>(blocks: InputBlocks<Source>, sourceAt: (step: number) => Source): StepInputs {
+export function inputsByStep<Source>(
+  blocks: InputBlocks<Source>,
+  sourceAt: (step: number) => Source,
+): StepInputs {
   const list = Object.values(blocks);
   const inputs = new Float64Array(list.reduce((width, { size }) => width + size, 0));
   return (step) => {

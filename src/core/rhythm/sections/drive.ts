@@ -1,29 +1,26 @@
 import { mean, roundTo, sigmoid, sum } from '@/lib/numbers';
 
 import type { MeasuredSong } from '../part/measure-song';
+import type { Table } from '../part/table';
+import { PART } from '../part/use-repeats';
 import { FILTER_BANDS } from '../signal/bands';
 
 /** The bands from 1.4 kHz up, where sticks, picks and distortion are heard. */
 const FIRST_BRIGHT_BAND = 5;
-/** Where each measure stands between a ballad and a rock song, and how far the corpus's songs spread around it. */
-const BRIGHTNESS = { middle: -5.5, spread: 0.7 };
-const ATTACKS = { middle: 3.65, spread: 0.4 };
+// Where each measure stands between the corpus's ballads and its rock records, and how far those lie from there.
+const BRIGHTNESS = { middle: -5.5, spread: 0.8 };
+const ATTACKS = { middle: 3.6, spread: 0.5 };
+const STROKES_PER_SEC = { middle: 1.2, spread: 2.5 };
 
-export function driveMeasures({ steps, sounds }: MeasuredSong): number[] {
-  const seconds = steps.due[steps.due.length - 1] - steps.due[0];
-  return [
-    mean(sounds.tone.slice(FIRST_BRIGHT_BAND, FILTER_BANDS)),
-    Math.log(1 + sum(steps.strengths) / seconds),
-  ];
-}
+const standing = (value: number, { middle, spread }: typeof BRIGHTNESS) => (value - middle) / spread;
 
-/** From 0, soft, to 1, driving: a driving song is bright, and has many sharp attacks. */
-export function measureDrive(song: MeasuredSong): number {
-  const [brightness, attacks] = driveMeasures(song);
-  return roundTo(
-    sigmoid(
-      (brightness - BRIGHTNESS.middle) / BRIGHTNESS.spread + (attacks - ATTACKS.middle) / ATTACKS.spread,
-    ),
-    2,
-  );
+/** From 0, soft, to 1, driving: a driving song is bright, with many sharp attacks and a busy kick and snare. */
+export function measureDrive({ steps: { due, strengths }, sounds }: MeasuredSong, chances: Table): number {
+  const seconds = due[due.length - 1] - due[0];
+  const strokes = chances.reduce((total, row) => total + row[PART.kick] + row[PART.snare], 0);
+  const odds =
+    standing(mean(sounds.tone.slice(FIRST_BRIGHT_BAND, FILTER_BANDS)), BRIGHTNESS) +
+    standing(Math.log(1 + sum(strengths) / seconds), ATTACKS) +
+    standing(strokes / seconds, STROKES_PER_SEC);
+  return roundTo(sigmoid(odds), 2);
 }

@@ -57,9 +57,7 @@ function refine(bars: readonly HeardBar[], { figures, turns }: Form): Figure[] {
 }
 
 function guessFigures(bars: readonly HeardBar[]): Figure[] {
-  const starts = upTo(bars.length - 1).filter((bar) =>
-    [bars[bar], bars[bar + 1]].every(({ shape, playing }) => shape && playing > 0.5),
-  );
+  const starts = upTo(bars.length).filter((bar) => bars[bar].shape && bars[bar].playing > 0.5);
   const stride = Math.ceil(starts.length / MOST_GUESSES);
   return starts
     .filter((_, i) => i % stride === 0)
@@ -67,7 +65,7 @@ function guessFigures(bars: readonly HeardBar[]): Figure[] {
       const half = (from: number) =>
         usualShape(
           bars.slice(from, from + PHRASE_BARS).filter((_, i) => i % 2 === 0),
-          bars[from].shape!,
+          bars[from]?.shape ?? bars[start].shape!,
         );
       return [half(start), half(start + 1)];
     });

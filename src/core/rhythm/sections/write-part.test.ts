@@ -4,8 +4,8 @@ import { writePart } from './write-part';
 import { createRandom } from '../../../../bench/synth/random';
 import { barGridOf } from '../bars/bar-grid';
 import { barsOf } from '../bars/bar-lines';
-import { STROKE, STROKE_OUTPUTS, withChances } from '../part/hear-strokes';
 import { widthOf } from '../network';
+import { STROKE, STROKE_OUTPUTS, withChances } from '../part/hear-strokes';
 import { upTo } from '../part/table';
 import { runToEnd } from '../sliced';
 

@@ -25,7 +25,10 @@ test('no click is heard where one stretch of the song meets the next', () => {
     expect(Math.max(...energies[band].subarray(20)) * POWER_SCALES[band]).toBeLessThan(1e-8);
 });
 
-test('an offset from zero is no bass, and a sample that is not a number spoils nothing', () => {
-  const powers = powersOf(new Float32Array(20 * RATE).map((_, i) => (i === 5000 ? NaN : 0.5)));
-  expect(Math.max(...powers)).toBeLessThan(0.003);
-});
+test.each([NaN, Infinity, 1e30])(
+  'an offset from zero is no bass, and a sample of %d spoils nothing',
+  (damage) => {
+    const powers = powersOf(new Float32Array(20 * RATE).map((_, i) => (i === 5000 ? damage : 0.5)));
+    expect(Math.max(...powers)).toBeLessThan(0.003);
+  },
+);

@@ -1,3 +1,5 @@
+import { sum } from '@/lib/numbers';
+
 import { newMemory, splitInFour, splitInTwo } from './filter-bank';
 import { SAMPLES_PER_TICK } from './timebase';
 import type { Sliced } from '../types';
@@ -8,6 +10,8 @@ export const OCTAVES = 6;
 export const FILTER_BANDS = OCTAVES + 4;
 /** Three seconds, about 5 ms on Hermes. */
 const TICKS_PER_SLICE = 512;
+/** Full scale is 1, and a float file may pass it, but not by 20 dB. */
+const LOUDEST_SAMPLE = 10;
 
 /** The low end of a signal at a lower rate: `stride` times fewer samples, each `stride` times too loud. */
 export interface Subband {
@@ -22,6 +26,8 @@ export interface Bands {
   readonly body: Subband;
   /** Under 1,380 Hz. */
   readonly notes: Subband;
+  /** Under 345 Hz. */
+  readonly bass: Subband;
 }
 
 /** How many of the song's samples each band's sample stands for. */
@@ -41,12 +47,13 @@ function measureLowest(samples: Float32Array, energy: Float32Array, offset: numb
   return offset;
 }
 
-/** Filters a stretch at a time, so that only the two low subbands are held for the whole song. */
+/** Filters a stretch at a time, so that only three low subbands are held for the whole song. */
 export function* measureBands(samples: Float32Array): Sliced<Bands> {
   const ticks = Math.floor(samples.length / SAMPLES_PER_TICK);
   const samplesOf = (stride: number, count: number) => new Float32Array((count * SAMPLES_PER_TICK) / stride);
   const energies = STRIDES.map(() => new Float32Array(ticks));
-  const [body, notes] = [4, 8].map((stride) => ({ samples: samplesOf(stride, ticks), stride }));
+  const kept = [4, 8, 32].map((stride) => ({ samples: samplesOf(stride, ticks), stride }));
+  const [body, notes, bass] = kept;
   const memories = STRIDES.map(() => newMemory(3));
   // A split may write over its own input, since it writes behind where it reads.
   const scratch = samplesOf(4, TICKS_PER_SLICE);
@@ -60,14 +67,24 @@ export function* measureBands(samples: Float32Array): Sliced<Bands> {
 
     let lower = stretch(body);
     const quarters = { first: lower, second: spare(4), thirdEnergy: energy[8], fourthEnergy: energy[9] };
-    splitInFour(stretch({ samples, stride: 1 }), quarters, memories[9]);
+    const sound = stretch({ samples, stride: 1 });
+    splitInFour(sound, quarters, memories[9]);
+    if (!Number.isFinite(sum(energy[9]))) {
+      // A damaged float file can hold an infinity, which would ring through the rest of the song.
+      splitInFour(
+        sound.map((sample) => (Math.abs(sample) < LOUDEST_SAMPLE ? sample : 0)),
+        quarters,
+        memories[9].fill(0),
+      );
+    }
     splitInTwo(spare(4), { lower: spare(8), lowerEnergy: energy[7], upperEnergy: energy[6] }, memories[6]);
     for (let band = OCTAVES - 1; band > 0; band--) {
       const input = lower;
-      lower = STRIDES[band] === notes.stride ? stretch(notes) : spare(STRIDES[band]);
+      const subband = kept.find(({ stride }) => stride === STRIDES[band]);
+      lower = subband ? stretch(subband) : spare(STRIDES[band]);
       splitInTwo(input, { lower, lowerEnergy: energy[band - 1], upperEnergy: energy[band] }, memories[band]);
     }
     offset = measureLowest(lower, energy[0], offset);
   }
-  return { energies, body, notes };
+  return { energies, body, notes, bass };
 }
