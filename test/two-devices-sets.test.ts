@@ -24,8 +24,8 @@ async function on(name, act = async (_app) => undefined) {
     ...jest.requireActual('../src/data/sets/keep-suggestions'),
     set: () => app.setStore.get().items.get(SET),
     setSongs: () => app.songsOfSet(app.set(), app.songStore.get().items),
-    entry: (title) => app.setSongs().find(({ song }) => song.title === title).entry,
-    move: (title, before) => app.moveEntry(SET, app.entry(title).id, before && app.entry(before).id),
+    row: (title) => app.setSongs().find(({ song }) => song.title === title),
+    move: (title, before) => app.moveEntry(SET, app.row(title).entry.id, before && app.row(before).entry.id),
     shown: () =>
       app.set() &&
       `${app.set().name}: ${app
@@ -70,7 +70,7 @@ test('each moves another song, and one also takes a song out', async () => {
   await on('first', (app) => app.move('A', null));
   await on('second', async (app) => {
     await app.move('D', 'B');
-    await app.removeEntry(SET, app.entry('C'));
+    await app.removeEntry(SET, app.row('C'));
   });
   await expectEverywhere('Friday: DBA');
 });
@@ -111,7 +111,7 @@ test('keeping the suggestions leaves a choice of the player’s own as it is', a
 
 test('full storage changes nothing, and a failed Undo can be tried again', async () => {
   await on('first', async (app) => {
-    await app.removeEntry(SET, app.entry('B'));
+    await app.removeEntry(SET, app.row('B'));
     await pass(4000);
     phone.storageFull = true;
     const results = [
@@ -119,7 +119,7 @@ test('full storage changes nothing, and a failed Undo can be tried again', async
       await app.addSongs(SET, idsOf('W')),
       await app.move('A', null),
       await app.renameSet(SET, 'Never'),
-      await app.removeEntry(SET, app.entry('C')),
+      await app.removeEntry(SET, app.row('C')),
     ];
     expect([results.filter(({ ok }) => ok), app.shown()]).toEqual([[], 'Friday: ACD']);
     await pass(4000);

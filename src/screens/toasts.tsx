@@ -55,7 +55,7 @@ export function Toasts() {
       {removals.map((removal) => (
         <Toast
           key={removal.entry.id}
-          message={t('sets.removed', { title: songs.items.get(removal.entry.songId)?.title })}
+          message={t('sets.removed', { title: removal.song.title })}
           {...undoProps(() => undoRemoval(removal))}
         />
       ))}

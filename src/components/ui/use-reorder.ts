@@ -6,7 +6,8 @@ import { wait } from '@/lib/promises';
 
 /** A row held this near to an end of the list scrolls it, the faster the nearer. */
 const EDGE = 72;
-const FASTEST_SCROLL_PER_MS = 1.4;
+const SCROLL_EVERY_MS = 16;
+const LONGEST_SCROLL_STEP = 22;
 // A browser ends a drag with a click, which must still find the row lifted.
 const CLICK_MS = 50;
 
@@ -41,14 +42,14 @@ export function useReorder<Item>(count: number, room: number, onDrop: (drag: Dra
     setDrag({ from: row.from, to });
   }
 
-  const scrollAtEdge = useEffectEvent((elapsedMs: number) => {
+  const scrollAtEdge = useEffectEvent(() => {
     const [view, row] = [list.current, held.current];
     if (!view || !row) return;
     const roomBelow = view.getWindowSize().height - room - liftedTop.get() - row.height;
     const nearness = (distance: number) => Math.min(1, Math.max(0, 1 - distance / EDGE));
     const pull = nearness(roomBelow) - nearness(liftedTop.get());
     if (pull === 0) return;
-    const offset = view.getAbsoluteLastScrollOffset() + pull * FASTEST_SCROLL_PER_MS * elapsedMs;
+    const offset = view.getAbsoluteLastScrollOffset() + pull * LONGEST_SCROLL_STEP;
     view.scrollToOffset({ offset: Math.max(0, offset), animated: false });
     retarget();
   });
@@ -56,8 +57,7 @@ export function useReorder<Item>(count: number, room: number, onDrop: (drag: Dra
   const lifted = drag !== null;
   useEffect(() => {
     if (!lifted) return;
-    const frameMs = 16;
-    const timer = setInterval(() => scrollAtEdge(frameMs), frameMs);
+    const timer = setInterval(scrollAtEdge, SCROLL_EVERY_MS);
     return () => clearInterval(timer);
   }, [lifted]);
 

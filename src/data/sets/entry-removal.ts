@@ -1,12 +1,12 @@
 import { UNDO_MS } from '@/data/collection/deletion';
 import { createStore } from '@/lib/store';
 
+import type { SetSong } from './set-songs';
 import { setStore } from './set-store';
-import { entryFields, removedEntryField, type SetEntry } from './song-set';
+import { entryFields, removedEntryField } from './song-set';
 
-export interface Removal {
+export interface Removal extends SetSong {
   readonly setId: string;
-  readonly entry: SetEntry;
 }
 
 /** The entries that were just taken out of their sets, and can still be put back. */
@@ -22,9 +22,9 @@ function offerUndo(removal: Removal) {
   setTimeout(() => forget(removal), UNDO_MS);
 }
 
-export async function removeEntry(setId: string, entry: SetEntry) {
+export async function removeEntry(setId: string, { entry, song }: SetSong) {
   const result = await setStore.edit(setId, () => removedEntryField(entry.id));
-  if (result.ok) offerUndo({ setId, entry });
+  if (result.ok) offerUndo({ setId, entry, song });
   return result;
 }
 

@@ -7,7 +7,7 @@ import { Copy } from '@/components/ui/copy';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
 import { space } from '@/constants/theme';
 import { removeEntry } from '@/data/sets/entry-removal';
-import type { SetEntry } from '@/data/sets/song-set';
+import type { SetSong } from '@/data/sets/set-songs';
 import type { Song } from '@/data/songs/song';
 import { useSetup } from '@/data/songs/use-setup';
 import { watchWrite } from '@/lib/failed-write';
@@ -28,10 +28,8 @@ function NumberedSong({ song, number }: { song: Song; number: number }) {
   );
 }
 
-interface EntryRowProps {
+interface EntryRowProps extends SetSong {
   setId: string;
-  entry: SetEntry;
-  song: Song;
   number: number;
 }
 
@@ -43,7 +41,7 @@ export function EntryRow({ setId, entry, song, number }: EntryRowProps) {
       testID="entry-row"
       deleteLabel={t('sets.removeSong', { title: song.title })}
       onPress={() => router.navigate({ pathname: '/song/[id]', params: { id: song.id } })}
-      onDelete={() => watchWrite(removeEntry(setId, entry))}>
+      onDelete={() => watchWrite(removeEntry(setId, { entry, song }))}>
       <NumberedSong song={song} number={number} />
     </SwipeToDelete>
   );

@@ -36,7 +36,7 @@ export function EntrySheet({ setId, setSongs, index, onClose }: EntrySheetProps)
   };
 
   const remove = async () => {
-    if (await watchWrite(removeEntry(setId, entry))) onClose();
+    if (await watchWrite(removeEntry(setId, { entry, song }))) onClose();
   };
 
   return (
