@@ -31,6 +31,7 @@ test('25 files become a set on stage and on paper in under 40 taps, offline, and
   browser,
 }) => {
   test.setTimeout(400_000);
+  page.setDefaultTimeout(30_000);
   const files = songFiles();
   await catchPrinting(page);
   await openApp(page);
@@ -44,7 +45,7 @@ test('25 files become a set on stage and on paper in under 40 taps, offline, and
     page.waitForEvent('filechooser'),
     button(page, 'Analyze song').click(),
   ]);
-  await chooser.setFiles(files.toReversed());
+  await chooser.setFiles(files);
   await button(page, 'Put 25 songs in a set').click({ timeout: 300_000 });
   await button(page, 'Create set').click();
   await button(page, 'Keep all 25 suggestions').click();
