@@ -193,3 +193,28 @@ test('a stop in the middle of a write leaves the set and its songs as they were'
   await page.reload();
   await expectOrder(page, TITLES);
 });
+
+for (const locale of ['es-MX', 'fr-FR', 'de-DE']) {
+  test.describe(`320 wide, ${locale}`, () => {
+    test.use({ locale, viewport: { width: 320, height: 568 } });
+
+    test('no text is cut, in the dock or on a set', async ({ page }) => {
+      const cutTexts = () =>
+        page
+          .locator('[role=tab] span:visible, [role=button] span:visible')
+          .evaluateAll((texts) =>
+            texts
+              .filter(
+                (text) =>
+                  text.getBoundingClientRect().right > innerWidth || text.scrollWidth > text.clientWidth + 1,
+              )
+              .map(({ textContent }) => textContent),
+          );
+      await openWithSets(page, songs, [friday], '/sets');
+      await expect.poll(cutTexts).toEqual([]);
+      await shown(page, 'set-row').click();
+      await expect(shown(page, 'set-summary')).toBeVisible();
+      await expect.poll(cutTexts).toEqual([]);
+    });
+  });
+}

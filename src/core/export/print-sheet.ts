@@ -11,20 +11,19 @@ export interface SheetHeading {
 
 const STYLE = `
 @page { margin: 12mm }
-body { margin: 0; color: #000; background: #fff; font: 13pt/1.25 system-ui, sans-serif; font-variant-numeric: tabular-nums }
+body { margin: 0; color: #000; background: #fff; font: 12pt/1.25 Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums }
 h1 { margin: 0; font-size: 26pt }
 h1, .song { overflow-wrap: anywhere }
 p { margin: 0 }
 table { width: 100%; margin: 4mm 0; border-collapse: collapse }
 tr { break-inside: avoid; page-break-inside: avoid }
-th, td { padding: 2mm; border-bottom: 0.5pt solid #000; text-align: right; vertical-align: baseline }
+th, td { padding: 1.5mm 2mm; border-bottom: 0.5pt solid #000; text-align: right; vertical-align: baseline }
 th { border-bottom-width: 2pt; font-size: 11pt; vertical-align: bottom }
 .song { width: 100%; text-align: left }
 .title { font-size: 22pt; font-weight: 800; line-height: 1.1 }
 .note { font-weight: 700; white-space: pre-line }
 .number { font-size: 16pt }
-.figure { font-size: 28pt; font-weight: 800; line-height: 1; white-space: nowrap }
-.midi { white-space: nowrap }
+.figure { font-size: 28pt; font-weight: 800; line-height: 1; white-space: nowrap; padding: 2mm 3mm; border-left: 0.5pt solid #999; text-align: center }
 `;
 
 const NO_VALUE = '–';
@@ -41,7 +40,9 @@ function rowOf(cue: SongCue, number: number, t: TFunction): string {
   const lines = [
     ['title', cue.title],
     ['pattern', `${pattern} · ${cue.folder} · ${cue.timeSig}`],
-    ['note', address ? null : describeAddressDoubt(cue, t)],
+    address
+      ? ['midi', `MSB ${address.msb} · LSB ${address.lsb} · PC ${address.pc}`]
+      : ['note', describeAddressDoubt(cue, t)],
     ['parts', cue.parts],
     ['note', cue.note],
   ] as const;
@@ -51,7 +52,6 @@ function rowOf(cue: SongCue, number: number, t: TFunction): string {
     element('td', 'figure', address ? `${address.folderNumber}${address.confirmed ? '' : '?'}` : NO_VALUE),
     element('td', 'figure', address?.songNumber ?? NO_VALUE),
     element('td', 'figure', cue.pedalBpm ?? NO_VALUE),
-    element('td', 'midi', address ? `${address.msb} · ${address.lsb} · ${address.pc}` : NO_VALUE),
   ].join('');
 }
 
@@ -67,7 +67,6 @@ export function printSheetOf(
     ...(['folderNumber', 'songNumber', 'pedalBpm'] as const).map((column) =>
       element('th', '', t(`cue.columns.${column}`)),
     ),
-    element('th', 'midi', 'MSB · LSB · PC'),
   ];
   const inDoubt = cues.some(({ address }) => address && !address.confirmed);
   return `<!doctype html>

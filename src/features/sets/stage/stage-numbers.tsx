@@ -67,7 +67,9 @@ export function StageNumbers({ setup, crowded }: { setup: SongSetup; crowded: bo
               label={
                 <>
                   {t('cue.columns.folderNumber')}
-                  {!address.confirmed && <UnconfirmedMark kind="heading" maxFontSizeMultiplier={1} />}
+                  {!address.confirmed && (
+                    <UnconfirmedMark kind="caption" fontSize={17} maxFontSizeMultiplier={1} />
+                  )}
                 </>
               }
               value={address.folderNumber}

@@ -15,7 +15,7 @@ import { StageText } from './stage-text';
 
 // In characters. Past these the type is smaller, so that all of it shows without scrolling.
 const LONG_TITLE = 28;
-const MUCH_TEXT = 80;
+const MUCH_TEXT = { onTallScreen: 130, elsewhere: 80 };
 
 export function StageSong({ song, blinking }: { song: Song; blinking: boolean }) {
   const { t } = useTranslation();
@@ -24,7 +24,8 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
   const rhythm = currentRhythm(song);
   const parts = setup.match && describeParts(setup.match.partCues, t);
   const note = song.notes.trim();
-  const crowded = [song.title, note, parts].join('').length > MUCH_TEXT;
+  const tall = !sideways && fit(100) >= 100;
+  const crowded = [song.title, note, parts].join('').length > MUCH_TEXT[tall ? 'onTallScreen' : 'elsewhere'];
   const textAlign = sideways ? 'left' : 'center';
   const pattern = setup.status === 'suggested' ? t('setup.suggestion', { name: setup.name }) : setup.name;
 

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,6 +37,9 @@ export function Stage({ setId, setSongs, fromTop, onLeave }: StageProps) {
   const { entry, song } = setSongs[index];
   const nextSong = setSongs.at(index + 1)?.song;
 
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [entry.id]);
+
   // A suggestion takes a ranking, which is then ready when Next is pressed.
   useEffect(() => {
     const timer = setTimeout(() => nextSong && songSetup(nextSong, catalogStore.get()), AFTER_DRAWING_MS);
@@ -68,7 +71,7 @@ export function Stage({ setId, setSongs, fromTop, onLeave }: StageProps) {
         onJump={() => setJumping(true)}
         onBlinkingChange={setBlinking}
       />
-      <ScrollView key={entry.id} tabIndex={0} indicatorStyle="white" contentContainerStyle={styles.filling}>
+      <ScrollView ref={scroller} tabIndex={0} indicatorStyle="white" contentContainerStyle={styles.filling}>
         <GestureDetector gesture={swipe} touchAction="pan-y">
           <View collapsable={false} style={styles.filling}>
             <StageSong song={song} blinking={blinking} />
