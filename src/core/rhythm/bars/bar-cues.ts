@@ -1,4 +1,4 @@
-import type { BarGrid } from './bar-grid';
+import { meterInput, type BarGrid } from './bar-grid';
 import { CHANGES } from './chord-changes';
 import type { Steps } from './track-steps';
 import type { InputBlocks } from '../network';
@@ -80,7 +80,7 @@ export function* describePlaces(
   const usual = meanRow(cues);
   const habits = yield* inSlices('bars', due.length, (step) => habitAt(cues, step, stepsPerBar, usual));
   const beatSec = ((due[due.length - 1] - due[0]) / due.length) * beat;
-  const song = [...BEAT_CUES.map((cue) => usual[cue]), Math.min(4, stepsPerBar / beat), beat, beatSec];
+  const song = [...BEAT_CUES.map((cue) => usual[cue]), meterInput(grid), beat, beatSec];
   const offsets = {
     steps: [-1, 1],
     offbeats: [offbeat - beat, offbeat],

@@ -51,6 +51,12 @@ export function barGridOf(counting: Counting): BarGrid {
   return { ...beat, stepsPerBar: readTimeSig(counting.timeSig).beats * beat.places.length };
 }
 
+/** Beats a bar as the networks are told it: 2, 3 or 4, and 5 for any odd meter. */
+export function meterInput({ stepsPerBar, places }: BarGrid): number {
+  const beats = stepsPerBar / places.length;
+  return Number.isInteger(beats) ? Math.min(5, beats) : 5;
+}
+
 /** Lays the values of whole bars' steps on the written grid, with zeros between them. */
 export function onWrittenGrid(values: readonly number[], { places, written }: BarGrid): number[] {
   const row = Array<number>((values.length / places.length) * written.slotsPerBeat).fill(0);

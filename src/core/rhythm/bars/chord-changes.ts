@@ -30,7 +30,7 @@ function changeAt(sums: Table, first: number, at: number, span: number): number 
     beforeNorm += before * before;
     afterNorm += after * after;
   }
-  return shared > 0 ? 1 - shared / Math.sqrt(beforeNorm * afterNorm) : 0;
+  return beforeNorm * afterNorm > 0 ? 1 - shared / Math.sqrt(beforeNorm * afterNorm) : 0;
 }
 
 /** How far the harmony moves at each step. It is heard once an eighth, or once for three triplets. */

@@ -6,7 +6,7 @@ import { learnOwnSounds, OWN_SOUND_SIZE } from './own-sounds';
 import { OVERLAP_SIZE, overlapsIn, STEADINESS_SIZE, steadinessAt } from './steadiness';
 import type { StepSounds } from './step-sounds';
 import { around, inputsByStep, meanRow, newRow, upTo, type StepInputs } from './table';
-import type { BarGrid } from '../bars/bar-grid';
+import { meterInput, type BarGrid } from '../bars/bar-grid';
 import { offsetsOf, type InputBlocks } from '../network';
 import type { Sliced } from '../types';
 
@@ -64,12 +64,15 @@ export const PART_INPUTS: InputBlocks<Source> = {
   place: { size: 6, measure: ({ placeKinds }) => placeKinds },
 };
 
-function describePlace(place: number, { places: { length }, offbeat }: BarGrid): number[] {
-  const [step, isBackbeat] = [place % length, Math.floor(place / length) % 2 === 1];
+function describePlace(place: number, grid: BarGrid): number[] {
+  const { length } = grid.places;
+  const step = place % length;
+  // Only an even bar has a backbeat.
+  const isBackbeat = meterInput(grid) % 2 === 0 && Math.floor(place / length) % 2 === 1;
   return [
     place === 0,
     step === 0,
-    step === offbeat,
+    step === grid.offbeat,
     step === length - 1,
     isBackbeat,
     isBackbeat && step === 0,
@@ -88,7 +91,7 @@ export function* describePart(
   const bars = yield* compareBars(strokes.odds, strokes.chances, places, stepsPerBar);
   const ownSounds = yield* learnOwnSounds(strokes.odds, strokes.chances, sounds);
   const summaries = [...new Set(bars)].map(({ summary }) => summary);
-  const song = [...meanRow(summaries, undefined, 2 * DRUMS.length), beat, Math.min(4, stepsPerBar / beat)];
+  const song = [...meanRow(summaries, undefined, 2 * DRUMS.length), beat, meterInput(grid)];
   const overlaps = overlapsIn(strokes.chances);
   const related = [0, -1, 1, offbeat - beat, offbeat, -beat, beat, 2 * beat];
   const kinds = upTo(stepsPerBar).map((place) => describePlace(place, grid));

@@ -22,11 +22,11 @@ export interface Turn {
 }
 
 /** A bar this many strokes from its figure is a fill, and being further off counts no more. */
-export const FILL_STROKES = 5;
+const FILL_STROKES = 5;
 /** What it costs to call a silent bar played, or a played one a rest. More than a fill, so that no beat hides in a rest. */
 const REST_STROKES = 7;
 
-export const misfit = (shape: BarShape, model: BarShape): number =>
+const misfit = (shape: BarShape, model: BarShape): number =>
   FILL_STROKES * (1 - Math.exp(-squaredDistance(shape, model) / FILL_STROKES));
 
 /** For each bar, its cost as each half of each figure, and last as a rest. */

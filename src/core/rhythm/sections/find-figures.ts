@@ -1,15 +1,7 @@
 import { MAX_LOOPS, MAX_SECTIONS } from '@/core/music/drum-part';
 import { indexOfMax, sum } from '@/lib/numbers';
 
-import {
-  assignBars,
-  costsOf,
-  FILL_STROKES,
-  misfit,
-  type Figure,
-  type HeardBar,
-  type Turn,
-} from './assign-bars';
+import { assignBars, costsOf, type Figure, type HeardBar, type Turn } from './assign-bars';
 import { inSlices } from '../part/in-slices';
 import { meanRow, squaredDistance, upTo } from '../part/table';
 import type { Sliced } from '../types';
@@ -22,7 +14,12 @@ const SECTION_COST = 2.5;
 const GAIN_PER_BAR = 0.04;
 /** Two bars that differ by less than this are one bar. */
 const TWO_BAR_STROKES = 0.35;
-const REFINEMENTS = 2;
+/** A bar counts less toward its figure the more strokes it is off, and from this many on it is left out. */
+const LEFT_OUT_STROKES = 9;
+/** A figure that is played for fewer bars than this at a time is a fill that comes round again. */
+const SHORTEST_STAY_BARS = 3;
+/** More refinements changed nothing on the corpus. Two tries may be lost on fills. */
+const [REFINEMENTS, MOST_TRIES] = [2, 5];
 
 export interface Form {
   readonly figures: readonly Figure[];
@@ -36,7 +33,7 @@ function usualShape(bars: readonly HeardBar[], model: readonly number[]): readon
     ? model
     : meanRow(
         shapes,
-        shapes.map((shape) => 1.001 - misfit(shape, model) / FILL_STROKES),
+        shapes.map((shape) => Math.max(0.001, 1 - squaredDistance(shape, model) / LEFT_OUT_STROKES)),
       );
 }
 
@@ -83,6 +80,12 @@ function gainOf(guessCosts: readonly (readonly number[])[], costsNow: readonly n
   return gain;
 }
 
+const holdsFill = ({ figures, turns }: Form): boolean =>
+  figures.some((_, index) => {
+    const own = turns.filter(({ figure }) => figure === index);
+    return own.length < SHORTEST_STAY_BARS * own.filter(({ startsSection }) => startsSection).length;
+  });
+
 function* fit(bars: readonly HeardBar[], guesses: readonly Figure[]) {
   for (let figures = guesses, round = 0; ; round++) {
     const costs = yield* inSlices('sections', bars.length, (bar) => costsOf(bars[bar], figures));
@@ -101,15 +104,16 @@ export function* findFigures(bars: readonly HeardBar[]): Sliced<Form> {
   for (const guess of guesses)
     guessCosts.push(yield* inSlices('sections', bars.length, (bar) => costsOf(bars[bar], [guess])));
   let best = yield* fit(bars, []);
-  while (best.figures.length < MAX_LOOPS && guesses.length > 0) {
+  for (let tries = 0; tries < MOST_TRIES && best.figures.length < MAX_LOOPS && guesses.length > 0; tries++) {
     const { turns, costs } = best;
     const costsNow = turns.map(
       ({ figure, half }, bar) => costs[bar][figure === null ? costs[bar].length - 1 : 2 * figure + half],
     );
-    const guess = guesses[indexOfMax(guessCosts.map((each) => gainOf(each, costsNow)))];
-    const richer = yield* fit(bars, [...best.figures, guess]);
+    const next = indexOfMax(guessCosts.map((each) => gainOf(each, costsNow)));
+    guessCosts.splice(next, 1);
+    const richer = yield* fit(bars, [...best.figures, ...guesses.splice(next, 1)]);
     if (best.cost - richer.cost < SECTION_COST + GAIN_PER_BAR * bars.length) break;
-    best = richer;
+    if (best.figures.length === 0 || !holdsFill(richer)) best = richer;
   }
   let { turns } = best;
   for (let cost = SECTION_COST; turns.filter(({ startsSection }) => startsSection).length > MAX_SECTIONS;) {
