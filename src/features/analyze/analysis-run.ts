@@ -34,6 +34,7 @@ export async function runFile(file: SongFile, target?: Target): Promise<void> {
   if (signal.aborted) return;
   show(outcome);
   if (outcome.status !== 'saved') return;
+  discardCopy(file.uri);
   if (outcome.songId === target?.songId) return goBack();
   knownTitleStore.set(outcome.before?.title ?? null);
   router.replace({ pathname: '/song/[id]', params: { id: outcome.songId } });

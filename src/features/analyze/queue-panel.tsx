@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { router, type Href } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
@@ -41,13 +42,7 @@ export function QueuePanel({ onMakeSet, children }: QueuePanelProps) {
   const isWorking = counts.pending > 0;
   const songIds = songIdsOf(entries, songs);
   const tall = entries.length > MAX_PLAIN_ROWS;
-  const list = useRef<FlashListRef<QueueEntry>>(null);
   useAnnouncement(isWorking ? null : summary);
-
-  function showOpened() {
-    const index = entries.findIndex(({ key }) => key === openedKey.get());
-    if (index > 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  }
 
   const row = (entry: QueueEntry) => (
     <QueueRow
@@ -77,18 +72,7 @@ export function QueuePanel({ onMakeSet, children }: QueuePanelProps) {
   return (
     <BottomSheet title={t('queue.title')} hint={summary} tall={tall} footer={footer} onClose={closeQueue}>
       {tall ? (
-        <FlashList
-          data={entries}
-          ref={list}
-          // Not `initialScrollIndex`: at the first layout the sheet has no height yet, so nothing scrolls.
-          onLayout={showOpened}
-          onScrollBeginDrag={() => openedKey.set(null)}
-          extraData={songs}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyExtractor={({ key }) => String(key)}
-          renderItem={({ item }) => row(item)}
-          ListHeaderComponent={notice || null}
-        />
+        <LongList entries={entries} row={row} header={notice || null} />
       ) : (
         <YStack>
           {notice}
@@ -97,6 +81,32 @@ export function QueuePanel({ onMakeSet, children }: QueuePanelProps) {
       )}
       {children}
     </BottomSheet>
+  );
+}
+
+interface LongListProps {
+  entries: readonly QueueEntry[];
+  row: (entry: QueueEntry) => ReactElement;
+  header: ReactElement | null;
+}
+
+function LongList({ entries, row, header }: LongListProps) {
+  const [opened] = useState(() => entries.findIndex(({ key }) => key === openedKey.get()));
+  // Until the sheet has its height, the list would draw every row and have nothing to scroll.
+  const [hasHeight, setHasHeight] = useState(false);
+  return (
+    <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setHasHeight(nativeEvent.layout.height > 0)}>
+      {hasHeight && (
+        <FlashList
+          data={entries}
+          initialScrollIndex={opened > 0 ? opened : undefined}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyExtractor={({ key }) => String(key)}
+          renderItem={({ item }) => row(item)}
+          ListHeaderComponent={header}
+        />
+      )}
+    </View>
   );
 }
 
