@@ -1,7 +1,7 @@
 /** Chosen on the corpus's tuning part, by the measure in bench/advice. */
 export const GRADING = {
   /** The share of a heard chance that stands. The rest comes from what drummers play. */
-  keptAsHeard: 0.7,
+  keptAsHeard: 0.8,
   /** How far the first engine's accents count as evidence of kick and snare. */
   accentTrust: 0.85,
   /** And how far a bass line does, of the kick. */

@@ -6,6 +6,7 @@ import type { Style } from './style';
 // In likeness. One kick of three in the wrong place is about 0.1.
 const FOREIGN = 0.2;
 const UNUSUAL = 0.08;
+const ELECTRONIC = 0.05;
 const OTHER_SOUND = 0.03;
 const NEARLY_GENERAL = 0.015;
 export const AT_HOME = -0.1;
@@ -42,7 +43,7 @@ export function styleCosts(song: Character): Record<Style, number> {
     reggae: by(song.oneDrop, UNUSUAL, AT_HOME),
     ska: OTHER_SOUND,
     metal: OTHER_SOUND,
-    hipHop: OTHER_SOUND,
+    hipHop: ELECTRONIC,
     country: by(song.twoBeat, NEARLY_GENERAL, AT_HOME),
     ballad: by(song.gentle, -OTHER_SOUND * song.slow, GENTLE),
     kit: 0,
