@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { recordOf } from './records';
-import { snapshotOf } from '../../src/core/catalog/chosen-pattern';
 import { bundledCatalog } from '../../src/core/catalog/catalog';
-import { entryFields, setSchema } from '../../src/data/sets/song-set';
+import { snapshotOf } from '../../src/core/catalog/chosen-pattern';
 import { readRecord } from '../../src/data/collection/record-reader';
+import { entryFields, setSchema } from '../../src/data/sets/song-set';
 
 /** A set's values as they are stored. */
 export const aSet = (

@@ -37,7 +37,7 @@ const element = (tag: string, className: string, text: string | number) =>
 function rowOf(cue: SongCue, number: number, t: TFunction): string {
   const { address } = cue;
   const pattern = cue.status === 'suggested' ? t('setup.suggestion', { name: cue.name }) : cue.name;
-  const lines = [
+  const lines: [className: string, text: string | null][] = [
     ['title', cue.title],
     ['pattern', `${pattern} · ${cue.folder} · ${cue.timeSig}`],
     address
@@ -45,7 +45,7 @@ function rowOf(cue: SongCue, number: number, t: TFunction): string {
       : ['note', describeAddressDoubt(cue, t)],
     ['parts', cue.parts],
     ['note', cue.note],
-  ] as const;
+  ];
   return [
     element('td', 'number', number),
     `<td class="song">${lines.map(([className, text]) => (text ? element('p', className, text) : '')).join('')}</td>`,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { appended, moved } from './entry-order';
 import { entryFields, setSchema } from './song-set';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ActionRow, Group } from '@/components/ui/group';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { removeEntry } from '@/data/sets/entry-removal';
 import type { SetSong } from '@/data/sets/set-songs';
 import { moveEntry } from '@/data/sets/set-store';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { watchWrite } from '@/lib/failed-write';
 
 interface EntrySheetProps {

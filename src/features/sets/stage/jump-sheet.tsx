@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BottomSheet, SheetList } from '@/components/ui/bottom-sheet';
 import { Copy } from '@/components/ui/copy';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, corner, space } from '@/constants/theme';
+import { colors, corner } from '@/constants/theme';
 import type { SetSong } from '@/data/sets/set-songs';
 
 const ROWS_ABOVE_CURRENT = 2;
