@@ -33,14 +33,18 @@ test('a song opens as it was, whichever control of its Result comes under the fi
 test('each button of Result acts once', async ({ page }) => {
   const song = aSong({ bpm: 240, grooveConfidence: 40 });
   await openSong(page, song);
+  await tapTwice(button(page, 'Correct'));
   await tapTwice(button(page, 'Half tempo'));
   await expect(shown(page, 'bpm')).toHaveText('120.0');
-  await tapTwice(radio(page, 'Swing'));
+  await tapTwice(radio(page, 'Swung 8ths'));
   await tapTwice(button(page, 'Back to what was detected'));
   await expect(shown(page, 'bpm')).toHaveText('240.0');
+  await tapTwice(button(page, 'Close'));
   await tapTwice(button(page, 'Sixteenth hi-hat'));
   await expect(shown(page, 'groove')).toHaveText('Sixteenth hi-hat');
+  await tapTwice(button(page, 'Correct'));
   await tapTwice(button(page, 'Back to what was detected'));
+  await tapTwice(button(page, 'Close'));
   await expect(shown(page, 'groove')).toHaveText('Eighth hi-hat');
   expect(Object.keys(await storedEntries(page))).toEqual([`analysis:${song.id}`]);
 

@@ -145,7 +145,9 @@ test.describe('storage is full', () => {
     await button(page, 'Delete “Opener”').press('Enter');
     await expectToast();
     await openWithKey(page, 'Opener');
+    await button(page, 'Correct').click();
     await button(page, 'Half tempo').click();
+    await button(page, 'Close').click();
     await expectToast();
     await expect(shown(page, 'bpm')).toHaveText('120.0');
     await button(page, 'Analyze with AI').click();
