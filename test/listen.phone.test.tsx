@@ -1,5 +1,6 @@
 import './support/phone/native-views';
 
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { loopsSounding, setInCall } from './support/phone/audio-api';
@@ -52,6 +53,15 @@ test('a row plays over the song, on into its Pattern screen, until the song is l
   await pressBack();
   expect(loopsSounding()).toBe(2);
   await pressBack();
+  await expectSilence();
+});
+
+test('a link to another song stops the sound', async () => {
+  const other = aTappedSong();
+  await openScreen(`/song/${song.id}`, [song, other]);
+  await play();
+  expect(loopsSounding()).toBe(1);
+  act(() => router.navigate(`/song/${other.id}`));
   await expectSilence();
 });
 

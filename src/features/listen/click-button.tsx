@@ -7,18 +7,14 @@ import { PillButton } from '@/components/ui/pill-button';
 import { space } from '@/constants/theme';
 import { useStore } from '@/hooks/use-store';
 
-import { listeningStore, listenTo, refusedSongStore, stopListening } from './player';
+import { listenTo, refusedSongStore, stopClick, stopListening } from './player';
 import { useListening } from './use-listening';
-
-function stopClick() {
-  if (listeningStore.get()?.wish.pattern === null) stopListening();
-}
 
 /** A click over the song, which follows each correction. It stops when the button goes. */
 export function ClickButton({ songId }: { songId: string }) {
   const { t } = useTranslation();
-  const clicking = useListening(songId, ({ wish }) => wish.pattern === null);
-  const alone = useListening(songId, ({ plan }) => plan?.drums === 'click' && !plan.excerpt);
+  const clicking = useListening(songId, ({ plan }) => plan.drums === 'click');
+  const alone = useListening(songId, ({ plan }) => plan.drums === 'click' && !plan.excerpt);
   const refused = useStore(refusedSongStore) === songId;
   useEffect(() => stopClick, []);
 

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { succeeds } from '@/lib/promises';
+
 import type { ExcerptStorage } from './types';
 
 // Neither Android nor iOS backs the cache up. A file's name holds its song and its last use, so there is no index to lose.
@@ -21,9 +23,8 @@ export const excerptStorage: ExcerptStorage = {
   async read(songId) {
     const file = fileOf(songId);
     const bytes = await file?.bytes();
-    // Moving a file onto itself fails.
-    const name = nameNow(songId);
-    if (file && file.name !== name) file.rename(name);
+    // On a full disk this can fail, and the sound does not need it.
+    await succeeds(async () => file?.rename(nameNow(songId)));
     return bytes;
   },
   async write(songId, bytes) {

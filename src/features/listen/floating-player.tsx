@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -11,12 +11,17 @@ import { PillButton } from '@/components/ui/pill-button';
 import { RoundButton } from '@/components/ui/round-button';
 import { Toast } from '@/components/ui/toast';
 import { colors, corner, floatShadow, size, space } from '@/constants/theme';
+import type { PatternToPlay } from '@/core/preview/arrange-preview';
 import { useStore } from '@/hooks/use-store';
 
-import { refusedSongStore, stopListening, type Listening } from './player';
+import { patternOf } from './plan-sound';
+import { getReadyToListen, refusedSongStore, stopListening, type Listening } from './player';
 import { hasOptions, PlayerOptions } from './player-options';
 import { playerHeightStore, useListening } from './use-listening';
 import { useStopOnLeaving } from './use-stop-on-leaving';
+
+/** By then the screen has drawn and slid in. */
+const SETTLED_MS = 400;
 
 interface FloatingPlayerProps {
   songId: string;
@@ -28,13 +33,16 @@ export function FloatingPlayer({ songId, onPickFile }: FloatingPlayerProps) {
   const { t } = useTranslation();
   const listening = useListening(songId, (all) => all);
   const refused = useStore(refusedSongStore) === songId;
+  const drums = listening && patternOf(listening.plan);
   useStopOnLeaving(songId);
+  useEffect(() => {
+    const timer = setTimeout(getReadyToListen, SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Floating>
-      {listening?.wish.pattern && (
-        <PlayerCard name={listening.wish.pattern.name} listening={listening} onPickFile={onPickFile} />
-      )}
+      {listening && drums && <PlayerCard drums={drums} listening={listening} onPickFile={onPickFile} />}
       {refused && (
         <Toast
           icon="volume-mute-outline"
@@ -48,15 +56,14 @@ export function FloatingPlayer({ songId, onPickFile }: FloatingPlayerProps) {
 }
 
 interface PlayerCardProps {
-  name: string;
+  drums: PatternToPlay;
   listening: Listening;
   onPickFile: () => void;
 }
 
-function PlayerCard({ name, listening: { plan, balance }, onPickFile }: PlayerCardProps) {
+function PlayerCard({ drums, listening: { plan, balance }, onPickFile }: PlayerCardProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const drums = plan && plan.drums !== 'click' ? plan.drums : null;
 
   return (
     <Animated.View
@@ -69,8 +76,8 @@ function PlayerCard({ name, listening: { plan, balance }, onPickFile }: PlayerCa
         layout.height > 0 && playerHeightStore.set(layout.height + space.sm)
       }
       style={styles.card}>
-      {open && plan && hasOptions(plan) && <PlayerOptions plan={plan} balance={balance} />}
-      {drums && !plan?.excerpt && (
+      {open && hasOptions(plan) && <PlayerOptions plan={plan} balance={balance} />}
+      {!plan.excerpt && (
         <XStack
           alignItems="center"
           gap={space.sm}
@@ -92,22 +99,20 @@ function PlayerCard({ name, listening: { plan, balance }, onPickFile }: PlayerCa
       )}
       <XStack minHeight={size.dock} alignItems="center" paddingLeft={space.md} paddingRight={space.sm}>
         <Icon name="pulse" tone="accent" />
-        <YStack flex={1} paddingHorizontal={space.sm} paddingVertical={space.xs}>
+        <YStack flex={1} paddingHorizontal={space.sm} paddingVertical={space.sm}>
           <XStack alignItems="baseline" gap={space.sm}>
             <Copy kind="strong" flexShrink={1} numberOfLines={1}>
-              {name}
+              {drums.pattern.name}
             </Copy>
-            {drums && (
-              <Copy kind="label" tone="onWash">
-                {t('listen.part', { part: drums.part })}
-              </Copy>
-            )}
+            <Copy kind="label" tone="onWash" flexShrink={0}>
+              {t('listen.part', { part: drums.part })}
+            </Copy>
           </XStack>
           <Copy kind="caption" tone="quiet">
             {t('listen.sketch')}
           </Copy>
         </YStack>
-        {plan && hasOptions(plan) && (
+        {hasOptions(plan) && (
           <RoundButton
             icon={open ? 'chevron-down' : 'options-outline'}
             label={t('listen.options')}

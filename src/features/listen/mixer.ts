@@ -3,7 +3,7 @@ import { HEADROOM, PREVIEW_RATE, toSamples } from '@/core/preview/excerpt';
 import type { AudioGraph, BufferSource, GainStage, SampleBuffer } from './types';
 
 /** Time for the audio thread to hear of a change before it is due. */
-const LEAD_SEC = 0.04;
+const LEAD_SEC = 0.03;
 export const FADE_SEC = 0.006;
 export const FADED_AFTER_MS = 1000 * (LEAD_SEC + 4 * FADE_SEC);
 const BALANCE_GLIDE_SEC = 0.01;

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { createQueue, succeeds, wait } from '@/lib/promises';
 
 import { createMixer, FADED_AFTER_MS, type Mixer } from './mixer';
-import { createSpeaker } from './speaker';
+import { CONNECTS_EARLY, createSpeaker } from './speaker';
 import type { Speaker } from './types';
 
 /** The speaker for as long as something plays. `onTaken`: the app may no longer sound. */
@@ -19,6 +19,9 @@ export function createOutput(onTaken: () => void) {
   }
 
   return {
+    /** Makes no sound. A failure shows when something is played. */
+    getReady: () => void succeeds(async () => CONNECTS_EARLY && (device ??= connect())),
+
     /** Null when the system will not play. */
     open(): Promise<Mixer | null> {
       // Not on `inactive`, which is also iOS's Control Centre, where the volume is set.

@@ -33,6 +33,9 @@ export interface Plan extends Arrangement {
   readonly parts: readonly number[];
 }
 
+/** Null for the click. */
+export const patternOf = ({ drums }: Plan) => (drums === 'click' ? null : drums);
+
 function drumsFor(song: Song, { pattern, pedalBpm, part }: Wish, section: number | null): Plan['drums'] {
   if (!pattern) return 'click';
   const rhythm = currentRhythm(song);

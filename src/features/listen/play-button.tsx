@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, corner } from '@/constants/theme';
 import type { Pattern } from '@/core/catalog/types';
 
-import type { Wish } from './plan-sound';
+import { patternOf, type Wish } from './plan-sound';
 import { changeWish, listenTo, stopListening } from './player';
 import { useListening } from './use-listening';
 
@@ -25,7 +25,7 @@ interface PlayButtonProps {
 
 export function PlayButton({ songId, pattern, pedalBpm, from, wide = false }: PlayButtonProps) {
   const { t } = useTranslation();
-  const playing = useListening(songId, ({ wish }) => wish.pattern?.id === pattern.id) ?? false;
+  const playing = useListening(songId, ({ plan }) => patternOf(plan)?.pattern.id === pattern.id) ?? false;
 
   const retime = useEffectEvent((bpm: number) => playing && changeWish({ pedalBpm: bpm }));
   useEffect(() => {

@@ -89,7 +89,7 @@ test('another pattern takes over within a beat, and the song does not notice', a
   await play(named('Rock 10'));
   const now = speaker().sourcesAt(speaker().currentTime);
   expect([now.length, now.includes(songSource), now.includes(drumSource)]).toEqual([2, true, false]);
-  expect(beatsPlayed()).toBeCloseTo(2.3, 1);
+  expect(beatsPlayed()).toBeCloseTo(2.33, 1);
 });
 
 test('drums that the audio thread got late are put back in time', async () => {

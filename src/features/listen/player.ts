@@ -16,16 +16,16 @@ const EVEN_BALANCE = 0.5;
 
 export interface Listening {
   readonly songId: string;
-  readonly wish: Wish;
+  readonly plan: Plan;
   /** From 0, the song alone, to 1, the drums alone. */
   readonly balance: number;
-  /** What sounds. It follows the wish by a moment, and is null until the first sound. */
-  readonly plan: Plan | null;
 }
 
 /** From the first tap on a song until the sound stops. */
 interface Session {
   song: Song;
+  wish: Wish;
+  balance: number;
   readonly excerpts: Promise<Excerpt[]>;
   readonly opened: Promise<Mixer | null>;
   readonly unsubscribe: () => void;
@@ -33,14 +33,13 @@ interface Session {
   sounding?: Rendered & { readonly mixer: Mixer };
 }
 
+/** What sounds. It changes once the sound has, so that drawing the screen never holds a sound up. */
 export const listeningStore = createStore<Listening | null>(null);
 /** The song whose sound the system refused to start. */
 export const refusedSongStore = createStore<string | null>(null);
 
 const output = createOutput(() => endSession(true));
 let session: Session | null = null;
-
-const update = (change: Partial<Listening>) => listeningStore.set({ ...listeningStore.get()!, ...change });
 
 function endSession(atOnce: boolean) {
   refusedSongStore.set(null);
@@ -54,26 +53,33 @@ function endSession(atOnce: boolean) {
 
 export const stopListening = () => endSession(false);
 
-function applyBalance() {
-  if (!session?.sounding) return;
-  const { mixer, plan } = session.sounding;
-  const { balance } = listeningStore.get()!;
+export const stopClick = () => void (session?.wish.pattern === null && stopListening());
+
+export const getReadyToListen = output.getReady;
+
+function balanceAndShow({ song, sounding, balance }: Session) {
+  if (!sounding) return;
+  const { mixer, plan } = sounding;
   mixer.setDrumShare(!plan.excerpt ? 1 : plan.drums === 'click' ? EVEN_BALANCE : balance);
+  listeningStore.set({ songId: song.id, plan, balance });
 }
 
-async function prepare(current: Session, wish: Wish, signal: AbortSignal) {
+async function prepare(current: Session, signal: AbortSignal) {
   const excerpts = await current.excerpts;
   const pace = createPacer(signal);
   await pace();
-  const rendered = await renderPlan(planSound(current.song, wish, excerpts), current.sounding ?? null, pace);
+  const rendered = await renderPlan(
+    planSound(current.song, current.wish, excerpts),
+    current.sounding ?? null,
+    pace,
+  );
   const mixer = await current.opened;
   if (signal.aborted) return;
   if (!mixer) throw new Error('The system will not play');
   const before = current.sounding?.plan;
   mixer.play(rendered, (positionSec) => startSecond(rendered.plan, before, positionSec));
   current.sounding = { ...rendered, mixer };
-  applyBalance();
-  update({ plan: rendered.plan });
+  balanceAndShow(current);
 }
 
 /** Changes what is heard. The latest wish wins, and the sound goes on until it is ready. */
@@ -82,9 +88,8 @@ export function changeWish(change: Partial<Wish>) {
   const current = session;
   current.preparing?.abort();
   const { signal } = (current.preparing = new AbortController());
-  const wish = { ...listeningStore.get()!.wish, ...change };
-  update({ wish });
-  prepare(current, wish, signal).catch(() => {
+  current.wish = { ...current.wish, ...change };
+  prepare(current, signal).catch(() => {
     if (signal.aborted) return;
     endSession(true);
     refusedSongStore.set(current.song.id);
@@ -108,19 +113,20 @@ export function listenTo(songId: string, pattern: Wish['pattern'], more: Omit<Wi
     if (!song) return;
     session = {
       song,
+      wish: { pattern },
+      balance: EVEN_BALANCE,
       opened: output.open(),
       excerpts: readExcerpts(song),
       unsubscribe: songStore.subscribe(followSong),
     };
-    listeningStore.set({ songId, wish: { pattern }, balance: EVEN_BALANCE, plan: null });
   }
   changeWish({ pattern, pedalBpm: undefined, part: undefined, ...more });
 }
 
 export function setBalance(balance: number) {
   if (!session) return;
-  update({ balance });
-  applyBalance();
+  session.balance = balance;
+  balanceAndShow(session);
 }
 
 /** How many of the song's beats have passed since the loop's first bar line. Null while nothing sounds. */

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { colors } from '@/constants/theme';
 
+import { patternOf } from './plan-sound';
 import { beatsPlayed } from './player';
 import { useListening } from './use-listening';
 
@@ -19,7 +20,7 @@ interface PlayheadProps {
 export function Playhead({ songId, patternId, beats }: PlayheadProps) {
   const shown = useListening(
     songId,
-    ({ plan, wish }) => plan !== null && (patternId === undefined || wish.pattern?.id === patternId),
+    ({ plan }) => patternId === undefined || patternOf(plan)?.pattern.id === patternId,
   );
   return shown ? <RunningLine beats={beats} /> : null;
 }

@@ -4,6 +4,9 @@ import { PREVIEW_RATE } from '@/core/preview/excerpt';
 
 import type { Speaker } from './types';
 
+/** Here the audio engine stays untouched until something is played. */
+export const CONNECTS_EARLY = false;
+
 /** `onTaken`: a call or another app took the sound, or the headphones were pulled. */
 export function createSpeaker(onTaken: () => void): Speaker {
   // `playback` sounds with the iPhone's silent switch on, as a player who tapped Play expects.
