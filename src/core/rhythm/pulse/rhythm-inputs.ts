@@ -7,7 +7,7 @@ import type { InputBlocks } from '../network';
 import type { CurveName } from '../onsets/curves';
 import { DRUMS } from '../onsets/drum-hits';
 import { mixBands } from '../onsets/onsets';
-import { FRAMES_PER_CHROMA } from '../signal/harmony';
+import { FRAMES_PER_CHROMA, PITCH_CLASSES } from '../signal/harmony';
 
 /** Tells a lightly swung sixteenth, at 0.3 of the beat, from a straight one. */
 const FINE_STEPS = 24;
@@ -22,7 +22,6 @@ const BAR_LAGS = [1, 2, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 12, 14, 16];
 const WHOLE_BAR_LAGS = BAR_LAGS.filter(Number.isInteger);
 const BAR_CURVES: readonly CurveName[] = ['bass', 'middle', 'treble', 'kick', 'snare', 'hat', 'chords'];
 const SIXTEENTHS = 4;
-const PITCH_CLASSES = 12;
 
 /** For each fine step of the beat, one number from a curve's values there in all the beats. */
 function profileOf(
