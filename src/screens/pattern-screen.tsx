@@ -24,7 +24,7 @@ import { usePlayerRoom, usePlayingPart, usePlayingSection } from '@/features/lis
 import { CardLost } from '@/features/pedal/card-lost';
 import { FolderQuestion } from '@/features/pedal/folder-question';
 import { ChoiceSheet } from '@/features/result/choice-sheet';
-import { PartsOverSong } from '@/features/result/parts-over-song';
+import { PartsOverSong, type Place } from '@/features/result/parts-over-song';
 import { PatternFacts } from '@/features/result/pattern-facts';
 import { PatternReasons } from '@/features/result/pattern-reasons';
 import { ByHandPanel, MidiPanel } from '@/features/result/pedal-numbers';
@@ -44,6 +44,7 @@ function FoundPattern({ song, item }: { song: Song; item: RankItem }) {
   const { rhythm } = useRanking(song);
   const setup = useSetup(song);
   const [editing, setEditing] = useState(false);
+  const [picked, setPicked] = useState<Place>({});
   const { pattern } = item;
   const section = usePlayingSection(song.id) ?? undefined;
   const part = usePlayingPart(song.id, pattern.id);
@@ -80,7 +81,7 @@ function FoundPattern({ song, item }: { song: Song; item: RankItem }) {
           remarks={[speed, tempoRemark, chosen && song.notes]}
         />
         <XStack flexWrap="wrap" gap={space.sm}>
-          <PlayButton wide songId={song.id} pattern={pattern} pedalBpm={chosen?.pedalBpm} />
+          <PlayButton wide songId={song.id} pattern={pattern} pedalBpm={chosen?.pedalBpm} from={picked} />
           <PillButton
             look={chosen ? 'soft' : 'primary'}
             icon={chosen ? 'create-outline' : 'checkmark'}
@@ -101,8 +102,11 @@ function FoundPattern({ song, item }: { song: Song; item: RankItem }) {
               rhythm={rhythm}
               pattern={pattern}
               match={match}
-              sounding={part === null ? null : { section, part }}
-              onMove={(place) => part !== null && changeWish(place)}
+              place={part === null ? picked : { section: section ?? picked.section, part }}
+              onMove={(place) => {
+                setPicked(place);
+                if (part !== null) changeWish(place);
+              }}
               renderPlayhead={(beats) => <Playhead songId={song.id} patternId={pattern.id} beats={beats} />}
             />
           </>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
@@ -25,37 +25,24 @@ interface PartsOverSongProps {
   rhythm: SongDescription;
   pattern: KnownPattern;
   match: RankItem;
-  /** What is being played, which the drawing then shows. */
-  sounding: Place | null;
+  place: Place;
   onMove: (place: Place) => void;
   renderPlayhead: (beats: number) => ReactNode;
 }
 
 /** Which part to play when, and each part drawn over the song's own drums. */
-export function PartsOverSong({
-  rhythm,
-  pattern,
-  match,
-  sounding,
-  onMove,
-  renderPlayhead,
-}: PartsOverSongProps) {
+export function PartsOverSong({ rhythm, pattern, match, place, onMove, renderPlayhead }: PartsOverSongProps) {
   const { t } = useTranslation();
-  const [picked, setPicked] = useState<Place>({});
   const { partCues, speed } = match;
   const parts = patternParts(pattern);
-  const wanted = sounding?.section ?? picked.section;
+  const wanted = place.section;
   const section = wanted !== undefined && partCues[wanted] ? wanted : mainSection(rhythm);
-  const number = sounding?.part ?? picked.part ?? partCues[section]?.part;
+  const number = place.part ?? partCues[section]?.part;
   const part = parts.find((one) => one.number === number) ?? parts[0];
   const picture = withPart(songPicture(rhythm, section), rhythm, part, speed);
   const layers = picture.lanes.some(({ song }) => song.length > 0) ? (['song', 'pattern'] as const) : [];
   const advice = describeParts(partCues, t);
 
-  const move = (place: Place) => {
-    setPicked(place);
-    onMove(place);
-  };
   const timeline = {
     stretches: partCues.map((cue) => ({
       ...cue,
@@ -64,7 +51,7 @@ export function PartsOverSong({
       name: cue.part === null ? t('sections.rest') : t('pattern.part', { part: cue.part }),
     })),
     chosen: section,
-    onChoose: (index: number) => move({ section: index, part: undefined }),
+    onChoose: (index: number) => onMove({ section: index, part: undefined }),
   };
 
   return (
@@ -99,7 +86,7 @@ export function PartsOverSong({
             label: t('pattern.part', { part: one.number }),
           }))}
           value={String(part.number)}
-          onChange={(value) => move({ section, part: Number(value) })}
+          onChange={(value) => onMove({ section, part: Number(value) })}
         />
       )}
     </Panel>
