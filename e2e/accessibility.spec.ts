@@ -75,12 +75,14 @@ test('Result, its dialogs and Pattern pass axe', async ({ page }) => {
 test('Pedal and its dialogs pass axe', async ({ page }) => {
   await openApp(page, [], '/pedal');
   await expectAccessible(page, 'bundled');
-  const card = cardFiles([{ name: 'Set', songs: [{ name: 'Broken', bytes: textBytes('junk') }] }]);
+  const card = cardFiles([
+    { name: 'Set', songs: [{ name: 'Good' }, { name: 'Broken', bytes: textBytes('junk') }] },
+  ]);
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Import my card').click();
   await expectAccessible(page, 'importing');
   await (await chooser).setFiles(writeCard(card, test.info().outputPath('card')));
-  await expect(shownText(page, 'Card imported')).toBeVisible();
+  await expect(shownText(page, 'Part of the card was imported')).toBeVisible();
   await shown(page, 'folder-row').click();
   const number = page.getByLabel('Folder number', { exact: true });
   await number.fill('0');

@@ -87,8 +87,9 @@ test('a folder that is gone shows "Backup paused", and the backup resumes by its
 
   await setFolderPresent(page, true);
   await page.clock.fastForward(10_000);
-  await expect(paused).toHaveCount(0);
   await expect(unreachable).toHaveCount(0);
+  await openTab(page, 'Songs');
+  await expect(paused).toHaveCount(0);
   await backedUpTitles(page).toEqual([['Opener']]);
 });
 

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import backup from './fixtures/format-1/backup.json';
 import storedEntries from './fixtures/format-1/storage.json';
+import format2Entries from './fixtures/format-2/storage.json';
 import { startApp, useFakeClock } from './support/app';
 import { fileWith } from './support/backups';
 import { patternWithId } from './support/patterns';
@@ -10,7 +11,7 @@ import { bundledCatalog } from '../src/core/catalog/catalog';
 import { rankPatterns } from '../src/core/ranking/rank-patterns';
 import { currentRhythm } from '../src/data/songs/song-rhythm';
 
-// The first release wrote these fixtures. Never change them: a new format adds a folder of its own.
+// The releases wrote these fixtures. Never change them: a new format adds a folder of its own.
 
 function expectFormatOneWhole(app) {
   const songs = [...app.songStore.get().items.values()];
@@ -100,4 +101,45 @@ test('a backup of format 1 restores its card', async () => {
     { name: 'Lost', role: 'unread', lsb: 0 },
     { id: 'rock--rock-1', lsb: 4, kickAccents: '9000000090000000' },
   ]);
+});
+
+describe('format 2', () => {
+  function expectFormatTwoWhole(app) {
+    const { items, damagedIds } = app.songStore.get();
+    const songs = Object.fromEntries([...items.values()].map((song) => [song.title, song]));
+    expect([app.titles(), damagedIds.size]).toEqual([['Fast Train', 'Opener', 'Request'], 0]);
+    expect(songs).toMatchObject({
+      'Fast Train': { correction: { beatBpm: 184.8 }, aiResult: { genre: 'Heartland rock' } },
+      Opener: {
+        chosenPattern: { folder: 'Rock', name: 'Rock 1', pedalBpm: 118 },
+        notes: 'Capo 2',
+        correction: { feel: 'swing', swingUnit: 'sixteenth', downbeatShift: 1 },
+      },
+      Request: { source: { kind: 'tapped', rhythm: { bpm: 96 } } },
+    });
+    expect(songs.Opener.analysis.rhythm.drumPart.sections.length).toBeGreaterThan(1);
+    const [set] = jest.requireActual('../src/data/sets/set-store').setStore.get().items.values();
+    expect(set.entries.map(({ songId }) => items.get(songId).title)).toEqual([
+      'Request',
+      'Opener',
+      'Request',
+    ]);
+    expect(app.settingsStore.get()).toMatchObject({ language: 'fr', midiChannel: 10 });
+  }
+
+  test('a history opens whole', async () => {
+    newPhone({ storage: new Map(Object.entries(format2Entries)) });
+    expectFormatTwoWhole(await startApp());
+  });
+
+  test('a backup restores whole, with its card', async () => {
+    newPhone({ nextPickedFile: { path: join(__dirname, 'fixtures/format-2/backup.json') } });
+    await (await startApp()).restoreFromFile();
+    const app = await startApp();
+    expectFormatTwoWhole(app);
+    expect(app.catalogStore.get().patterns).toMatchObject([
+      { name: 'Mine 1', lsb: 0 },
+      { name: 'Rock 1', lsb: 1, role: 'groove' },
+    ]);
+  });
 });

@@ -41,6 +41,8 @@ export async function openScreen(path: string, songs: readonly Song[] = []) {
   forgetPlaces();
   failedWriteStore.set(false);
   await loadStores();
+  // The first notes its time, which is a change of its own, and the second settles that.
+  await backUpNow();
   await backUpNow();
   renderRouter(ROUTES, { initialUrl: path });
   await pass(100);
