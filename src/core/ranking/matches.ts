@@ -5,8 +5,8 @@ import type { SongDescription } from './types';
 
 /** The points that each match gives when it is 1. */
 export const WEIGHTS = { meter: 35, groove: 25, feel: 20, tempo: 20 } as const;
-/** Kin meters can play the very same strokes, so they only just give way. */
-export const METER_MATCH = { sameMeter: 1, tripletKin: 0.98, waltzKin: 0.96, oddKin: 0.98, otherMeter: 0 };
+/** Kin meters can play the very same strokes, so they only just give way. In sevens and fives the fills differ too. */
+export const METER_MATCH = { sameMeter: 1, tripletKin: 0.98, waltzKin: 0.96, oddKin: 0.9, otherMeter: 0 };
 
 const TEMPO_FALLOFF_BPM = 20;
 const OTHER_SWING = 0.35;
