@@ -42,7 +42,11 @@ export function pair(
   const pace =
     patternQuartersPerBeat(song, pattern.timeSig, speed) / readTimeSig(song.timeSig).quartersPerBeat;
   const bpm = pedalBpm(song, pattern.timeSig, speed);
-  const kinship = kinshipOf(song, pattern);
+  const atSameSpeed = kinshipOf(song, pattern);
+  // Half of an odd bar ends in the middle of a beat, so another speed is another meter.
+  const splitsOddBar =
+    atSameSpeed === 'sameMeter' && speed !== 'same' && readTimeSig(song.timeSig).family === 'odd';
+  const kinship = splitsOddBar ? 'oddKin' : atSameSpeed;
   const feelKinship = feelKinshipOf(song, pattern, kinship, pace);
   const feel = feelMatch(feelKinship, song, pattern, pace);
   const isCompared = kinship !== 'otherMeter' && (feel >= LEAST_FEEL_COMPARED || pattern.timeSig !== '4/4');
