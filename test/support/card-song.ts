@@ -1,6 +1,6 @@
 import { kitVoices } from '@/core/catalog/card/kit-voices';
-import { unpackParts } from '@/core/catalog/parts/unpack-parts';
 import { STEPS_PER_QUARTER, type Voice } from '@/core/catalog/parts/types';
+import { unpackParts } from '@/core/catalog/parts/unpack-parts';
 import type { PatternFacts } from '@/core/catalog/types';
 import { digitPositions } from '@/core/music/bar';
 import { readTimeSig } from '@/core/music/time-signature';

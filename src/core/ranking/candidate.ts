@@ -3,7 +3,7 @@ import type { PartStrokes } from '@/core/catalog/parts/types';
 import type { KnownPattern, Pattern } from '@/core/catalog/types';
 import { memoize } from '@/lib/memoize';
 
-import { styleOf, type Style } from './style';
+import { styleOf, type PatternStyle } from './style';
 
 /** A transition moves on by one part, so a player can hardly use more. */
 const PLAYABLE_PARTS = 3;
@@ -15,7 +15,7 @@ export interface Candidate {
   /** Patterns with the same key are paired with a song in the same ways. */
   readonly meterKey: string;
   /** Null for a sound check or one song's arrangement. */
-  readonly style: Style | null;
+  readonly style: PatternStyle | null;
   /** From 0, for the pattern that players list most, to 1. */
   readonly disuse: number;
   readonly defaultOctave: number;

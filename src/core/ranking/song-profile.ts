@@ -8,7 +8,7 @@ import { likenessCeiling } from './likeness';
 import { pair, type Pairing } from './pairing';
 import { characterOf, type Character } from './song/character';
 import { songLoops } from './song/expected-loops';
-import type { Style } from './style';
+import type { PatternStyle } from './style';
 import { styleCosts } from './style-costs';
 import type { SongDescription } from './types';
 
@@ -21,7 +21,7 @@ export interface SongProfile {
   /** The speed at which a drummer would count the song. */
   readonly feltSpeed: Speed;
   readonly character: Character;
-  readonly styleCosts: Readonly<Record<Style, number>>;
+  readonly styleCosts: Readonly<Record<PatternStyle, number>>;
   /** The score of the first pattern, behind which those of other styles may follow closely. 0 while it is sought. */
   readonly leadScore: number;
   /** The most likeness that a pattern could have with each loop, and with the whole song. */

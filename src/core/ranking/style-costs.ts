@@ -1,7 +1,7 @@
 import { GRADING } from './grading';
 import type { Character } from './song/character';
 import type { NamedBeat } from './song/named-beats';
-import type { Style } from './style';
+import type { PatternStyle } from './style';
 
 // In likeness. One kick of three in the wrong place is about 0.1.
 const FOREIGN = 0.2;
@@ -14,7 +14,7 @@ export const AT_HOME = -0.1;
 const AT_HOME_BY_NAME = -0.3;
 const GENTLE = -0.15;
 
-export const HOME_STYLES: Record<NamedBeat | 'gentle', readonly Style[]> = {
+export const HOME_STYLES: Record<NamedBeat | 'gentle', readonly PatternStyle[]> = {
   oneDrop: ['reggae'],
   fourOnTheFloor: ['dance'],
   twoStep: ['drumAndBass'],
@@ -27,7 +27,7 @@ export const HOME_STYLES: Record<NamedBeat | 'gentle', readonly Style[]> = {
 const by = (degree: number, elsewhere: number, atHome: number) => elsewhere + degree * (atHome - elsewhere);
 
 /** The likeness by which a pattern of each style must beat a general one to lead. Below 0 where it is at home. */
-export function styleCosts(song: Character): Record<Style, number> {
+export function styleCosts(song: Character): Record<PatternStyle, number> {
   return {
     exercise: FOREIGN,
     marching: FOREIGN,

@@ -34,10 +34,12 @@ const STYLE_WORDS = {
   ballad: ['ballad'],
 };
 
-export type Style = keyof typeof STYLE_WORDS | 'kit';
+export type PatternStyle = keyof typeof STYLE_WORDS | 'kit';
 
 const WORDS = Object.values(STYLE_WORDS).flat();
-const STYLES = Object.entries(STYLE_WORDS).flatMap(([style, words]) => words.map(() => style as Style));
+const STYLES = Object.entries(STYLE_WORDS).flatMap(([style, words]) =>
+  words.map(() => style as PatternStyle),
+);
 
 function firstWordIn(text: string): number {
   const lower = ` ${text.toLowerCase()} `;
@@ -48,5 +50,5 @@ function firstWordIn(text: string): number {
 
 const firstWordInFolder = memoize(firstWordIn);
 
-export const styleOf = ({ folder, name, kit }: KnownPattern): Style =>
+export const styleOf = ({ folder, name, kit }: KnownPattern): PatternStyle =>
   STYLES[Math.min(firstWordInFolder(`${folder} /${kit}`), firstWordIn(name))] ?? 'kit';

@@ -15,7 +15,7 @@ import type { PatternToPlay } from '@/core/preview/arrange-preview';
 import { useStore } from '@/hooks/use-store';
 
 import { patternOf } from './plan-sound';
-import { getReadyToListen, refusedSongStore, stopListening, type Listening } from './player';
+import { getReadyToListen, refusedSongStore, stopListening, type PlayerState } from './player';
 import { hasOptions, PlayerOptions } from './player-options';
 import { playerHeightStore, useListening } from './use-listening';
 import { useStopOnLeaving } from './use-stop-on-leaving';
@@ -57,7 +57,7 @@ export function FloatingPlayer({ songId, onPickFile }: FloatingPlayerProps) {
 
 interface PlayerCardProps {
   drums: PatternToPlay;
-  listening: Listening;
+  listening: PlayerState;
   onPickFile: () => void;
 }
 

@@ -14,7 +14,7 @@ import { renderPlan, startSecond, type Rendered } from './render-plan';
 
 const EVEN_BALANCE = 0.5;
 
-export interface Listening {
+export interface PlayerState {
   readonly songId: string;
   readonly plan: Plan;
   /** From 0, the song alone, to 1, the drums alone. */
@@ -34,7 +34,7 @@ interface Session {
 }
 
 /** What sounds. It changes once the sound has, so that drawing the screen never holds a sound up. */
-export const listeningStore = createStore<Listening | null>(null);
+export const listeningStore = createStore<PlayerState | null>(null);
 /** The song whose sound the system refused to start. */
 export const refusedSongStore = createStore<string | null>(null);
 

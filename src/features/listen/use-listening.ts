@@ -4,10 +4,10 @@ import { useStore } from '@/hooks/use-store';
 import { createStore } from '@/lib/store';
 
 import { patternOf } from './plan-sound';
-import { listeningStore, type Listening } from './player';
+import { listeningStore, type PlayerState } from './player';
 
 /** Draws again only when the picked value changes, so that a long list does not follow every change. */
-export function useListening<Value>(songId: string, pick: (listening: Listening) => Value): Value | null {
+export function useListening<Value>(songId: string, pick: (listening: PlayerState) => Value): Value | null {
   return useSyncExternalStore(listeningStore.subscribe, () => {
     const listening = listeningStore.get();
     return listening?.songId === songId ? pick(listening) : null;

@@ -15,15 +15,15 @@ import { foldText } from '@/lib/search-words';
 /** As many as the pedal comes with. */
 const UNSEARCHED_FOLDERS = 30;
 
-interface Style {
+interface FolderChoice {
   readonly id: string | null;
   readonly name: string;
   count: number;
 }
 
 /** Led by the folders that hold the best patterns. */
-function stylesOf(ranking: readonly RankItem[]): Style[] {
-  const styles = new Map<string, Style>();
+function stylesOf(ranking: readonly RankItem[]): FolderChoice[] {
+  const styles = new Map<string, FolderChoice>();
   for (const { pattern } of ranking) {
     const style = styles.get(pattern.folderId) ?? { id: pattern.folderId, name: pattern.folder, count: 0 };
     style.count++;
