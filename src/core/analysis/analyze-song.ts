@@ -19,9 +19,11 @@ async function listen(audio: MonoAudio, { signal, onStage }: AnalysisOptions): P
     await pace();
     const step = work.next();
     if (step.done) return step.value;
-    const next = GROOVE_STEPS.some((name) => name === step.value) ? 'groove' : 'tempo';
-    if (next !== stage) onStage?.(next);
-    stage = next;
+    // The whole song's spectrum comes after the tempo, and the stages never go back.
+    if (stage === 'tempo' && GROOVE_STEPS.some((name) => name === step.value)) {
+      stage = 'groove';
+      onStage?.(stage);
+    }
   }
 }
 

@@ -1,4 +1,4 @@
-import { cpSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { pass, startApp, useFakeClock } from '../../../test/support/app';
@@ -28,10 +28,13 @@ beforeEach(async () => {
   app = await startApp();
 });
 
-test('restoring from a file leaves no copy of it behind', async () => {
+test('restoring from a file leaves that file, and no copy of it', async () => {
   phone.nextPickedFile = { path: fileWith(`\ufeff${backupText([first])}`) };
   expect(await app.restoreFromFile()).toMatchObject({ ok: true, added: 1 });
-  expect(readdirSync(join(phone.root(), 'cache', 'DocumentPicker'))).toEqual([]);
+  const files = readdirSync(phone.root(), { recursive: true, withFileTypes: true }).filter((entry) =>
+    entry.isFile(),
+  );
+  expect([files, existsSync(phone.nextPickedFile.path)]).toEqual([[], true]);
 });
 
 function describeICloud() {
