@@ -20,3 +20,8 @@ export function parseJson(text: string): unknown {
 }
 
 export const sameJson = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+type Created = { readonly createdAt: string; readonly id: string };
+
+/** The id settles a tie, so that every device shows the same order. */
+export const byNewest = (a: Created, b: Created) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createCollection } from '@/data/collection/collection';
 import { keysWithPrefix } from '@/data/collection/record-storage';
 import { plainLine } from '@/lib/plain-text';
+import { byNewest } from '@/lib/stored-data';
 
 import { appended, moved } from './entry-order';
 import { entryFields, setSchema, type SongSet } from './song-set';
@@ -32,8 +33,7 @@ export const addSongs = (id: string, songIds: readonly string[]) =>
 export const moveEntry = (id: string, entryId: string, beforeId: string | null) =>
   setStore.edit(id, ({ entries }) => entryFields(moved(entries, entryId, beforeId)));
 
-export const newestFirst = (sets: Iterable<SongSet>) =>
-  [...sets].sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1));
+export const newestFirst = (sets: Iterable<SongSet>) => [...sets].sort(byNewest);
 
 export const setsHolding = (songId: string): SongSet[] =>
   newestFirst(setStore.get().items.values()).filter(({ entries }) =>

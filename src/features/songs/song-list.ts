@@ -2,6 +2,7 @@ import type { Sort } from '@/data/settings/settings';
 import type { Song } from '@/data/songs/song';
 import { memoize } from '@/lib/memoize';
 import { foldText } from '@/lib/search-words';
+import { byNewest } from '@/lib/stored-data';
 
 const foldedTitle = memoize((song: Song) => foldText(song.title), new WeakMap());
 
@@ -11,11 +12,9 @@ export function filterByTitle(songs: readonly Song[], query: string): readonly S
   return words ? songs.filter((song) => words.every((word) => foldedTitle(song).includes(word))) : songs;
 }
 
-const newestFirst = (a: Song, b: Song) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
-
 export function sortSongs(songs: Iterable<Song>, sort: Sort, language: string): Song[] {
   const listed = Array.from(songs);
-  if (sort === 'date') return listed.sort(newestFirst);
+  if (sort === 'date') return listed.sort(byNewest);
   const collator = new Intl.Collator(language, { numeric: true });
-  return listed.sort((a, b) => collator.compare(a.title, b.title) || newestFirst(a, b));
+  return listed.sort((a, b) => collator.compare(a.title, b.title) || byNewest(a, b));
 }
