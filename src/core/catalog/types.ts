@@ -47,7 +47,7 @@ interface PatternPlace extends MidiAddress {
 
 export type KnownPattern = PatternPlace & PatternFacts;
 
-/** A card's song whose file could not be read and which the bundled catalog does not know. */
+/** A card's song whose file could not be read. */
 export interface UnreadPattern extends PatternPlace {
   readonly role: 'unread';
 }

@@ -148,7 +148,8 @@ describe('a song file', () => {
       fc.property(fc.array(fc.tuple(at, value), { minLength: 1, maxLength: 3 }), (writes) => {
         const bytes = good.slice();
         for (const [offset, number] of writes) new DataView(bytes.buffer).setInt32(offset, number, true);
-        const facts = songFacts('Mine', 'Song', parseSongFile(bytes));
+        const file = parseSongFile(bytes);
+        const facts = file && songFacts('Mine', 'Song', file);
         expect(patternFactsSchema.nullable().parse(JSON.parse(JSON.stringify(facts)))).toEqual(facts);
       }),
       { seed: 7, numRuns: 5000 },

@@ -61,7 +61,7 @@ it('reports rising progress through 3,000 songs, whose folders run into the seco
   expect(progress.every(({ done }, i) => i === 0 || done > progress[i - 1].done)).toBe(true);
 });
 
-it('keeps the name and address of a song that cannot be read, with the bundled facts if it has any', async () => {
+it('keeps only the name and address of a song that cannot be read, even a factory song', async () => {
   const songs = [
     { name: 'Mine', bytes: textBytes('junk') },
     { name: 'Rock 1', bytes: null },
@@ -74,7 +74,7 @@ it('keeps the name and address of a song that cannot be read, with the bundled f
   ]);
   expect(catalogOf(reading).patterns).toMatchObject([
     { name: 'Mine', pc: 0, role: 'unread' },
-    { id: 'rock--rock-1', lsb: 0, pc: 1, listedSongs: 159, defaultBpm: 100 },
+    { id: 'rock--rock-1', lsb: 0, pc: 1, role: 'unread' },
     { name: 'Fine', pc: 2, role: 'groove' },
   ]);
 });

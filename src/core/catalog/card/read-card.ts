@@ -34,8 +34,9 @@ async function readSongs(picked: CardDirectory, { signal, onProgress }: CardRead
       const batch = addressable.slice(start, start + READS_AT_ONCE);
       const files = await Promise.all(batch.map(({ storedName }) => readSongFile(listing, storedName)));
       batch.forEach(({ name }, index) => {
-        songs.push({ name, facts: songFacts(folder, name, files[index]) });
-        if (files[index] === null) faults.push({ cause: 'unreadSong', folder, song: name });
+        const file = files[index];
+        songs.push({ name, facts: file && songFacts(folder, name, file) });
+        if (file === null) faults.push({ cause: 'unreadSong', folder, song: name });
       });
       await pace();
     }

@@ -1,7 +1,6 @@
 import { SIXTEENTH_HATS } from '@/core/music/rules';
 
 import { findBundledPattern } from '../catalog';
-import { patternFactsSchema } from '../facts-schema';
 import { packParts } from '../parts/pack-parts';
 import type { PatternFacts } from '../types';
 import { gridLoop } from './grid-loop';
@@ -25,10 +24,8 @@ function inNamedTime(loop: Loop, name: string): Loop {
 }
 
 /** What the file says, and what only the bundled catalog knows: the song's role and how it is used. */
-export function songFacts(folder: string, name: string, file: SongFile | null): PatternFacts | null {
+export function songFacts(folder: string, name: string, file: SongFile): PatternFacts {
   const bundled = findBundledPattern(folder, name);
-  if (file === null) return bundled ? patternFactsSchema.parse(bundled) : null;
-
   const { defaultBpm, kit, parts, hasIntro, hasOutro } = file;
   const loops = file.loops.map((loop) => inNamedTime(loop, name));
   const patternParts = loops.map((loop) => ({
