@@ -95,7 +95,7 @@ test('25 files become a set on stage and on paper in under 40 taps, offline, and
   await openApp(second);
   await chooseBackupFolder(second, await backupFiles(page));
   await button(second, 'Restore from backup').click();
-  await expect(shownText(second, 'Songs added: 25.')).toBeVisible();
+  await expect(shownText(second, 'Songs added: 25. Updated: 0. Sets added: 1. Updated: 0.')).toBeVisible();
   await openTab(second, 'Sets');
   await shownText(second, 'Set 1').click();
   await expect(button(second, 'Go on stage')).toBeVisible();

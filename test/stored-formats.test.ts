@@ -58,8 +58,8 @@ test('a backup of format 1 restores whole', async () => {
   newPhone({ nextPickedFile: { path: join(__dirname, 'fixtures/format-1/backup.json') } });
   expect(await (await startApp()).restoreFromFile()).toEqual({
     ok: true,
-    added: 3,
-    updated: 0,
+    songs: { added: 3, updated: 0 },
+    sets: { added: 0, updated: 0 },
     skipped: null,
   });
   expectFormatOneWhole(await startApp());

@@ -54,6 +54,19 @@ beforeEach(async () => {
   await on('second', restore);
 });
 
+test('a restore counts the sets apart from the songs', async () => {
+  await on('first', async (app) => {
+    await app.renameSet(SET, 'Saturday');
+    await app.createSet(randomUUID(), 'Sunday', idsOf('XY'));
+  });
+  await on('second', async (app) =>
+    expect(await restore(app)).toMatchObject({
+      songs: { added: 0, updated: 0 },
+      sets: { added: 1, updated: 1 },
+    }),
+  );
+});
+
 test('one renames and the other reorders', async () => {
   await on('first', (app) => app.renameSet(SET, 'Saturday'));
   await on('second', (app) => app.move('D', 'A'));

@@ -109,7 +109,7 @@ describe('with a song on both', () => {
     await on('A', async (app) => {
       await app.songStore.discard(song.id);
       phone.nextPickedFile = { path };
-      expect(await app.restoreFromFile()).toMatchObject({ ok: true, added: 1 });
+      expect(await app.restoreFromFile()).toMatchObject({ ok: true, songs: { added: 1 } });
     });
     expect(await everywhere()).toMatchObject(Array(3).fill({ title: 'Opener' }));
   });

@@ -13,7 +13,12 @@ let app, folder, store;
 
 const restart = async () => (app = await startApp({ backupStores: [store] }));
 const backedUp = () => textsIn(folder).map(titlesOf);
-const restored = (added, updated = 0, skipped = null) => ({ ok: true, added, updated, skipped });
+const restored = (added, updated = 0, skipped = null) => ({
+  ok: true,
+  songs: { added, updated },
+  sets: { added: 0, updated: 0 },
+  skipped,
+});
 
 async function moveToNewPhone() {
   newPhone();

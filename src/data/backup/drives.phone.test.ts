@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 test('restoring from a file leaves that file, and no copy of it', async () => {
   phone.nextPickedFile = { path: fileWith(`\ufeff${backupText([first])}`) };
-  expect(await app.restoreFromFile()).toMatchObject({ ok: true, added: 1 });
+  expect(await app.restoreFromFile()).toMatchObject({ ok: true, songs: { added: 1 } });
   const files = readdirSync(phone.root(), { recursive: true, withFileTypes: true }).filter((entry) =>
     entry.isFile(),
   );
@@ -62,7 +62,7 @@ function describeICloud() {
       phone.online = false;
       for (const song of own) await saveAndWait(song);
       phone.online = true;
-      expect(await restore()).toMatchObject({ ok: true, added: 2, skipped: null });
+      expect(await restore()).toMatchObject({ ok: true, songs: { added: 2 }, skipped: null });
     },
   );
 
@@ -77,7 +77,7 @@ function describeICloud() {
     phone.online = false;
     expect(await restore()).toEqual({ ok: false, problem: 'unreadable' });
     phone.online = true;
-    expect(await restore()).toMatchObject({ ok: true, added: 2, skipped: null });
+    expect(await restore()).toMatchObject({ ok: true, songs: { added: 2 }, skipped: null });
   });
 
   test.each(['notDownloaded', 'notListed'])(
@@ -88,7 +88,7 @@ function describeICloud() {
       await saveAndWait(third);
       expect(inICloud()).toEqual([['First', 'Second'], ['Third']]);
       phone.iCloud[state].clear();
-      expect(await restore()).toMatchObject({ ok: true, added: 2 });
+      expect(await restore()).toMatchObject({ ok: true, songs: { added: 2 } });
       await app.renameSong(third.id, 'Last');
       await pass(5000);
       expect(inICloud()).toEqual([['First', 'Last', 'Second']]);
@@ -109,7 +109,7 @@ function describeAndroid() {
     cpSync(carried, autoBackupFolder(), { recursive: true });
     app = await startApp();
     await saveAndWait(second);
-    expect(await restore()).toMatchObject({ ok: true, added: 1 });
+    expect(await restore()).toMatchObject({ ok: true, songs: { added: 1 } });
     expect(app.titles()).toEqual(['First', 'Second']);
   });
 
@@ -131,7 +131,7 @@ function describeAndroid() {
     app = await startApp();
     await saveAndWait(third);
     expect(textsIn(folder).map(titlesOf)).toEqual([['First', 'Second', 'Third'], []]);
-    expect(await restore()).toMatchObject({ ok: true, added: 1 });
+    expect(await restore()).toMatchObject({ ok: true, songs: { added: 1 } });
   });
 
   test('a picked folder that is gone pauses alone', async () => {

@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { RestoreOptions } from '@/data/collection/restore-records';
-import { songStore } from '@/data/songs/song-store';
+import type { RestoreCounts, RestoreOptions } from '@/data/collection/restore-records';
 import { discardCopy } from '@/lib/cached-copies';
 import { joinCalls, succeeds, wait } from '@/lib/promises';
 
@@ -20,7 +19,12 @@ const DOWNLOAD_WAIT_MS = 1000;
 type Skipped = FileProblem | 'unreachable';
 
 export type RestoreOutcome =
-  | { readonly ok: true; readonly added: number; readonly updated: number; readonly skipped: Skipped | null }
+  | {
+      readonly ok: true;
+      readonly songs: RestoreCounts;
+      readonly sets: RestoreCounts;
+      readonly skipped: Skipped | null;
+    }
   | { readonly ok: false; readonly problem: RestoreProblem };
 
 const backupsIn = (files: readonly ParsedBackup[]) => files.flatMap((file) => (file.ok ? file.backup : []));
@@ -33,13 +37,13 @@ async function apply(
   skipped: Skipped | null,
 ): Promise<RestoreOutcome> {
   const { collections } = mergeBackups(backups);
-  let songCounts = { added: 0, updated: 0 };
+  const countsByName: Record<string, RestoreCounts> = {};
   for (const collection of COLLECTIONS) {
-    const { ok, added, updated } = await collection.restore(collections.get(collection.name) ?? [], options);
-    if (!ok) return refusal('notSaved');
-    if (collection === songStore) songCounts = { added, updated };
+    const counts = await collection.restore(collections.get(collection.name) ?? [], options);
+    if (!counts) return refusal('notSaved');
+    countsByName[collection.name] = counts;
   }
-  return { ok: true, ...songCounts, skipped };
+  return { ok: true, songs: countsByName.songs, sets: countsByName.sets, skipped };
 }
 
 function holdsNews(files: readonly ParsedBackup[]): boolean {

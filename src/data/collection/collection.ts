@@ -38,7 +38,7 @@ export interface AnyCollection extends ReadableStore<Omit<TableState<unknown>, '
   parse(json: unknown, id: string): StoredRecord | undefined;
   /** A record in its undo window is not deleted yet. */
   recordsToBackUp(): StoredRecord[];
-  restore(records: readonly StoredRecord[], options: RestoreOptions): Promise<RestoreCounts>;
+  restore(records: readonly StoredRecord[], options: RestoreOptions): Promise<RestoreCounts | null>;
 }
 
 export interface Collection<Item, Stored> extends AnyCollection {

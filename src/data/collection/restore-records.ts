@@ -1,5 +1,4 @@
 import { timeAfter } from '@/lib/stored-data';
-import { NOT_SAVED, type WriteResult } from '@/lib/write-result';
 
 import { isDiscarded, withoutDiscardMark } from './deletion';
 import { mergeRecords } from './merge';
@@ -11,7 +10,10 @@ export interface RestoreOptions {
   readonly undelete: boolean;
 }
 
-export type RestoreCounts = WriteResult & { readonly added: number; readonly updated: number };
+export interface RestoreCounts {
+  readonly added: number;
+  readonly updated: number;
+}
 
 /** An edit that changes no value, and outlasts every deletion so far. */
 function asRestored(record: StoredRecord, held: StoredRecord | undefined): StoredRecord {
@@ -19,15 +21,18 @@ function asRestored(record: StoredRecord, held: StoredRecord | undefined): Store
   return { ...record, fields: { ...record.fields, restored } };
 }
 
-/** Merges a backup's records in. It deletes nothing, and ends the undo window of what it brings. */
+/**
+ * Merges a backup's records in. It deletes nothing, and ends the undo window of what it brings. Null when they
+ * could not be stored.
+ */
 export async function restoreRecords<Item>(
   table: RecordTable<Item>,
   incoming: readonly StoredRecord[],
   { undelete }: RestoreOptions,
-): Promise<RestoreCounts> {
+): Promise<RestoreCounts | null> {
   const counts = { added: 0, updated: 0 };
   // Without the stored records there is no telling which copy is the newer.
-  if (table.state.get().unreadable && incoming.length > 0) return { ...NOT_SAVED, ...counts };
+  if (table.state.get().unreadable && incoming.length > 0) return null;
   const result = await table.write(({ rows }) =>
     incoming.flatMap((record) => {
       if (isDeleted(record)) return [];
@@ -40,5 +45,5 @@ export async function restoreRecords<Item>(
       return [merged];
     }),
   );
-  return { ...result, ...counts };
+  return result.ok ? counts : null;
 }

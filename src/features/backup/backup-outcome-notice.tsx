@@ -14,10 +14,13 @@ interface BackupOutcomeProps {
 export function BackupOutcomeNotice({ outcome, resumed }: BackupOutcomeProps) {
   const { t } = useTranslation();
   if (outcome.ok) {
-    const { added, updated, skipped } = outcome;
-    const counts = t('backup.counts', { added, updated });
-    const hint = skipped ? `${counts} ${t('backup.skipped')} ${t(`backup.problems.${skipped}`)}` : counts;
-    return <Notice look="done" title={t('backup.restored')} hint={hint} />;
+    const { songs, sets, skipped } = outcome;
+    const sentences = [
+      t('backup.counts.songs', { ...songs }),
+      sets.added + sets.updated > 0 && t('backup.counts.sets', { ...sets }),
+      skipped && `${t('backup.skipped')} ${t(`backup.problems.${skipped}`)}`,
+    ];
+    return <Notice look="done" title={t('backup.restored')} hint={sentences.filter(Boolean).join('\n')} />;
   }
   const { problem } = outcome;
   if (problem === 'cancelled' || (problem === 'unreachable' && resumed)) return null;
