@@ -10,7 +10,9 @@ import { isSecondTap } from '@/lib/second-tap';
 
 import { Copy, Heading } from './copy';
 import { Cover } from './cover';
+import { Dialog } from './dialog';
 import { RoundButton } from './round-button';
+import { ReportUnsavedInput } from './unsaved-input';
 
 const SLIDE_OUT_MS = 160;
 
@@ -37,7 +39,9 @@ export function BottomSheet({ title, hint, tall = false, footer, onClose, childr
   const insets = useSafeAreaInsets();
   const [open, setOpen] = useState(true);
   const [room, setRoom] = useState<number>();
-  const close = () => setOpen(false);
+  const [unsaved, setUnsaved] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const close = () => (unsaved ? setAsking(true) : setOpen(false));
 
   const closed = useEffectEvent(onClose);
   useEffect(() => {
@@ -62,6 +66,7 @@ export function BottomSheet({ title, hint, tall = false, footer, onClose, childr
           onOpenChange={setOpen}
           snapPointsMode="fit"
           dismissOnSnapToBottom
+          disableDrag={unsaved}
           transition="sheet">
           <Sheet.Frame
             maxWidth={size.content}
@@ -88,21 +93,33 @@ export function BottomSheet({ title, hint, tall = false, footer, onClose, childr
             <View
               onMoveShouldSetResponder={keepDrag}
               style={[styles.body, { paddingBottom: insets.bottom + space.sm }]}>
-              {tall ? (
-                <View style={[styles.content, styles.filling]}>{children}</View>
-              ) : (
-                <ScrollView
-                  tabIndex={0}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
-              )}
+              <ReportUnsavedInput value={setUnsaved}>
+                {tall ? (
+                  <View style={[styles.content, styles.filling]}>{children}</View>
+                ) : (
+                  <ScrollView
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}>
+                    {children}
+                  </ScrollView>
+                )}
+              </ReportUnsavedInput>
               {footer && <View style={styles.footer}>{footer}</View>}
             </View>
           </Sheet.Frame>
         </Sheet>
       </View>
+      {asking && open && (
+        <Dialog
+          destructive
+          title={t('sheet.discardQuestion')}
+          hint={t('sheet.discardHint')}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => setOpen(false)}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </Cover>
   );
 }

@@ -7,6 +7,7 @@ import { Copy } from '@/components/ui/copy';
 import { Group } from '@/components/ui/group';
 import { PillButton } from '@/components/ui/pill-button';
 import { FieldError, TextField } from '@/components/ui/text-field';
+import { UnsavedInput } from '@/components/ui/unsaved-input';
 import { space } from '@/constants/theme';
 import type { FolderPlace } from '@/core/catalog/folder-numbers';
 import { confirmFolderNumbers, folderPlacesStore } from '@/data/pedal/catalog-store';
@@ -19,7 +20,7 @@ import { useFolderAnswer } from './use-folder-answer';
 /** In place of its row, so that the player keeps the place in the list. */
 function FolderCorrection({ place, onClose }: { place: FolderPlace; onClose: () => void }) {
   const { t } = useTranslation();
-  const { field, saveNumber, saveAbsent } = useFolderAnswer(place, onClose);
+  const { field, changed, saveNumber, saveAbsent } = useFolderAnswer(place, onClose);
   return (
     <YStack gap={space.sm} padding={space.md}>
       <Copy kind="strong">{place.folder.name}</Copy>
@@ -28,6 +29,7 @@ function FolderCorrection({ place, onClose }: { place: FolderPlace; onClose: () 
         <PillButton label={t('folders.absent')} onPress={saveAbsent} style={{ flexGrow: 1 }} />
         <PillButton look="primary" label={t('common.save')} onPress={saveNumber} style={{ flexGrow: 1 }} />
       </XStack>
+      {changed && <UnsavedInput />}
     </YStack>
   );
 }

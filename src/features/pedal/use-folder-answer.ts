@@ -7,7 +7,8 @@ import { setFolderNumber } from '@/data/pedal/catalog-store';
 /** The field for one folder's number, and the two ways to answer. */
 export function useFolderAnswer({ folder, number }: FolderPlace, onAnswered: () => void) {
   const { t } = useTranslation();
-  const [text, setText] = useState(String(number ?? ''));
+  const savedText = String(number ?? '');
+  const [text, setText] = useState(savedText);
   const [problem, setProblem] = useState<'folders.invalid' | 'common.notSaved' | null>(null);
 
   const answer = async (answered: number | null) => {
@@ -35,5 +36,5 @@ export function useFolderAnswer({ folder, number }: FolderPlace, onAnswered: () 
     onSubmitEditing: saveNumber,
   };
 
-  return { field, saveNumber, saveAbsent: () => void answer(null) };
+  return { field, changed: text !== savedText, saveNumber, saveAbsent: () => void answer(null) };
 }

@@ -81,7 +81,7 @@ export function TapInForm({ givenTitle, onSaved }: TapInFormProps) {
           destructive
           title={t('tapIn.discardQuestion')}
           hint={t('tapIn.discardHint')}
-          confirmLabel={t('tapIn.discard')}
+          confirmLabel={t('common.discard')}
           onConfirm={guard.leave}
           onCancel={guard.stay}
         />

@@ -4,6 +4,7 @@ import { YStack } from 'tamagui';
 
 import { PillButton } from '@/components/ui/pill-button';
 import { TextField } from '@/components/ui/text-field';
+import { UnsavedInput } from '@/components/ui/unsaved-input';
 import { space } from '@/constants/theme';
 import { MAX_NAME_LENGTH, nameProblem } from '@/data/sets/set-name';
 import { useBusy } from '@/hooks/use-busy';
@@ -40,6 +41,7 @@ export function SetNameForm({ initialName, submitLabel, autoFocus, onSubmit }: S
         onSubmitEditing={submit}
       />
       <PillButton look="primary" label={submitLabel} onPress={submit} />
+      {name !== initialName && name.trim() !== '' && <UnsavedInput />}
     </YStack>
   );
 }

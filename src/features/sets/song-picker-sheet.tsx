@@ -8,6 +8,7 @@ import { Copy } from '@/components/ui/copy';
 import { PillButton } from '@/components/ui/pill-button';
 import { SearchField } from '@/components/ui/search-field';
 import { Touchable } from '@/components/ui/touchable';
+import { UnsavedInput } from '@/components/ui/unsaved-input';
 import { colors, corner, space } from '@/constants/theme';
 import { addSongs } from '@/data/sets/set-store';
 import type { SongSet } from '@/data/sets/song-set';
@@ -76,6 +77,7 @@ export function SongPickerSheet({ set, songs, search, onClose }: SongPickerSheet
           </Copy>
         }
       />
+      {picked.length > 0 && <UnsavedInput />}
     </BottomSheet>
   );
 }
