@@ -24,4 +24,5 @@ export const sameJson = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.s
 type Created = { readonly createdAt: string; readonly id: string };
 
 /** The id settles a tie, so that every device shows the same order. */
-export const byNewest = (a: Created, b: Created) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
+export const byNewest = (a: Created, b: Created) =>
+  (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt) ? 1 : -1;

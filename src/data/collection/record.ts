@@ -17,11 +17,14 @@ const fieldSchema = z.looseObject({
   replaced: z.unknown().optional(),
 });
 
-export const recordSchema = z.looseObject({
-  format: z.literal(FORMAT),
-  id: z.string(),
-  fields: z.record(z.string(), fieldSchema),
-});
+// Compiled, since start-up reads every record.
+export const recordSchema = z.compile(
+  z.looseObject({
+    format: z.literal(FORMAT),
+    id: z.string(),
+    fields: z.record(z.string(), fieldSchema),
+  }),
+);
 
 export type StoredField = Readonly<z.infer<typeof fieldSchema>>;
 

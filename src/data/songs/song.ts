@@ -45,7 +45,7 @@ const aiResultSchema = z.object({
 
 const aiFailureSchema = z.object({ problem: z.string().nullable(), at: timeSchema });
 
-export const songSchema = z
+const songValuesSchema = z
   .object({
     id: z.guid(),
     createdAt: timeSchema,
@@ -65,6 +65,9 @@ export const songSchema = z
     aiFailure: aiFailureSchema.nullable().default(null),
   })
   .refine(({ source, analysis }) => source.kind === 'tapped' || analysis !== null);
+
+/** Compiled, since start-up reads every song. */
+export const songSchema = z.compile(songValuesSchema);
 
 /** Its ranking is not stored: it is derived from the catalog in use. */
 export type Song = Readonly<z.infer<typeof songSchema>>;
