@@ -3,6 +3,7 @@ import { rhythmSchema } from '@/core/music/rhythm-schema';
 import { hearSong } from './hear-song';
 import { loadPartNetwork } from './part/networks';
 import weights from './part/weights.json';
+import { measureRecording } from './signal/recording';
 import { runToEnd } from './sliced';
 import { synthesizeSong } from '../../../bench/synth/song';
 import { aRhythm } from '../../../test/support/rhythms';
@@ -10,7 +11,8 @@ import { aRhythm } from '../../../test/support/rhythms';
 const STRAIGHT = { timeSig: '4/4', swingUnit: null, swingRatio: 0.5 };
 const NO_DRUMS = { kick: '0', snare: '0', hats: '0', lines: { bass: '90000000', arpeggio: '80' } };
 
-const hear = (audio, bpm, counting = {}) => runToEnd(hearSong(audio, bpm, { ...STRAIGHT, ...counting }));
+const hear = (audio, bpm, counting = {}) =>
+  runToEnd(hearSong(runToEnd(measureRecording(audio)), bpm, { ...STRAIGHT, ...counting }));
 const play = (options) => synthesizeSong({ seconds: 32, loosenessSec: 0.004, ...options });
 const hitsOf = (row) => row.replace(/[0-4]/g, '.').replace(/\d/g, 'x');
 const rowsOf = ({ kick, snare, hat }) => [kick, snare, hat].map(hitsOf);

@@ -1,4 +1,3 @@
-import type { MonoAudio } from '@/core/audio/mono-audio';
 import type { DrumPart } from '@/core/music/drum-part';
 import type { BeatTimes } from '@/core/music/rhythm';
 
@@ -12,7 +11,7 @@ import { loadPartNetworks, type PartWeights } from './part/networks';
 import fittedWeights from './part/weights.json';
 import { measureDrive } from './sections/drive';
 import { writePart } from './sections/write-part';
-import { measureRecording } from './signal/recording';
+import type { Recording } from './signal/recording';
 import type { Sliced } from './types';
 
 export interface WholeSong {
@@ -39,7 +38,6 @@ export function* readSong(
 }
 
 /** Hears a song from end to end, once its tempo and meter are known: its bars, its drum part and its sections. */
-export function* hearSong(audio: MonoAudio, beatBpm: number, counting: Counting): Sliced<WholeSong> {
-  const recording = yield* measureRecording(audio);
+export function* hearSong(recording: Recording, beatBpm: number, counting: Counting): Sliced<WholeSong> {
   return yield* readSong(yield* measureSong(recording, beatBpm, barGridOf(counting)), recording.durationSec);
 }

@@ -24,7 +24,7 @@ export type InputBlocks<Source> = Readonly<
 
 export const widthOf = (layout: Layout): number => sum(Object.values(layout));
 
-export const layoutOf = <Source>(blocks: InputBlocks<Source>): Layout =>
+export const layoutOf = (blocks: Readonly<Record<string, { readonly size: number }>>): Layout =>
   Object.fromEntries(Object.entries(blocks).map(([name, { size }]) => [name, size]));
 
 /** Where each block starts. */

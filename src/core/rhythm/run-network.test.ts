@@ -26,3 +26,13 @@ test.each([[[5, 1]], [[30, 8, 3]], [[120, 51, 17, 12]]])(
     );
   },
 );
+
+test('what a network heard before, even a NaN, does not change its answer', () => {
+  const { between } = createRandom(1);
+  const numbers = (length, size) => Array.from({ length }, () => Math.round(between(-size, size)));
+  const layerOf = (units, width) => Array.from({ length: units }, () => numbers(width + 1, 60));
+  const weights = { centre: numbers(9, 1), scale: numbers(9, 2), layers: [layerOf(11, 9), layerOf(3, 11)] };
+  const [used, features] = [compileNetwork(weights), numbers(9, 2)];
+  for (let call = 0; call < 100; call++) used([NaN, ...numbers(8, 2)]);
+  expect(used(features)).toEqual(compileNetwork(weights)(features));
+});

@@ -23,32 +23,53 @@ export interface Scaling {
   readonly scale: readonly number[];
 }
 
-/** The inputs that are not zero, and where each one's weights start in its group. */
+/** The inputs that count, and where each one's weights start in its group. */
 interface Active {
   readonly values: Float64Array;
   readonly places: Int32Array;
-  count: number;
 }
 
-/** For each group of units and each input, four doubles of two weights each. */
-function pack(rows: Layer): Float64Array[] {
-  return Array.from({ length: Math.ceil(rows.length / GROUP) }, (_, group) => {
-    const packed = new Float64Array(rows[0].length * PAIRS);
-    rows.slice(group * GROUP, (group + 1) * GROUP).forEach((row, unit) => {
-      for (let i = 0; i < row.length; i++) packed[i * PAIRS + (unit >> 1)] += row[i] * (unit % 2 ? LANE : 1);
-    });
-    return packed;
+interface PackedLayer {
+  readonly units: number;
+  /** For each group of units and each input, four doubles of two weights each. */
+  readonly groups: readonly Float64Array[];
+  /** Two units to a double, as the weights are. */
+  readonly biases: Float64Array;
+  readonly sums: Float64Array;
+}
+
+function packUnit(row: readonly number[], lane: number, weights: Float64Array, at: number) {
+  for (let i = 0, width = row.length - 1; i < width; i++, at += PAIRS) weights[at] += row[i] * lane;
+}
+
+function pack(rows: Layer): PackedLayer {
+  const width = rows[0].length - 1;
+  const groups = Array.from(
+    { length: Math.ceil(rows.length / GROUP) },
+    () => new Float64Array(width * PAIRS),
+  );
+  const biases = new Float64Array(groups.length * PAIRS);
+  rows.forEach((row, unit) => {
+    const lane = unit % 2 ? LANE : 1;
+    packUnit(row, lane, groups[Math.floor(unit / GROUP)], (unit % GROUP) >> 1);
+    biases[unit >> 1] += INPUT_SCALE * row[width] * lane;
   });
+  return { units: rows.length, groups, biases, sums: biases.slice() };
 }
 
-function weigh(groups: readonly Float64Array[], { values, places, count }: Active, sums: Float64Array) {
-  for (let group = 0, to = 0; group < groups.length; group++) {
+/** Sets a layer's sums to `starts` and the weighed inputs. */
+function weigh(
+  { groups, sums }: PackedLayer,
+  starts: Float64Array,
+  { values, places }: Active,
+  count: number,
+) {
+  for (let group = 0, to = 0; group < groups.length; group++, to += PAIRS) {
     const weights = groups[group];
-    const bias = weights.length - PAIRS;
-    let a = INPUT_SCALE * weights[bias];
-    let b = INPUT_SCALE * weights[bias + 1];
-    let c = INPUT_SCALE * weights[bias + 2];
-    let d = INPUT_SCALE * weights[bias + 3];
+    let a = starts[to];
+    let b = starts[to + 1];
+    let c = starts[to + 2];
+    let d = starts[to + 3];
     for (let i = 0; i < count; i++) {
       const value = values[i];
       const at = places[i];
@@ -57,60 +78,78 @@ function weigh(groups: readonly Float64Array[], { values, places, count }: Activ
       c += value * weights[at + 2];
       d += value * weights[at + 3];
     }
-    for (let pair = 0; pair < PAIRS; pair++) {
-      const both = pair === 0 ? a : pair === 1 ? b : pair === 2 ? c : d;
-      const upper = both / LANE + ROUNDER - ROUNDER;
-      sums[to++] = (both - upper * LANE) * WEIGHT_STEP;
-      sums[to++] = upper * WEIGHT_STEP;
-    }
+    sums[to] = a;
+    sums[to + 1] = b;
+    sums[to + 2] = c;
+    sums[to + 3] = d;
   }
 }
 
-function rectify(sums: Float64Array, units: number, active: Active) {
-  const { values, places } = active;
+/** Lists the units of a layer that are over `floor`, and gives their count. */
+function unpack({ units, sums }: PackedLayer, floor: number, { values, places }: Active): number {
   let count = 0;
-  for (let unit = 0; unit < units; unit++) {
-    const sum = sums[unit];
-    if (sum > 0) {
-      values[count] = sum + ROUNDER - ROUNDER;
+  for (let unit = 0; unit < units; unit += 2) {
+    const both = sums[unit >> 1];
+    const upper = both / LANE + ROUNDER - ROUNDER;
+    const lower = both - upper * LANE;
+    if (lower > floor) {
+      values[count] = lower * WEIGHT_STEP + ROUNDER - ROUNDER;
       places[count++] = unit * PAIRS;
     }
+    if (upper > floor) {
+      values[count] = upper * WEIGHT_STEP + ROUNDER - ROUNDER;
+      places[count++] = (unit + 1) * PAIRS;
+    }
   }
-  active.count = count;
+  return count;
 }
 
-function takeInputs(features: Numbers, centre: Float64Array, scale: Float64Array, values: Float64Array) {
+interface Inputs {
+  readonly centre: Float64Array;
+  readonly scale: Float64Array;
+  /** As the first layer's sums have them. */
+  readonly last: Float64Array;
+}
+
+/** Lists how the inputs differ from the last ones, and gives their count. A fifth are the same from step to step. */
+function takeChanges(features: Numbers, { centre, scale, last }: Inputs, { values, places }: Active): number {
   const limit = INPUT_LIMIT * INPUT_SCALE;
-  for (let i = 0, count = centre.length; i < count; i++) {
-    const input = (features[i] - centre[i]) * scale[i];
-    values[i] = input > limit ? limit : input < -limit ? -limit : input + ROUNDER - ROUNDER;
+  let count = 0;
+  for (let i = 0, width = centre.length; i < width; i++) {
+    const exact = (features[i] - centre[i]) * scale[i];
+    // One NaN would stay in the sums for good.
+    const input = exact > limit ? limit : exact < -limit ? -limit : exact + ROUNDER - ROUNDER || 0;
+    const change = input - last[i];
+    if (change === 0) continue;
+    last[i] = input;
+    values[count] = change;
+    places[count++] = i * PAIRS;
   }
+  return count;
 }
 
 /** Makes a function of standardized inputs, layers of rectified units, and a last layer that is linear. */
 export function compileNetwork(
   weights: Scaling & { readonly layers: readonly Layer[] },
 ): (features: Numbers) => number[] {
-  const centre = Float64Array.from(weights.centre);
-  const scale = Float64Array.from(weights.scale, (each) => each * INPUT_SCALE);
-  const [layers, units] = [weights.layers.map(pack), weights.layers.map((rows) => rows.length)];
-  const roomFor = (count: number): Active => ({
-    values: new Float64Array(count),
-    places: new Int32Array(count).map((_, i) => i * PAIRS),
-    count,
-  });
-  const [inputs, hidden] = [roomFor(centre.length), roomFor(Math.max(...units))];
-  const sums = new Float64Array(Math.max(...units) + GROUP);
+  const width = weights.centre.length;
+  const inputs = {
+    centre: new Float64Array(weights.centre),
+    scale: new Float64Array(weights.scale).map((each) => each * INPUT_SCALE),
+    last: new Float64Array(width),
+  };
+  const layers = weights.layers.map(pack);
+  const [first, last] = [layers[0], layers[layers.length - 1]];
+  const room = Math.max(width, ...layers.map(({ units }) => units + 1));
+  const active = { values: new Float64Array(room), places: new Int32Array(room) };
   return (features) => {
-    if (features.length !== centre.length) throw new Error(`${features.length} inputs, not ${centre.length}`);
-    takeInputs(features, centre, scale, inputs.values);
-    weigh(layers[0], inputs, sums);
-    for (let depth = 1; depth < layers.length; depth++) {
-      rectify(sums, units[depth - 1], hidden);
-      weigh(layers[depth], hidden, sums);
-    }
-    const outputs = Array<number>(units[units.length - 1]);
-    for (let unit = 0; unit < outputs.length; unit++) outputs[unit] = sums[unit] / INPUT_SCALE;
+    if (features.length !== width) throw new Error(`${features.length} inputs, not ${width}`);
+    weigh(first, first.sums, active, takeChanges(features, inputs, active));
+    for (let depth = 1; depth < layers.length; depth++)
+      weigh(layers[depth], layers[depth].biases, active, unpack(layers[depth - 1], 0, active));
+    unpack(last, -Infinity, active);
+    const outputs: number[] = [];
+    for (let unit = 0; unit < last.units; unit++) outputs[unit] = active.values[unit] / INPUT_SCALE;
     return outputs;
   };
 }

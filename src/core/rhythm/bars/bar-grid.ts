@@ -3,6 +3,8 @@ import type { Rhythm } from '@/core/music/rhythm';
 import { sixteenthPlaces } from '@/core/music/rules';
 import { isCompound, readTimeSig } from '@/core/music/time-signature';
 
+import { upTo } from '../part/table';
+
 export type Counting = Pick<Rhythm, 'timeSig' | 'swingUnit' | 'swingRatio'>;
 
 /** The places in a bar where a drum may be struck. */
@@ -20,11 +22,9 @@ export interface BarGrid {
   };
 }
 
-const evenly = (count: number) => Array.from({ length: count }, (_, step) => step);
-
 function beatOf({ timeSig, swingUnit, swingRatio }: Counting): Omit<BarGrid, 'stepsPerBar'> {
   if (isCompound(timeSig)) {
-    const slots = evenly(6);
+    const slots = upTo(6);
     return {
       places: slots.map((step) => step / 6),
       offbeat: 4,
@@ -38,12 +38,12 @@ function beatOf({ timeSig, swingUnit, swingRatio }: Counting): Omit<BarGrid, 'st
     return {
       places: places.slice(0, 3),
       offbeat: 2,
-      written: { stepsPerQuarter: 3, slots: evenly(3), slotsPerBeat: 3 },
+      written: { stepsPerQuarter: 3, slots: upTo(3), slotsPerBeat: 3 },
     };
   }
   return unit === 'sixteenth'
     ? { places, offbeat: 2, written: { stepsPerQuarter: 6, slots: [0, 2, 3, 5], slotsPerBeat: 6 } }
-    : { places, offbeat: 2, written: { stepsPerQuarter: 4, slots: evenly(4), slotsPerBeat: 4 } };
+    : { places, offbeat: 2, written: { stepsPerQuarter: 4, slots: upTo(4), slotsPerBeat: 4 } };
 }
 
 export function barGridOf(counting: Counting): BarGrid {

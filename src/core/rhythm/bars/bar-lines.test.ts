@@ -1,5 +1,6 @@
 import { barGridOf } from './bar-grid';
 import { barsOf, countSteps, kindOfPlace, PLACE } from './bar-lines';
+import { tableOf } from '../../../../test/support/tables';
 import { upTo } from '../part/table';
 import { runToEnd } from '../sliced';
 
@@ -7,7 +8,9 @@ const gridOf = (timeSig) => barGridOf({ timeSig, swingUnit: null, swingRatio: 0.
 const FOUR_FOUR = gridOf('4/4');
 const bars = (count, steps = 16) => upTo(count * steps).map((step) => step % steps);
 const scoresOf = (places, grid) =>
-  places.map((place) => Object.values(PLACE).map((kind) => (kind === kindOfPlace(place, grid) ? 3 : 0)));
+  tableOf(
+    places.map((place) => Object.values(PLACE).map((kind) => (kind === kindOfPlace(place, grid) ? 3 : 0))),
+  );
 
 test.each(['4/4', '3/4', '6/8', '5/4', '7/8'])(
   'a song in %s that starts within a bar is counted from its bar lines',

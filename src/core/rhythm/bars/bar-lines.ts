@@ -1,9 +1,7 @@
-import { indexOfMax, zeros } from '@/lib/numbers';
-
 import type { BarGrid } from './bar-grid';
 import { offsetsOf } from '../network';
-import { inSlices } from '../part/in-slices';
 import { upTo, type Table } from '../part/table';
+import { eachInSlices } from '../sliced';
 import type { Sliced } from '../types';
 
 /** Scores for what a step is in its bar. `middle` is the third beat of four. */
@@ -21,27 +19,29 @@ export function kindOfPlace(place: number, { places, stepsPerBar, offbeat }: Bar
 }
 
 /** Each step's place in its bar, from 0: the likeliest count through the whole song (Viterbi 1967). */
-export function* countSteps(scores: Table, grid: BarGrid): Sliced<number[]> {
+export function* countSteps({ values: scores, rows: steps, width }: Table, grid: BarGrid): Sliced<number[]> {
   const { stepsPerBar } = grid;
   const kinds = upTo(stepsPerBar).map((place) => kindOfPlace(place, grid));
-  const jumped = new Uint8Array(scores.length * stepsPerBar);
+  const jumped = new Uint8Array(steps * stepsPerBar);
   // Counts are kept by their place at step 0, so that going on by a step moves nothing.
-  const totals = zeros(stepsPerBar);
-  const leaders = yield* inSlices('bars', scores.length, (step) => {
-    const leader = indexOfMax(totals);
-    const afterJump = totals[leader] - JUMP_COST;
-    const row = scores[step];
-    for (let count = 0; count < stepsPerBar; count++) {
-      if (totals[count] < afterJump) {
-        totals[count] = afterJump;
-        jumped[step * stepsPerBar + count] = 1;
+  const totals = new Float64Array(stepsPerBar);
+  const leaders = new Uint8Array(steps + 1);
+  yield* eachInSlices('bars', steps, (step) => {
+    const afterJump = totals[leaders[step]] - JUMP_COST;
+    for (let count = 0, best = -Infinity; count < stepsPerBar; count++) {
+      const jumps = totals[count] < afterJump;
+      const total =
+        (jumps ? afterJump : totals[count]) + scores[step * width + kinds[(count + step) % stepsPerBar]];
+      jumped[step * stepsPerBar + count] = jumps ? 1 : 0;
+      totals[count] = total;
+      if (total > best) {
+        best = total;
+        leaders[step + 1] = count;
       }
-      totals[count] += row[kinds[(count + step) % stepsPerBar]];
     }
-    return leader;
   });
-  const places = zeros(scores.length);
-  for (let step = scores.length - 1, count = indexOfMax(totals); step >= 0; step--) {
+  const places = upTo(steps);
+  for (let step = steps - 1, count = leaders[steps]; step >= 0; step--) {
     places[step] = (count + step) % stepsPerBar;
     if (jumped[step * stepsPerBar + count]) count = leaders[step];
   }

@@ -1,6 +1,7 @@
 import { barGridOf } from './bar-grid';
-import { CHANGES, measureChordChanges } from './chord-changes';
-import { upTo } from '../part/table';
+import { CHANGES, measureChordChanges, notesProbe } from './chord-changes';
+import { cellOf, upTo } from '../part/table';
+import { takeSpectra } from '../part/take-spectra';
 import { measureRecording } from '../signal/recording';
 import { runToEnd } from '../sliced';
 
@@ -12,8 +13,10 @@ function changesOf(notesAt) {
   );
   const recording = runToEnd(measureRecording({ samples, sampleRate: RATE }));
   const grid = barGridOf({ timeSig: '4/4', swingUnit: null, swingRatio: 0.5 });
-  const table = runToEnd(measureChordChanges(recording, { due: upTo(64).map((step) => step / 8) }, grid));
-  return (step, name) => table[step][CHANGES.indexOf(name)];
+  const steps = { due: upTo(64).map((step) => step / 8) };
+  const { notes } = runToEnd(takeSpectra(recording, { notes: notesProbe(recording, steps, grid) }));
+  const table = runToEnd(measureChordChanges(notes, steps, grid));
+  return (step, name) => cellOf(table, step, CHANGES.indexOf(name));
 }
 
 test('a new chord over the same bass is a change of chord alone, at its own step', () => {

@@ -1,10 +1,11 @@
-import { mean, peakPosition, rms, valueAt } from '@/lib/numbers';
+import { peakPosition, valueAt } from '@/lib/numbers';
 
 import type { BarGrid } from './bar-grid';
-import { inSlices } from '../part/in-slices';
 import { trackBeats } from '../pulse/beats';
+import { momentsOf } from '../signal/curve';
 import type { Recording } from '../signal/recording';
 import { SAMPLES_PER_FRAME } from '../signal/timebase';
+import { eachInSlices } from '../sliced';
 import type { Sliced } from '../types';
 
 /** Offbeats hold the tracker through syncopation. Which of the two is the beat is settled with the bar lines. */
@@ -26,7 +27,8 @@ export interface Steps {
 }
 
 function beatStrength(onsets: Float32Array, offbeatFrames: number): Float32Array {
-  const [usual, scale] = [mean(onsets), 1 / (rms(onsets) || 1)];
+  const { mean: usual, rms } = momentsOf(onsets);
+  const scale = 1 / (rms || 1);
   const strength = new Float32Array(onsets.length);
   for (let frame = 0, count = onsets.length; frame < count; frame++) {
     const offbeat = frame + offbeatFrames < count ? onsets[frame + offbeatFrames] : 0;
@@ -37,7 +39,7 @@ function beatStrength(onsets: Float32Array, offbeatFrames: number): Float32Array
 
 /** Puts each beat on the line through its neighbours, trusting those that are really played. */
 function smooth(beats: readonly number[], onsets: Float32Array): number[] {
-  const faint = 0.1 * rms(onsets) + 1e-6;
+  const faint = 0.1 * momentsOf(onsets).rms + 1e-6;
   const trust = beats.map((beat) => (faint + valueAt(onsets, beat)) ** 2);
   return beats.map((beat, index) => {
     let [total, x, y, xx, xy] = [0, 0, 0, 0, 0];
@@ -59,7 +61,8 @@ function smooth(beats: readonly number[], onsets: Float32Array): number[] {
 function nearestOnset(onsets: Float32Array, frame: number, reach: number): number {
   let best = Math.max(0, Math.round(frame));
   let bestScore = 0;
-  for (let at = Math.max(0, Math.ceil(frame - reach)); at <= frame + reach; at++) {
+  const last = Math.min(frame + reach, onsets.length - 1);
+  for (let at = Math.max(0, Math.ceil(frame - reach)); at <= last; at++) {
     const away = (at - frame) / reach;
     const score = onsets[at] * (1 - 0.5 * away * away);
     if (score > bestScore) {
@@ -72,7 +75,7 @@ function nearestOnset(onsets: Float32Array, frame: number, reach: number): numbe
 
 /** Follows the beat from the first sample to the last, and cuts it into steps. */
 export function* trackSteps(
-  { onsets, sampleRate }: Recording,
+  { onsets, sampleRate, startSec }: Recording,
   beatBpm: number,
   grid: BarGrid,
 ): Sliced<Steps> {
@@ -86,15 +89,19 @@ export function* trackSteps(
   const inner = smooth(tracked, onsets);
   const beats = [inner[0] - period, ...inner, inner[inner.length - 1] + period];
   const reach = Math.min(REACH.sec * framesPerSec, (REACH.steps * period) / grid.places.length);
-  const frames = beats
-    .slice(1)
-    .flatMap((next, beat) => grid.places.map((place) => beats[beat] + place * (next - beats[beat])))
-    .filter((frame) => frame > -reach && frame < onsets.length - 1);
-  const peaks = yield* inSlices('bars', frames.length, (step) => nearestOnset(onsets, frames[step], reach));
-  const toSec = (frame: number) => Math.max(0, (frame + ONSET_LAG_FRAMES) / framesPerSec);
-  return {
-    due: frames.map(toSec),
-    struck: peaks.map((peak) => toSec(peakPosition(onsets, peak))),
-    strengths: peaks.map((peak) => onsets[peak]),
-  };
+  const toSec = (frame: number) => startSec + Math.max(0, (frame + ONSET_LAG_FRAMES) / framesPerSec);
+  const { places } = grid;
+  const lastFrame = onsets.length - 1;
+  const [due, struck, strengths]: number[][] = [[], [], []];
+  yield* eachInSlices('bars', beats.length - 1, (beat) => {
+    for (let step = 0; step < places.length; step++) {
+      const frame = beats[beat] + places[step] * (beats[beat + 1] - beats[beat]);
+      if (frame <= -reach || frame >= lastFrame) continue;
+      const peak = nearestOnset(onsets, frame, reach);
+      due.push(toSec(frame));
+      struck.push(toSec(peakPosition(onsets, peak)));
+      strengths.push(onsets[peak]);
+    }
+  });
+  return { due, struck, strengths };
 }

@@ -1,5 +1,3 @@
-import { valueAt } from '@/lib/numbers';
-
 import type { Drum, Hit } from './drum-hits';
 import { mixBands } from './onsets';
 import { chordChangeAt, FRAMES_PER_CHROMA } from '../signal/harmony';
@@ -23,7 +21,7 @@ function withoutBackground(curve: Float32Array): Float32Array {
   const peaks = new Float32Array(curve.length);
   const width = 2 * BACKGROUND_FRAMES + 1;
   let total = 0;
-  for (let ahead = 0; ahead < curve.length; ahead++) {
+  for (let ahead = 0, count = curve.length; ahead < count; ahead++) {
     total += curve[ahead];
     if (ahead < width) continue;
     total -= curve[ahead - width];
@@ -35,23 +33,27 @@ function withoutBackground(curve: Float32Array): Float32Array {
 
 function drumCurve(hits: readonly Hit[], drum: Drum, frames: number): Float32Array {
   const curve = new Float32Array(frames);
-  for (const hit of hits) {
-    const before = Math.floor(hit.frame);
-    const late = hit.frame - before;
-    curve[before - 1] += (hit[drum] * (1 - late)) / 2;
-    curve[before] += hit[drum] * (1 - late / 2);
-    curve[before + 1] += (hit[drum] * (1 + late)) / 2;
-    curve[before + 2] += (hit[drum] * late) / 2;
+  for (let i = 0; i < hits.length; i++) {
+    const { frame, [drum]: chance } = hits[i];
+    const before = Math.floor(frame);
+    const late = frame - before;
+    curve[before - 1] += (chance * (1 - late)) / 2;
+    curve[before] += chance * (1 - late / 2);
+    curve[before + 1] += (chance * (1 + late)) / 2;
+    curve[before + 2] += (chance * late) / 2;
   }
   return curve;
 }
 
 function chordCurve(chroma: Float32Array, frames: number): Float32Array {
-  const changes = Array.from({ length: frames / FRAMES_PER_CHROMA }, (_, step) =>
-    chordChangeAt(chroma, step * FRAMES_PER_CHROMA, CHORD_SPAN_FRAMES),
-  );
   const curve = new Float32Array(frames);
-  for (let frame = 0; frame < frames; frame++) curve[frame] = valueAt(changes, frame / FRAMES_PER_CHROMA);
+  let change = chordChangeAt(chroma, 0, CHORD_SPAN_FRAMES);
+  for (let from = 0; from + 2 * FRAMES_PER_CHROMA <= frames; from += FRAMES_PER_CHROMA) {
+    const next = chordChangeAt(chroma, from + FRAMES_PER_CHROMA, CHORD_SPAN_FRAMES);
+    for (let i = 0; i < FRAMES_PER_CHROMA; i++)
+      curve[from + i] = change + (i / FRAMES_PER_CHROMA) * (next - change);
+    change = next;
+  }
   return curve;
 }
 

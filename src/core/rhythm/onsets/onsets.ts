@@ -1,6 +1,7 @@
-import { indexOfMax, mean, peakPosition } from '@/lib/numbers';
+import { peakPosition } from '@/lib/numbers';
 
 import type { InputBlocks } from '../network';
+import { addScaled, meanOf, momentsOf } from '../signal/curve';
 import { BAND_COUNT, type Spectrum } from '../signal/spectrum';
 import { FRAMES_PER_SEC } from '../signal/timebase';
 
@@ -17,17 +18,13 @@ const BAND_WEIGHTS = [0.5, 0.5, 0.6, 0.7, 0.8, 1, 1, 1, 1, 1, 1, 1.5, 1.5];
 
 export function mixBands(bands: readonly Float32Array[], from = 0, to = BAND_COUNT): Float32Array {
   const mix = new Float32Array(bands[0].length);
-  for (let band = from; band < to; band++) {
-    const curve = bands[band];
-    const weight = BAND_WEIGHTS[band];
-    for (let frame = 0; frame < mix.length; frame++) mix[frame] += weight * curve[frame];
-  }
+  for (let band = from; band < to; band++) addScaled(mix, bands[band], BAND_WEIGHTS[band]);
   return mix;
 }
 
 /** The peaks of the onset envelope, in frames with a fraction. */
 export function findOnsets(envelope: Float32Array): number[] {
-  const threshold = FAINTEST_ONSET * mean(envelope);
+  const threshold = FAINTEST_ONSET * meanOf(envelope);
   const onsets: number[] = [];
   const end = envelope.length - 2 - ENVELOPE_FRAMES[ENVELOPE_FRAMES.length - 1];
   for (let frame = FRAMES_BEFORE + 1; frame < end; frame++) {
@@ -44,11 +41,8 @@ export function findOnsets(envelope: Float32Array): number[] {
 /** The level that a band reaches about once a second: its loud strokes, against which a ghost note is faint. */
 function loudLevel(level: Float32Array): number {
   const span = Math.round(FRAMES_PER_SEC);
-  const peaks = Array.from(
-    { length: level.length / span },
-    (_, second) => level[indexOfMax(level, second * span, (second + 1) * span)],
-  );
-  return mean(peaks);
+  const peakIn = (second: number) => momentsOf(level.subarray(second * span, (second + 1) * span)).peak;
+  return meanOf(new Float32Array(Math.floor(level.length / span)).map((_, second) => peakIn(second)));
 }
 
 /** What an onset is measured against: for each band, its usual and loud levels, and its usual rise. */
@@ -61,9 +55,9 @@ export interface Backdrop extends Pick<Spectrum, 'levels' | 'rises'> {
 export const measureBackdrop = ({ levels, rises }: Spectrum): Backdrop => ({
   levels,
   rises,
-  usualLevels: levels.map((level) => mean(level)),
+  usualLevels: levels.map(meanOf),
   loudLevels: levels.map(loudLevel),
-  usualRises: rises.map((rise) => mean(rise)),
+  usualRises: rises.map(meanOf),
 });
 
 /** The sound of an onset as numbers, one or more for each band. */

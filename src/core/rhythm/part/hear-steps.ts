@@ -1,12 +1,12 @@
 import { hearStrokes, type Strokes } from './hear-strokes';
-import { inSlices } from './in-slices';
 import type { MeasuredSong } from './measure-song';
 import type { PartNetworks } from './networks';
-import { chancesOf, type Table } from './table';
-import { describePart } from './use-repeats';
+import { chancesOf, hearEach } from './step-inputs';
+import type { Table } from './table';
+import { describePart, PART_OUTPUTS } from './use-repeats';
 import { describePlaces } from '../bars/bar-cues';
-import { countSteps } from '../bars/bar-lines';
-import type { Network } from '../network';
+import { countSteps, PLACE_OUTPUTS } from '../bars/bar-lines';
+import { widthOf, type Network } from '../network';
 import type { Sliced } from '../types';
 
 export interface HeardSteps {
@@ -23,7 +23,7 @@ export function* countBars(
   network: Network,
 ): Sliced<number[]> {
   const describe = yield* describePlaces(steps, strokes.chances, changes, grid);
-  const scores = yield* inSlices('bars', steps.due.length, (step) => network(describe(step)));
+  const scores = yield* hearEach('bars', steps.due.length, widthOf(PLACE_OUTPUTS), network, describe);
   return yield* countSteps(scores, grid);
 }
 
@@ -31,8 +31,6 @@ export function* hearSteps(song: MeasuredSong, networks: PartNetworks): Sliced<H
   const strokes = yield* hearStrokes(song.steps, song.sounds, networks.strokes);
   const places = yield* countBars(song, strokes, networks.places);
   const describe = yield* describePart(strokes, song.sounds, places, song.grid);
-  const chances = yield* inSlices('drumPart', places.length, (step) =>
-    chancesOf(networks.part(describe(step))),
-  );
-  return { strokes, places, chances };
+  const odds = yield* hearEach('drumPart', places.length, widthOf(PART_OUTPUTS), networks.part, describe);
+  return { strokes, places, chances: yield* chancesOf(odds) };
 }

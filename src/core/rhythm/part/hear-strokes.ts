@@ -1,10 +1,18 @@
 import { SNARE_VOICES } from '@/core/music/drum-part';
 
-import { inSlices } from './in-slices';
+import {
+  chancesOf,
+  hearEach,
+  inputsByStep,
+  rowsAt,
+  rowsIn,
+  type StepBlocks,
+  type StepInputs,
+} from './step-inputs';
 import { LOW_END_SIZE, PARTIAL_BANDS, WINDOWS, type StepSounds } from './step-sounds';
-import { chancesOf, inputsByStep, meanRow, type StepInputs, type Table } from './table';
+import { fillTable, meanRow, rowsOf, type Table } from './table';
 import type { Steps } from '../bars/track-steps';
-import { offsetsOf, type InputBlocks, type Network } from '../network';
+import { offsetsOf, widthOf, type Network } from '../network';
 import { FILTER_BANDS } from '../signal/bands';
 import type { Sliced } from '../types';
 
@@ -25,45 +33,48 @@ export const STROKE = offsetsOf(STROKE_OUTPUTS);
 
 /** A step is compared with the bar or so around it, which is worked out once for every few steps. */
 const NEIGHBOURHOOD = { steps: 8, every: 8 };
+const SURROUNDINGS_SIZE = 2 * FILTER_BANDS;
 
-export interface StrokeSource {
-  readonly steps: Steps;
-  readonly sounds: StepSounds;
+interface Song extends Steps, StepSounds {
   /** The mean level before and at the attacks around each group of steps. */
   readonly surroundings: Table;
-  readonly step: number;
 }
 
-export const STROKE_INPUTS: InputBlocks<StrokeSource> = {
-  envelope: { size: WINDOWS * FILTER_BANDS, measure: ({ sounds, step }) => sounds.envelopes[step] },
-  noise: { size: PARTIAL_BANDS, measure: ({ sounds, step }) => sounds.noise[step] },
-  noiseBefore: { size: PARTIAL_BANDS, measure: ({ sounds, step }) => sounds.noise[Math.max(0, step - 1)] },
-  lowEnd: { size: LOW_END_SIZE, measure: ({ sounds, step }) => sounds.lowEnd[step] },
+export const STROKE_INPUTS: StepBlocks<Song> = {
+  envelope: { size: WINDOWS * FILTER_BANDS, of: ({ envelopes }) => rowsIn(envelopes) },
+  noise: { size: PARTIAL_BANDS, of: ({ noise }) => rowsIn(noise) },
+  noiseBefore: { size: PARTIAL_BANDS, of: ({ noise }) => rowsAt(noise, (step) => Math.max(0, step - 1)) },
+  lowEnd: { size: LOW_END_SIZE, of: ({ lowEnd }) => rowsIn(lowEnd) },
   surroundings: {
-    size: 2 * FILTER_BANDS,
-    measure: ({ surroundings, step }) => surroundings[Math.floor(step / NEIGHBOURHOOD.every)],
+    size: SURROUNDINGS_SIZE,
+    of: ({ surroundings }) => rowsAt(surroundings, (step) => Math.floor(step / NEIGHBOURHOOD.every)),
   },
-  tone: { size: FILTER_BANDS + PARTIAL_BANDS, measure: ({ sounds }) => sounds.tone },
+  tone: { size: FILTER_BANDS + PARTIAL_BANDS, of: ({ tone }) => tone },
   onset: {
     size: 4,
-    measure: ({ steps: { strengths, struck, due }, step }) => [
-      strengths[step],
-      step > 0 ? strengths[step - 1] : 0,
-      Math.abs(struck[step] - due[step]) * 100,
-      10 * (due[Math.max(1, step)] - due[Math.max(1, step) - 1]),
-    ],
+    of:
+      ({ strengths, struck, due }) =>
+      (step, out, at) => {
+        out[at] = strengths[step];
+        out[at + 1] = step > 0 ? strengths[step - 1] : 0;
+        out[at + 2] = Math.abs(struck[step] - due[step]) * 100;
+        out[at + 3] = 10 * (due[step || 1] - due[(step || 1) - 1]);
+      },
   },
 };
 
 /** Gives the network's inputs for any step. */
 export function* describeStrokes(steps: Steps, sounds: StepSounds): Sliced<StepInputs> {
   const { steps: reach, every } = NEIGHBOURHOOD;
-  const { envelopes } = sounds;
-  const surroundings = yield* inSlices('drumPart', Math.ceil(envelopes.length / every), (group) => {
-    const middle = every * (group + 0.5);
-    return meanRow(envelopes.slice(Math.max(0, middle - reach), middle + reach), undefined, 2 * FILTER_BANDS);
+  const groups = Math.ceil(steps.due.length / every);
+  const surroundings = yield* fillTable('drumPart', groups, SURROUNDINGS_SIZE, (group, out, at) => {
+    const middle = every * group + every / 2;
+    out.set(
+      meanRow(rowsOf(sounds.envelopes, middle - reach, middle + reach), undefined, SURROUNDINGS_SIZE),
+      at,
+    );
   });
-  return inputsByStep(STROKE_INPUTS, (step) => ({ steps, sounds, surroundings, step }));
+  return inputsByStep(STROKE_INPUTS, { ...steps, ...sounds, surroundings });
 }
 
 /** What each step sounds like alone: `STROKE_OUTPUTS`, and the chances of those that are struck. */
@@ -73,13 +84,12 @@ export interface Strokes {
 }
 
 export function* withChances(odds: Table): Sliced<Strokes> {
-  const chances = yield* inSlices('drumPart', odds.length, (step) =>
-    chancesOf(odds[step], STROKE.timekeeper),
-  );
-  return { odds, chances };
+  return { odds, chances: yield* chancesOf(odds, STROKE.timekeeper) };
 }
 
 export function* hearStrokes(steps: Steps, sounds: StepSounds, network: Network): Sliced<Strokes> {
   const describe = yield* describeStrokes(steps, sounds);
-  return yield* withChances(yield* inSlices('drumPart', steps.due.length, (step) => network(describe(step))));
+  return yield* withChances(
+    yield* hearEach('drumPart', steps.due.length, widthOf(STROKE_OUTPUTS), network, describe),
+  );
 }

@@ -1,7 +1,8 @@
-import { measureSteps, type StepSounds } from './step-sounds';
+import { measureSteps, stepProbes, type StepSounds } from './step-sounds';
 import type { Table } from './table';
+import { takeSpectra } from './take-spectra';
 import type { BarGrid } from '../bars/bar-grid';
-import { measureChordChanges } from '../bars/chord-changes';
+import { measureChordChanges, notesProbe } from '../bars/chord-changes';
 import { trackSteps, type Steps } from '../bars/track-steps';
 import type { Recording } from '../signal/recording';
 import type { Sliced } from '../types';
@@ -16,6 +17,8 @@ export interface MeasuredSong {
 
 export function* measureSong(recording: Recording, beatBpm: number, grid: BarGrid): Sliced<MeasuredSong> {
   const steps = yield* trackSteps(recording, beatBpm, grid);
-  const changes = yield* measureChordChanges(recording, steps, grid);
-  return { grid, steps, changes, sounds: yield* measureSteps(recording, steps) };
+  const probes = { ...stepProbes(recording, steps), notes: notesProbe(recording, steps, grid) };
+  const spectra = yield* takeSpectra(recording, probes);
+  const changes = yield* measureChordChanges(spectra.notes, steps, grid);
+  return { grid, steps, changes, sounds: yield* measureSteps(recording, steps, spectra) };
 }

@@ -1,10 +1,10 @@
 import { DRUMS, type Drum } from '@/core/music/drum-part';
 import { sum } from '@/lib/numbers';
 
-import { inSlices } from './in-slices';
 import type { StepSounds } from './step-sounds';
-import { meanRow, minus, newRow, type Table } from './table';
+import { cellOf, columnOf, copyAround, fillTable, meanOfTable, takeAway, type Table } from './table';
 import { FILTER_BANDS } from '../signal/bands';
+import { momentsOf } from '../signal/curve';
 import type { Sliced } from '../types';
 
 const [ATTACK, DECAY, TAIL] = [1, 2, 3].map((window) => (band: number) => window * FILTER_BANDS + band);
@@ -29,39 +29,37 @@ const FAINTEST_CHANCE = 0.5;
 const SIZES = DRUMS.map((drum) => 1 + Object.values(TELLING[drum]).flat().length);
 export const OWN_SOUND_SIZE = sum(SIZES);
 
-/** For each drum, its log odds on a step and then its telling columns. */
-function soundAt(strokes: Table, { envelopes, noise, lowEnd }: StepSounds, step: number): number[] {
-  const values = newRow(OWN_SOUND_SIZE);
-  const envelope = envelopes[step];
-  const levels = noise[step];
-  for (let drum = 0, to = 0; drum < DRUMS.length; drum++) {
-    const telling = TELLING[DRUMS[drum]];
-    values[to++] = strokes[step][drum];
-    for (let i = 0; i < telling.envelope.length; i++) values[to++] = envelope[telling.envelope[i]];
-    for (let i = 0; i < telling.noise.length; i++) values[to++] = levels[telling.noise[i]];
-    for (let i = 0; i < telling.lowEnd.length; i++) values[to++] = lowEnd[step][telling.lowEnd[i]];
-  }
-  return values;
-}
+const HERE = [0];
+
+/** For each step and drum, its log odds and then its telling columns. */
+const soundsOf = (strokes: Table, { envelopes, noise, lowEnd }: StepSounds) =>
+  fillTable('drumPart', strokes.rows, OWN_SOUND_SIZE, (step, out, at) => {
+    for (let drum = 0; drum < DRUMS.length; drum++) {
+      const telling = TELLING[DRUMS[drum]];
+      out[at++] = cellOf(strokes, step, drum);
+      copyAround(envelopes, step, HERE, telling.envelope, out, at);
+      copyAround(noise, step, HERE, telling.noise, out, (at += telling.envelope.length));
+      copyAround(lowEnd, step, HERE, telling.lowEnd, out, (at += telling.noise.length));
+      at += telling.lowEnd.length;
+    }
+  });
 
 /**
  * Learns this song's kick, snare and hi-hat from their clearest strokes (Yoshii, Goto and Okuno 2007), and
  * gives how any step differs from each. A bass note that passes for some kick is seldom like the song's own.
  */
-export function* learnOwnSounds(
-  strokes: Table,
-  chances: Table,
-  sounds: StepSounds,
-): Sliced<(step: number) => number[]> {
-  const heard = yield* inSlices('drumPart', strokes.length, (step) => soundAt(strokes, sounds, step));
-  const models: number[] = [];
-  for (let drum = 0; drum < DRUMS.length; drum++) {
-    yield 'drumPart';
-    const likeliest = chances.reduce((top, row) => Math.max(top, row[drum]), 0);
-    const isClear = (_: unknown, step: number) => chances[step][drum] >= FAINTEST_CHANCE * likeliest;
-    const weights = chances.filter(isClear).map((row) => (row[drum] / likeliest) ** 4);
-    const end = models.length + SIZES[drum];
-    models.push(...meanRow(heard.filter(isClear), weights, end).slice(models.length));
+export function* learnOwnSounds(strokes: Table, chances: Table, sounds: StepSounds): Sliced<Table> {
+  const heard = yield* soundsOf(strokes, sounds);
+  const models = new Float32Array(OWN_SOUND_SIZE);
+  for (let drum = 0, from = 0; drum < DRUMS.length; from += SIZES[drum++]) {
+    const struck = columnOf(chances, drum);
+    const likeliest = momentsOf(struck).peak;
+    const model = yield* meanOfTable(heard, (step) => {
+      const share = struck[step] / likeliest;
+      return share >= FAINTEST_CHANCE ? share ** 4 : 0;
+    });
+    models.set(model.subarray(from, from + SIZES[drum]), from);
   }
-  return (step) => minus(heard[step], models);
+  takeAway(heard, models);
+  return heard;
 }

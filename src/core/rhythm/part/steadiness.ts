@@ -1,5 +1,5 @@
 import { STROKE } from './hear-strokes';
-import { newRow, type Table } from './table';
+import type { Table, WriteRow } from './table';
 
 /** The noise bands of the kick, and two of the snare's. */
 const BANDS = [0, 1, 2, 3, 4, 5, 7, 9];
@@ -11,23 +11,28 @@ export const STEADINESS_SIZE = BANDS.length + 1;
  * How far each band falls at the same place in the bars around, then how much they all move. A drum sounds
  * the same in every bar, and a note leaves its band when the chord changes.
  */
-export function steadinessAt(noise: Table, step: number, stepsPerBar: number): number[] {
-  const here = noise[step];
-  const falls = newRow(STEADINESS_SIZE);
-  let movement = 0;
-  for (let i = 0; i < BANDS.length; i++) falls[i] = 0;
-  for (let bar = 0; bar < BARS_AWAY.length; bar++) {
-    const away = BARS_AWAY[bar] * stepsPerBar;
-    const at = step + away >= 0 && step + away < noise.length ? step + away : step - away;
-    const there = at >= 0 && at < noise.length ? noise[at] : here;
-    for (let i = 0; i < BANDS.length; i++) {
-      const fall = here[BANDS[i]] - there[BANDS[i]];
-      if (fall > 0) falls[i] += fall;
-      movement += fall > 0 ? fall : -fall;
+export function steadinessIn({ values, rows, width }: Table, stepsPerBar: number): WriteRow {
+  const others = BARS_AWAY.map(() => 0);
+  return (step, out, at) => {
+    for (let bar = 0; bar < BARS_AWAY.length; bar++) {
+      const away = BARS_AWAY[bar] * stepsPerBar;
+      const other = step + away >= 0 && step + away < rows ? step + away : step - away;
+      others[bar] = (other >= 0 && other < rows ? other : step) * width;
     }
-  }
-  falls[BANDS.length] = movement;
-  return falls;
+    let movement = 0;
+    for (let i = 0; i < BANDS.length; i++) {
+      const band = BANDS[i];
+      const here = values[step * width + band];
+      let falls = 0;
+      for (let bar = 0, bars = others.length; bar < bars; bar++) {
+        const fall = here - values[others[bar] + band];
+        if (fall > 0) falls += fall;
+        movement += fall > 0 ? fall : -fall;
+      }
+      out[at + i] = falls;
+    }
+    out[at + BANDS.length] = movement;
+  };
 }
 
 /** Each drum, and the instrument that passes for it. */
@@ -39,14 +44,13 @@ const MIMICS = [
 export const OVERLAP_SIZE = 2 * MIMICS.length;
 
 /** The share of a drum's strokes that fall with its mimic's notes, and the reverse. If all do, there may be no drum. */
-export function overlapsIn(chances: Table): number[] {
+export function overlapsIn({ values, rows, width }: Table): number[] {
   return MIMICS.flatMap(([drum, mimic]) => {
     let [both, strokes, notes] = [0, 1, 1];
-    for (let step = 0; step < chances.length; step++) {
-      const row = chances[step];
-      both += row[drum] * row[mimic];
-      strokes += row[drum];
-      notes += row[mimic];
+    for (let at = 0; at < rows * width; at += width) {
+      both += values[at + drum] * values[at + mimic];
+      strokes += values[at + drum];
+      notes += values[at + mimic];
     }
     return [both / strokes, both / notes];
   });

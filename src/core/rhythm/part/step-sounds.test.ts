@@ -1,4 +1,6 @@
-import { measureSteps } from './step-sounds';
+import { measureSteps, stepProbes } from './step-sounds';
+import { cellOf, rowOf } from './table';
+import { takeSpectra } from './take-spectra';
 import { createRandom } from '../../../../bench/synth/random';
 import { FILTER_BANDS } from '../signal/bands';
 import { measureRecording } from '../signal/recording';
@@ -22,14 +24,15 @@ function soundsAt(gain) {
           : 0.3 * Math.sin(2 * Math.PI * 140 * sec))
     );
   });
-  return runToEnd(
-    measureSteps(runToEnd(measureRecording({ samples, sampleRate: RATE })), { struck: [1, 2] }),
-  );
+  const recording = runToEnd(measureRecording({ samples, sampleRate: RATE }));
+  const steps = { struck: [1, 2] };
+  const spectra = runToEnd(takeSpectra(recording, stepProbes(recording, steps)));
+  return runToEnd(measureSteps(recording, steps, spectra));
 }
 
 test('a stroke is silent before its attack, and dies away after it', () => {
-  const [before, , early, later, last] = [0, 1, 2, 3, 4].map(
-    (window) => soundsAt(1).envelopes[NOISE_BURST][window * FILTER_BANDS + TOP_BAND],
+  const [before, , early, later, last] = [0, 1, 2, 3, 4].map((window) =>
+    cellOf(soundsAt(1).envelopes, NOISE_BURST, window * FILTER_BANDS + TOP_BAND),
   );
   expect(before).toBeLessThan(early - 5);
   expect(later).toBeLessThan(early);
@@ -39,11 +42,14 @@ test('a stroke is silent before its attack, and dies away after it', () => {
 test('a note rings on as a peak, and raises no noise above itself', () => {
   const { lowEnd, noise } = soundsAt(1);
   const peakOver110Hz = 11;
-  expect(lowEnd[NOTE][peakOver110Hz]).toBeGreaterThan(lowEnd[NOISE_BURST][peakOver110Hz] + 1);
-  expect(noise[NOTE].at(-1)).toBeLessThan(noise[NOISE_BURST].at(-1) - 5);
+  expect(rowOf(lowEnd, NOTE)[peakOver110Hz]).toBeGreaterThan(rowOf(lowEnd, NOISE_BURST)[peakOver110Hz] + 1);
+  expect(rowOf(noise, NOTE).at(-1)).toBeLessThan(rowOf(noise, NOISE_BURST).at(-1) - 5);
 });
 
 test('the level of the recording changes nothing', () => {
-  const flat = (sounds) => Object.values(sounds).flat(2);
+  const flat = ({ tone, ...tables }) => [
+    ...tone,
+    ...Object.values(tables).flatMap(({ values }) => [...values]),
+  ];
   expect(flat(soundsAt(0.001))).toEqual(flat(soundsAt(1)).map((value) => expect.closeTo(value, 2)));
 });

@@ -1,11 +1,11 @@
-import { indexOfMax, sum } from '@/lib/numbers';
+import { sum } from '@/lib/numbers';
 
-import { inSlices } from './in-slices';
-import { meanRow, minus, newRow, type Table } from './table';
+import { copyRow, fillTable, meanOfTable, rowOf, takeAway, type Table } from './table';
+import type { Probe } from './take-spectra';
 import type { Steps } from '../bars/track-steps';
 import { FILTER_BANDS, POWER_SCALES } from '../signal/bands';
+import { momentsOf } from '../signal/curve';
 import type { Recording } from '../signal/recording';
-import { shortTimeFft } from '../signal/short-time-fft';
 import { SAMPLES_PER_TICK } from '../signal/timebase';
 import type { Sliced } from '../types';
 
@@ -23,15 +23,6 @@ const RING_EDGES = [3, 6, 10, 16, 26];
 const RING_BANDS = RING_EDGES.length - 1;
 export const LOW_END_SIZE = LOW_BANDS + 2 * RING_BANDS;
 
-/** The three spectra of a step: how many samples of their subband each takes, and its middle's distance from the attack. */
-const SPECTRA = {
-  // By 20 ms a note has become a few peaks, and a drum is still noise.
-  stroke: { size: 256, delaySec: 0.02 },
-  // What already sounded, which the stroke did not bring.
-  before: { size: 32, delaySec: -0.024 },
-  // Twice as long, and late: a bass note rings on in tune, and a kick does not.
-  ring: { size: 64, delaySec: 0.06 },
-};
 /** 60 dB under the song's power. */
 const BIN_FLOOR = 1e-6;
 
@@ -47,81 +38,108 @@ export interface StepSounds {
   readonly tone: readonly number[];
 }
 
-function envelopeAt({ energies, means, floors }: Recording, tick: number): number[] {
-  const levels = newRow(WINDOWS * FILTER_BANDS);
-  const ticks = energies[0].length;
-  for (let window = 0, to = 0; window < WINDOWS; window++) {
+function writeEnvelope(
+  { energies, ticks, means, floors }: Recording,
+  tick: number,
+  out: Float32Array,
+  at: number,
+) {
+  const log = Math.log;
+  for (let window = 0; window < WINDOWS; window++) {
     const start = Math.max(0, tick + WINDOW_EDGES[window]);
     const end = Math.min(ticks, tick + WINDOW_EDGES[window + 1]);
     const length = WINDOW_EDGES[window + 1] - WINDOW_EDGES[window];
     for (let band = 0; band < FILTER_BANDS; band++) {
       const energy = energies[band];
+      const floor = floors[band];
       let total = 0;
       for (let i = start; i < end; i++) total += energy[i];
-      levels[to++] = Math.log((total / length + floors[band]) / (means[band] + floors[band]));
+      out[at++] = log((total / length + floor) / (means[band] + floor));
     }
   }
-  return levels;
 }
 
-function noiseIn(bins: readonly number[], from: number, to: number, scale: number): number {
-  // Multiplying first spares a logarithm for each bin. 33 bins cannot overflow.
-  let product = 1;
-  for (let bin = from; bin < to; bin++) product *= 1 + bins[bin] * scale;
-  return Math.log(product) / (to - from);
-}
-
-function noiseOf(bins: readonly number[], scale: number): number[] {
-  const levels = newRow(PARTIAL_BANDS);
-  for (let band = 0; band < PARTIAL_BANDS; band++)
-    levels[band] = noiseIn(bins, PARTIAL_EDGES[band], PARTIAL_EDGES[band + 1], scale);
-  return levels;
-}
-
-function lowEndOf(
-  before: readonly number[],
-  ring: readonly number[],
+/** Writes the noise of the first `bands` bands between the edges, at every `stride`th place. */
+function writeNoise(
+  bins: Float64Array,
+  edges: readonly number[],
+  bands: number,
   scale: number,
-  usual: readonly number[],
-): number[] {
-  const levels = newRow(LOW_END_SIZE);
-  for (let band = 0; band < LOW_BANDS; band++) {
-    levels[band] = noiseIn(before, PARTIAL_EDGES[band], PARTIAL_EDGES[band + 1], scale) - usual[band];
+  out: Float32Array,
+  at: number,
+  stride: number,
+) {
+  for (let band = 0; band < bands; band++, at += stride) {
+    // Multiplying first spares a logarithm for each bin. 33 bins cannot overflow.
+    let product = 1;
+    for (let bin = edges[band], end = edges[band + 1]; bin < end; bin++) product *= 1 + bins[bin] * scale;
+    out[at] = Math.log(product) / (edges[band + 1] - edges[band]);
   }
-  const usualLow = sum(usual, 0, LOW_BANDS) / LOW_BANDS;
-  for (let band = 0, to = LOW_BANDS; band < RING_BANDS; band++) {
-    const peak = indexOfMax(ring, RING_EDGES[band], RING_EDGES[band + 1]);
-    const noise = noiseIn(ring, RING_EDGES[band], RING_EDGES[band + 1], scale);
-    levels[to++] = noise - usualLow;
-    levels[to++] = noiseIn(ring, peak, peak + 1, scale) - noise;
-  }
-  return levels;
 }
 
-export function* measureSteps(recording: Recording, { struck }: Steps): Sliced<StepSounds> {
-  const { sampleRate, power, means, floors, body, bass } = recording;
-  const eachStep = (measure: (step: number) => number[]) => inSlices('drumPart', struck.length, measure);
-  const [stroke, before, ring] = Object.values(SPECTRA).map(({ size, delaySec }, index) => {
-    const binsAround = shortTimeFft(index === 0 ? body : bass, size);
-    return (step: number) => binsAround((struck[step] + delaySec) * sampleRate);
-  });
+/** For each band, its noise and how far its highest peak stands above that. */
+function writeRing(bins: Float64Array, scale: number, out: Float32Array, at: number) {
+  writeNoise(bins, RING_EDGES, RING_BANDS, scale, out, at, 2);
+  for (let band = 0; band < RING_BANDS; band++, at += 2) {
+    let peak = 0;
+    for (let bin = RING_EDGES[band]; bin < RING_EDGES[band + 1]; bin++)
+      if (bins[bin] > peak) peak = bins[bin];
+    out[at + 1] = Math.log(1 + peak * scale) - out[at];
+  }
+}
+
+/** The three spectra of each step. */
+export function stepProbes(
+  { power }: Recording,
+  { struck }: Steps,
+): Record<'stroke' | 'before' | 'ring', Probe> {
   const scale = 1 / (BIN_FLOOR * power);
-  const noise = yield* eachStep((step) => noiseOf(stroke(step), scale));
-  yield 'drumPart';
-  // Silence before and after the music must not lower what is usual.
-  const usual = meanRow(
-    noise,
-    noise.map((levels) => Math.min(1, levels[indexOfMax(levels)])),
+  const after = (delaySec: number) => struck.map((sec) => sec + delaySec);
+  const noiseIn = (bands: number): Pick<Probe, 'width' | 'write'> => ({
+    width: bands,
+    write: (bins, out, at) => writeNoise(bins, PARTIAL_EDGES, bands, scale, out, at, 1),
+  });
+  return {
+    // By 20 ms a note has become a few peaks, and a drum is still noise.
+    stroke: { subband: 'body', size: 256, times: after(0.02), ...noiseIn(PARTIAL_BANDS) },
+    // What already sounded, which the stroke did not bring.
+    before: { subband: 'bass', size: 32, times: after(-0.024), ...noiseIn(LOW_BANDS) },
+    // Twice as long, and late: a bass note rings on in tune, and a kick does not.
+    ring: {
+      subband: 'bass',
+      size: 64,
+      times: after(0.06),
+      width: 2 * RING_BANDS,
+      write: (bins, out, at) => writeRing(bins, scale, out, at),
+    },
+  };
+}
+
+export function* measureSteps(
+  recording: Recording,
+  { struck }: Steps,
+  { stroke: noise, before, ring }: Record<keyof ReturnType<typeof stepProbes>, Table>,
+): Sliced<StepSounds> {
+  const { sampleRate, startSec, power, means, floors } = recording;
+  const envelopes = yield* fillTable('drumPart', struck.length, WINDOWS * FILTER_BANDS, (step, out, at) =>
+    writeEnvelope(
+      recording,
+      Math.round(((struck[step] - startSec) * sampleRate) / SAMPLES_PER_TICK),
+      out,
+      at,
+    ),
   );
+  const lowEnd = yield* fillTable('drumPart', struck.length, LOW_END_SIZE, (step, out, at) => {
+    copyRow(before, step, out, at);
+    copyRow(ring, step, out, at + LOW_BANDS);
+  });
+  // Silence after the music must not lower what is usual.
+  const usual = yield* meanOfTable(noise, (step) => Math.min(1, momentsOf(rowOf(noise, step)).peak));
+  const usualRing = RING_EDGES.slice(1).flatMap(() => [sum(usual, 0, LOW_BANDS) / LOW_BANDS, 0]);
+  takeAway(noise, usual);
+  takeAway(lowEnd, Float32Array.of(...usual.subarray(0, LOW_BANDS), ...usualRing));
   const shares = means.map((energy, band) =>
     Math.log(((energy + floors[band]) * POWER_SCALES[band]) / power),
   );
-  return {
-    envelopes: yield* eachStep((step) =>
-      envelopeAt(recording, Math.round((struck[step] * sampleRate) / SAMPLES_PER_TICK)),
-    ),
-    noise: yield* eachStep((step) => minus(noise[step], usual)),
-    lowEnd: yield* eachStep((step) => lowEndOf(before(step), ring(step), scale, usual)),
-    tone: [...shares, ...usual],
-  };
+  return { envelopes, noise, lowEnd, tone: [...shares, ...usual] };
 }

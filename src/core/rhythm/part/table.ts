@@ -1,58 +1,106 @@
-import { sigmoid } from '@/lib/numbers';
+import { addScaled } from '../signal/curve';
+import { eachInSlices } from '../sliced';
+import type { RhythmStep, Sliced } from '../types';
 
-import type { InputBlocks } from '../network';
-
-// These run several times for each step of a song. They fill their rows by index, since on Hermes `map`,
-// `fill`, `slice` and `push` each cost several times as much for every number.
-
-/** One row of numbers for each step of a song. */
-export type Table = readonly (readonly number[])[];
-
-export const newRow = (length: number): number[] => Array<number>(length);
-
-/** The mean of the first `width` columns over the rows, which may be weighed. */
-export function meanRow(rows: Table, weights?: readonly number[], width = rows[0].length): number[] {
-  const means = newRow(width);
-  let total = 0;
-  for (let row = 0; row < rows.length; row++) total += weights ? weights[row] : 1;
-  for (let column = 0; column < width; column++) {
-    let sum = 0;
-    for (let row = 0, count = rows.length; row < count; row++)
-      sum += weights ? weights[row] * rows[row][column] : rows[row][column];
-    means[column] = sum / (total || 1);
-  }
-  return means;
+/** One row of numbers for each step of a song, end to end. An array for each row would cost more than its numbers. */
+export interface Table {
+  readonly values: Float32Array;
+  readonly rows: number;
+  readonly width: number;
 }
 
-/** The chosen columns of the rows at these distances from a step. Past the song's ends, a row is all zeros. */
-export function around(
-  rows: Table,
+/** Writes a step's numbers into `out`, from `at` on. */
+export type WriteRow = (step: number, out: Float32Array, at: number) => void;
+
+export const newTable = (rows: number, width: number): Table => ({
+  values: new Float32Array(rows * width),
+  // A size that V8 holds as a double would make it compile every loop over tables again.
+  rows: rows | 0,
+  width: width | 0,
+});
+
+export function* fillTable(name: RhythmStep, rows: number, width: number, write: WriteRow): Sliced<Table> {
+  const table = newTable(rows, width);
+  yield* eachInSlices(name, rows, (row) => write(row, table.values, row * width));
+  return table;
+}
+
+export const cellOf = ({ values, width }: Table, row: number, column: number): number =>
+  values[row * width + column];
+
+export const rowOf = ({ values, width }: Table, row: number): Float32Array =>
+  values.subarray(row * width, (row + 1) * width);
+
+/** The rows in a range, as far as the table has them. */
+export function rowsOf(table: Table, from = 0, to = table.rows): Float32Array[] {
+  const rows = [];
+  for (let row = Math.max(0, from); row < to && row < table.rows; row++) rows.push(rowOf(table, row));
+  return rows;
+}
+
+export function columnOf({ values, rows, width }: Table, column: number, from = 0, to = rows): Float32Array {
+  const count = Math.min(rows, to) - from;
+  const cells = new Float32Array(count);
+  for (let i = 0, at = from * width + column; i < count; i++, at += width) cells[i] = values[at];
+  return cells;
+}
+
+export function copyRow(table: Table, row: number, out: Float32Array, at: number, width = table.width): void {
+  const { values } = table;
+  for (let from = row * table.width, end = at + width; at < end;) out[at++] = values[from++];
+}
+
+/** Copies the chosen columns of the rows at these distances from a step. Past the song's ends, a row is all zeros. */
+export function copyAround(
+  { values, rows, width }: Table,
   step: number,
   offsets: readonly number[],
   columns: readonly number[],
-): number[] {
-  const values = newRow(offsets.length * columns.length);
-  for (let i = 0, to = 0; i < offsets.length; i++) {
-    const at = step + offsets[i];
-    const row = at >= 0 && at < rows.length ? rows[at] : null;
-    for (let column = 0; column < columns.length; column++) values[to++] = row ? row[columns[column]] : 0;
+  out: Float32Array,
+  at: number,
+): void {
+  for (let i = 0, count = columns.length; i < offsets.length; i++) {
+    const row = step + offsets[i];
+    const from = row < rows ? row * width : -1;
+    for (let column = 0; column < count; column++) out[at++] = from < 0 ? 0 : values[from + columns[column]];
   }
-  return values;
 }
 
-export function minus(values: readonly number[], others: readonly number[]): number[] {
-  const differences = newRow(values.length);
-  for (let i = 0; i < values.length; i++) differences[i] = values[i] - others[i];
-  return differences;
+/** The mean of the first `width` columns over the rows, which may be weighed. */
+export function meanRow(
+  rows: readonly Float32Array[],
+  weights?: readonly number[],
+  width = rows[0].length,
+): Float32Array {
+  const means = new Float32Array(width);
+  let total = weights ? 0 : rows.length;
+  if (weights) for (let row = 0; row < rows.length; row++) total += weights[row];
+  for (let row = 0; row < rows.length; row++)
+    addScaled(means, rows[row], (weights ? weights[row] : 1) / (total || 1));
+  return means;
 }
 
-export function chancesOf(odds: readonly number[], width = odds.length): number[] {
-  const chances = newRow(width);
-  for (let i = 0; i < width; i++) chances[i] = sigmoid(odds[i]);
-  return chances;
+/** The weighed mean of all a table's rows. */
+export function* meanOfTable(table: Table, weightOf: (row: number) => number): Sliced<Float32Array> {
+  const sums = new Float32Array(table.width);
+  let total = 0;
+  yield* eachInSlices('drumPart', table.rows, (row) => {
+    const weight = weightOf(row);
+    if (weight > 0) addScaled(sums, rowOf(table, row), weight);
+    total += weight;
+  });
+  return sums.map((sum) => sum / (total || 1));
 }
 
-export function squaredDistance(values: readonly number[], others: readonly number[]): number {
+/** Takes a row away from every row of a table, in place. */
+export function takeAway({ values, rows, width }: Table, row: Float32Array): void {
+  for (let column = 0, end = rows * width; column < width; column++) {
+    const amount = row[column];
+    for (let at = column; at < end; at += width) values[at] -= amount;
+  }
+}
+
+export function squaredDistance(values: Float32Array, others: Float32Array): number {
   let total = 0;
   for (let i = 0, count = values.length; i < count; i++) {
     const difference = values[i] - others[i];
@@ -61,24 +109,8 @@ export function squaredDistance(values: readonly number[], others: readonly numb
   return total;
 }
 
-export const upTo = (count: number): number[] => Array.from({ length: count }, (_, i) => i);
-
-/** Gives a network's inputs for any step, in one row that the next call overwrites. */
-export type StepInputs = (step: number) => Float64Array;
-
-export function inputsByStep<Source>(
-  blocks: InputBlocks<Source>,
-  sourceAt: (step: number) => Source,
-): StepInputs {
-  const list = Object.values(blocks);
-  const inputs = new Float64Array(list.reduce((width, { size }) => width + size, 0));
-  return (step) => {
-    const source = sourceAt(step);
-    for (let block = 0, to = 0; block < list.length; block++) {
-      const { size, measure } = list[block];
-      const values = measure(source);
-      for (let i = 0; i < size; i++) inputs[to++] = values[i];
-    }
-    return inputs;
-  };
+export function upTo(count: number): number[] {
+  const numbers = [];
+  for (let i = 0; i < count; i++) numbers.push(i);
+  return numbers;
 }

@@ -1,13 +1,14 @@
 import { DRUMS } from '@/core/music/drum-part';
 
 import { STROKE, type Strokes } from './hear-strokes';
-import { compareBars, type BarContext } from './like-bars';
+import { compareBars, SUMMARY_SIZE, type BarContexts } from './like-bars';
 import { learnOwnSounds, OWN_SOUND_SIZE } from './own-sounds';
-import { OVERLAP_SIZE, overlapsIn, STEADINESS_SIZE, steadinessAt } from './steadiness';
+import { OVERLAP_SIZE, overlapsIn, STEADINESS_SIZE, steadinessIn } from './steadiness';
+import { around, inputsByStep, rowsAt, rowsIn, type StepBlocks, type StepInputs } from './step-inputs';
 import type { StepSounds } from './step-sounds';
-import { around, inputsByStep, meanRow, newRow, upTo, type StepInputs } from './table';
+import { fillTable, meanRow, rowsOf, upTo, type Table, type WriteRow } from './table';
 import { meterInput, type BarGrid } from '../bars/bar-grid';
-import { offsetsOf, type InputBlocks } from '../network';
+import { offsetsOf } from '../network';
 import type { Sliced } from '../types';
 
 /** Log odds that each drum is struck on a step, and that the drummer plays in its bar at all. */
@@ -16,52 +17,58 @@ export const PART = offsetsOf(PART_OUTPUTS);
 
 const DRUM_COLUMNS = upTo(DRUMS.length);
 const [HERE, BESIDE] = [[0], [-1, 1]];
+const PLACE_KINDS = 6;
 
-interface Source {
+interface Song {
   readonly strokes: Strokes;
   readonly sounds: StepSounds;
   readonly grid: BarGrid;
-  readonly overlaps: readonly number[];
-  readonly ownSounds: (step: number) => number[];
-  readonly bar: BarContext;
-  readonly song: readonly number[];
-  /** The places that bear on this one: itself, the steps, offbeats and beats beside it, and two beats on. */
-  readonly related: readonly number[];
-  readonly placeKinds: readonly number[];
-  readonly step: number;
-  readonly place: number;
+  readonly places: readonly number[];
+  readonly bars: BarContexts;
+  readonly ownSounds: Table;
+  /** A row for each place in the bar. */
+  readonly placeKinds: Table;
 }
 
-function atPlaces(bar: readonly number[], place: number, offsets: readonly number[]): number[] {
-  const drums = DRUMS.length;
-  const values = newRow(offsets.length * drums);
-  for (let i = 0, to = 0; i < offsets.length; i++) {
-    const from = ((place + offsets[i]) * drums + bar.length) % bar.length;
-    for (let drum = 0; drum < drums; drum++) values[to++] = bar[from + drum];
-  }
-  return values;
+/** The drums at these distances from a step's place, going round within its bar's row. */
+const atPlaces =
+  ({ values, width }: Table, { places, bars: { barOfStep } }: Song, offsets: readonly number[]): WriteRow =>
+  (step, out, at) => {
+    for (let i = 0, drums = DRUMS.length; i < offsets.length; i++) {
+      const from = barOfStep[step] * width + (((places[step] + offsets[i]) * drums + width) % width);
+      for (let drum = 0; drum < drums; drum++) out[at++] = values[from + drum];
+    }
+  };
+
+/** The places that bear on one: itself, the steps, offbeats and beats beside it, and two beats on. */
+function relatedPlaces({ offbeat, places: { length: beat } }: BarGrid): number[] {
+  return [0, -1, 1, offbeat - beat, offbeat, -beat, beat, 2 * beat];
 }
 
-export const PART_INPUTS: InputBlocks<Source> = {
-  heard: { size: STROKE.timekeeper, measure: ({ strokes, step }) => strokes.odds[step] },
-  neighbours: {
-    size: 2 * DRUMS.length,
-    measure: ({ strokes, step }) => around(strokes.chances, step, BESIDE, DRUM_COLUMNS),
-  },
+export const PART_INPUTS: StepBlocks<Song> = {
+  heard: { size: STROKE.timekeeper, of: ({ strokes }) => rowsIn(strokes.odds, STROKE.timekeeper) },
+  neighbours: { size: 2 * DRUMS.length, of: ({ strokes }) => around(strokes.chances, BESIDE, DRUM_COLUMNS) },
   likeBars: {
     size: 8 * DRUMS.length,
-    measure: ({ bar, place, related }) => atPlaces(bar.alike, place, related),
+    of: (song) => atPlaces(song.bars.alike, song, relatedPlaces(song.grid)),
   },
-  phrase: { size: DRUMS.length, measure: ({ bar, place }) => atPlaces(bar.inPhrase, place, HERE) },
-  bar: { size: 2 * DRUMS.length + 1, measure: ({ bar }) => bar.summary },
-  song: { size: 2 * DRUMS.length + 2, measure: ({ song }) => song },
-  ownSounds: { size: OWN_SOUND_SIZE, measure: ({ ownSounds, step }) => ownSounds(step) },
+  phrase: { size: DRUMS.length, of: (song) => atPlaces(song.bars.inPhrase, song, HERE) },
+  bar: { size: SUMMARY_SIZE, of: ({ bars }) => rowsAt(bars.summaries, (step) => bars.barOfStep[step]) },
+  song: {
+    size: 2 * DRUMS.length + 2,
+    of: ({ bars, grid }) => [
+      ...meanRow(rowsOf(bars.summaries), undefined, 2 * DRUMS.length),
+      grid.places.length,
+      meterInput(grid),
+    ],
+  },
+  ownSounds: { size: OWN_SOUND_SIZE, of: ({ ownSounds }) => rowsIn(ownSounds) },
   steadiness: {
     size: STEADINESS_SIZE,
-    measure: ({ sounds, step, grid }) => steadinessAt(sounds.noise, step, grid.stepsPerBar),
+    of: ({ sounds, grid }) => steadinessIn(sounds.noise, grid.stepsPerBar),
   },
-  overlaps: { size: OVERLAP_SIZE, measure: ({ overlaps }) => overlaps },
-  place: { size: 6, measure: ({ placeKinds }) => placeKinds },
+  overlaps: { size: OVERLAP_SIZE, of: ({ strokes }) => overlapsIn(strokes.chances) },
+  place: { size: PLACE_KINDS, of: ({ placeKinds, places }) => rowsAt(placeKinds, (step) => places[step]) },
 };
 
 function describePlace(place: number, grid: BarGrid): number[] {
@@ -86,29 +93,10 @@ export function* describePart(
   places: readonly number[],
   grid: BarGrid,
 ): Sliced<StepInputs> {
-  const { offbeat, stepsPerBar } = grid;
-  const beat = grid.places.length;
-  const bars = yield* compareBars(strokes.odds, strokes.chances, places, stepsPerBar);
+  const bars = yield* compareBars(strokes.odds, strokes.chances, places, grid.stepsPerBar);
   const ownSounds = yield* learnOwnSounds(strokes.odds, strokes.chances, sounds);
-  const summaries = [...new Set(bars)].map(({ summary }) => summary);
-  const song = [...meanRow(summaries, undefined, 2 * DRUMS.length), beat, meterInput(grid)];
-  const overlaps = overlapsIn(strokes.chances);
-  const related = [0, -1, 1, offbeat - beat, offbeat, -beat, beat, 2 * beat];
-  const kinds = upTo(stepsPerBar).map((place) => describePlace(place, grid));
-  return inputsByStep(PART_INPUTS, (step) => {
-    const place = places[step];
-    return {
-      strokes,
-      sounds,
-      grid,
-      overlaps,
-      ownSounds,
-      bar: bars[step],
-      song,
-      related,
-      placeKinds: kinds[place],
-      step,
-      place,
-    };
-  });
+  const placeKinds = yield* fillTable('drumPart', grid.stepsPerBar, PLACE_KINDS, (place, out, at) =>
+    out.set(describePlace(place, grid), at),
+  );
+  return inputsByStep(PART_INPUTS, { strokes, sounds, grid, places, bars, ownSounds, placeKinds });
 }

@@ -1,6 +1,7 @@
-import { indexOfMax, peakPosition, rms, sum, zeros } from '@/lib/numbers';
+import { indexOfMax, peakPosition, sum, zeros } from '@/lib/numbers';
 
 import type { CurveName, Curves } from '../onsets/curves';
+import { addScaled, momentsOf } from '../signal/curve';
 
 /** The cost of an uneven gap: one that is 6% off costs as much as a usual onset gains. */
 const TIGHTNESS = 300;
@@ -23,8 +24,7 @@ export function beatStrength(curves: Curves): Float32Array {
   const strength = new Float32Array(curves.all.length);
   for (const [name, weight] of BEAT_WEIGHTS) {
     const curve = curves[name];
-    const gain = weight / Math.hypot(rms(curve), FAINT_CURVE);
-    for (let i = 0; i < curve.length; i++) strength[i] += gain * curve[i];
+    addScaled(strength, curve, weight / Math.hypot(momentsOf(curve).rms, FAINT_CURVE));
   }
   return strength;
 }
@@ -38,7 +38,7 @@ function scoreRuns(
   gaps: Int16Array,
 ) {
   const longest = penalties.length - 1;
-  for (let frame = 0; frame < strength.length; frame++) {
+  for (let frame = 0, count = strength.length; frame < count; frame++) {
     let best = frame < longest ? 0 : -Infinity;
     let bestGap = 0;
     for (let gap = shortest, end = frame < longest ? frame : longest; gap <= end; gap++) {
@@ -56,13 +56,12 @@ function scoreRuns(
 /** Beat tracking by dynamic programming (Ellis 2007). Gives the beats in frames, with a fraction. */
 export function trackBeats(strength: Float32Array, period: number): number[] {
   const longest = Math.ceil(LONGEST_BEAT * period);
-  const penalties = Float32Array.from(
-    { length: longest + 1 },
-    (_, gap) => TIGHTNESS * Math.log(gap / period) ** 2,
-  );
+  const shortest = Math.floor(SHORTEST_BEAT * period);
+  const penalties = new Float32Array(longest + 1);
+  for (let gap = shortest; gap <= longest; gap++) penalties[gap] = TIGHTNESS * Math.log(gap / period) ** 2;
   const scores = new Float32Array(strength.length);
   const gaps = new Int16Array(strength.length);
-  scoreRuns(strength, penalties, Math.floor(SHORTEST_BEAT * period), scores, gaps);
+  scoreRuns(strength, penalties, shortest, scores, gaps);
   const beats: number[] = [];
   for (let frame = indexOfMax(scores, scores.length - longest); ; frame -= gaps[frame]) {
     beats.push(peakPosition(strength, frame));

@@ -1,5 +1,3 @@
-import { mean } from '@/lib/numbers';
-
 import { beatStrength } from './beats';
 import type { Network } from '../network';
 import { correlate, type Correlations } from './periodicity';
@@ -7,6 +5,7 @@ import { findPulseCandidates, type PulseCandidate } from './pulse-candidates';
 import { CURVE_NAMES, drawCurves, type CurveName, type Curves } from '../onsets/curves';
 import { findHits, type Hit } from '../onsets/drum-hits';
 import { measureBackdrop } from '../onsets/onsets';
+import { meanOf } from '../signal/curve';
 import type { Spectrum } from '../signal/spectrum';
 import type { Sliced } from '../types';
 
@@ -34,7 +33,9 @@ export function* measureCues(spectrum: Spectrum, onsetNetwork: Network): Sliced<
   return {
     hits,
     curves,
-    means: Object.fromEntries(CURVE_NAMES.map((name) => [name, mean(curves[name])])) as ExcerptCues['means'],
+    means: Object.fromEntries(
+      CURVE_NAMES.map((name) => [name, meanOf(curves[name])]),
+    ) as ExcerptCues['means'],
     spectrum,
     usualLevels: backdrop.usualLevels,
     beatStrength: beatStrength(curves),

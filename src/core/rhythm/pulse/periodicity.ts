@@ -1,9 +1,10 @@
 import FFT from 'fft.js';
 
 import { memoize } from '@/lib/memoize';
-import { mean, rms, valueAt, zeros } from '@/lib/numbers';
+import { valueAt } from '@/lib/numbers';
 
 import { CURVE_NAMES, type CurveName, type Curves } from '../onsets/curves';
+import { momentsOf } from '../signal/curve';
 import type { Sliced } from '../types';
 
 /** In frames. Holds the longest excerpt and, without wrapping round, lags of eight slow beats. */
@@ -28,30 +29,30 @@ export interface Correlation {
 export type Correlations = readonly Correlation[];
 
 interface Transformed {
-  readonly bins: readonly number[];
+  readonly bins: Float64Array;
   readonly variance: number;
   readonly length: number;
 }
 
 const workspaceOf = memoize((size: number) => ({
   fft: new FFT(size),
-  input: zeros(size),
-  output: zeros(2 * size),
+  input: new Float64Array(size),
+  output: new Float64Array(2 * size),
 }));
 
 function atHalfRate(curve: Float32Array): Float32Array {
   const half = new Float32Array((curve.length - 1) >> 1);
-  for (let i = 1; i < half.length; i++)
+  for (let i = 1, count = half.length; i < count; i++)
     half[i] = (curve[2 * i - 1] + 2 * curve[2 * i] + curve[2 * i + 1]) / 4;
   return half;
 }
 
 function transform(curve: Float32Array, size: number): Transformed {
   const { fft, input, output } = workspaceOf(size);
-  const average = mean(curve);
-  for (let i = 0; i < curve.length; i++) input[i] = curve[i] - average;
+  const { mean, rms } = momentsOf(curve);
+  for (let i = 0, count = curve.length; i < count; i++) input[i] = curve[i] - mean;
   fft.realTransform(output, input.fill(0, curve.length));
-  const variance = rms(curve) ** 2 - average ** 2 + VARIANCE_FLOOR;
+  const variance = rms ** 2 - mean ** 2 + VARIANCE_FLOOR;
   return { bins: output.slice(0, size + 2), variance, length: curve.length };
 }
 
@@ -67,7 +68,7 @@ function correlatePair(a: Transformed, b: Transformed, framesPerLag: number): Co
   fft.realTransform(output, input);
   const scale = 1 / (size * Math.sqrt(a.variance * b.variance));
   const values = new Float32Array(LAG_FRAMES / framesPerLag);
-  for (let lag = 0, half = a.length / 2; lag < values.length; lag++) {
+  for (let lag = 0, lags = values.length, half = a.length / 2; lag < lags; lag++) {
     values[lag] = (output[2 * lag] * scale) / (lag < half ? a.length - lag : half);
   }
   return { values, framesPerLag };

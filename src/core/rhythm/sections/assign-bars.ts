@@ -3,7 +3,7 @@ import { indexOfMax } from '@/lib/numbers';
 import { squaredDistance } from '../part/table';
 
 /** A bar's chances, weighed so that squared differences count strokes. */
-export type BarShape = readonly number[];
+export type BarShape = Float32Array;
 /** The two bars of a beat, which may be alike. */
 export type Figure = readonly [BarShape, BarShape];
 
@@ -30,12 +30,15 @@ const misfit = (shape: BarShape, model: BarShape): number =>
   FILL_STROKES * (1 - Math.exp(-squaredDistance(shape, model) / FILL_STROKES));
 
 /** For each bar, its cost as each half of each figure, and last as a rest. */
-export const costsOf = ({ shape, playing }: HeardBar, figures: readonly Figure[]): number[] => [
-  ...figures
-    .flat()
-    .map((model) => (shape ? playing * misfit(shape, model) : 0) + REST_STROKES * (1 - playing)),
-  REST_STROKES * playing,
-];
+export function costsOf({ shape, playing }: HeardBar, figures: readonly Figure[]): number[] {
+  const costs: number[] = [];
+  for (let state = 0; state < 2 * figures.length; state++) {
+    const model = figures[state >> 1][state & 1];
+    costs.push((shape ? playing * misfit(shape, model) : 0) + REST_STROKES * (1 - playing));
+  }
+  costs.push(REST_STROKES * playing);
+  return costs;
+}
 
 /** The cheapest way through the song, where each new section costs `sectionCost` and starts on a figure's first bar. */
 export function assignBars(

@@ -1,7 +1,7 @@
 import { mean, roundTo, sigmoid, sum } from '@/lib/numbers';
 
 import type { MeasuredSong } from '../part/measure-song';
-import type { Table } from '../part/table';
+import { columnOf, type Table } from '../part/table';
 import { PART } from '../part/use-repeats';
 import { FILTER_BANDS } from '../signal/bands';
 
@@ -17,7 +17,7 @@ const standing = (value: number, { middle, spread }: typeof BRIGHTNESS) => (valu
 /** From 0, soft, to 1, driving: a driving song is bright, with many sharp attacks and a busy kick and snare. */
 export function measureDrive({ steps: { due, strengths }, sounds }: MeasuredSong, chances: Table): number {
   const seconds = due[due.length - 1] - due[0];
-  const strokes = chances.reduce((total, row) => total + row[PART.kick] + row[PART.snare], 0);
+  const strokes = sum(columnOf(chances, PART.kick)) + sum(columnOf(chances, PART.snare));
   const odds =
     standing(mean(sounds.tone.slice(FIRST_BRIGHT_BAND, FILTER_BANDS)), BRIGHTNESS) +
     standing(Math.log(1 + sum(strengths) / seconds), ATTACKS) +

@@ -1,9 +1,9 @@
 import { MAX_LOOPS, MAX_SECTIONS } from '@/core/music/drum-part';
-import { indexOfMax, sum } from '@/lib/numbers';
+import { indexOfMax } from '@/lib/numbers';
 
-import { assignBars, costsOf, type Figure, type HeardBar, type Turn } from './assign-bars';
-import { inSlices } from '../part/in-slices';
+import { assignBars, costsOf, type BarShape, type Figure, type HeardBar, type Turn } from './assign-bars';
 import { meanRow, squaredDistance, upTo } from '../part/table';
+import { inSlices } from '../sliced';
 import type { Sliced } from '../types';
 
 /** A figure is first guessed from a phrase of this many bars, at up to this many places in the song. */
@@ -27,8 +27,8 @@ export interface Form {
 }
 
 /** The mean of the bars, with fills left out. */
-function usualShape(bars: readonly HeardBar[], model: readonly number[]): readonly number[] {
-  const shapes = bars.flatMap(({ shape, playing }) => (shape && playing > 0.5 ? [shape] : []));
+function usualShape(bars: readonly HeardBar[], model: BarShape): BarShape {
+  const shapes = bars.filter(({ shape, playing }) => shape && playing > 0.5).map(({ shape }) => shape!);
   return shapes.length === 0
     ? model
     : meanRow(
@@ -72,10 +72,13 @@ function guessFigures(bars: readonly HeardBar[]): Figure[] {
 function gainOf(guessCosts: readonly (readonly number[])[], costsNow: readonly number[]): number {
   let gain = 0;
   for (let start = 0; start < costsNow.length; start += PHRASE_BARS) {
-    const end = Math.min(costsNow.length, start + PHRASE_BARS);
-    const inTurn = (first: number) =>
-      sum(guessCosts.slice(start, end).map((costs, i) => costs[(first + i) % 2]));
-    gain += Math.max(0, sum(costsNow, start, end) - Math.min(inTurn(0), inTurn(1)));
+    let inTurn = 0;
+    let turnedRound = 0;
+    for (let bar = start; bar < start + PHRASE_BARS && bar < costsNow.length; bar++) {
+      inTurn += costsNow[bar] - guessCosts[bar][bar % 2];
+      turnedRound += costsNow[bar] - guessCosts[bar][1 - (bar % 2)];
+    }
+    gain += Math.max(0, inTurn, turnedRound);
   }
   return gain;
 }

@@ -2,6 +2,7 @@ import { MAX_LOOPS, MAX_SECTIONS, toChances } from '@/core/music/drum-part';
 
 import { writePart } from './write-part';
 import { createRandom } from '../../../../bench/synth/random';
+import { tableOf } from '../../../../test/support/tables';
 import { barGridOf } from '../bars/bar-grid';
 import { barsOf } from '../bars/bar-lines';
 import { widthOf } from '../network';
@@ -28,11 +29,11 @@ function partOf(played, scoresAt = () => ({})) {
   );
   const places = chances.map((_, step) => step % 16);
   const odds = places.map((place) => Object.assign(Array(widthOf(STROKE_OUTPUTS)).fill(-9), scoresAt(place)));
-  const strokes = runToEnd(withChances(odds));
+  const strokes = runToEnd(withChances(tableOf(odds)));
   const barStarts = played.map((_, bar) => 2 * bar);
   return runToEnd(
     writePart({
-      chances,
+      chances: tableOf(chances),
       places,
       strokes,
       grid,

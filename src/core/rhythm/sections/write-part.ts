@@ -16,9 +16,10 @@ import { onWrittenGrid, type BarGrid } from '../bars/bar-grid';
 import type { Bar } from '../bars/bar-lines';
 import type { HeardSteps } from '../part/hear-steps';
 import { HEARD_TIMEKEEPERS, STROKE } from '../part/hear-strokes';
-import { inSlices } from '../part/in-slices';
-import { meanRow, upTo } from '../part/table';
+import { cellOf, columnOf, upTo } from '../part/table';
 import { PART } from '../part/use-repeats';
+import { meanOf } from '../signal/curve';
+import { inSlices } from '../sliced';
 import type { Sliced } from '../types';
 
 /** Scales a drum's chances, so that a hi-hat stroke counts half as much as a kick when bars are compared. */
@@ -34,11 +35,16 @@ export interface HeardSong extends HeardSteps {
 }
 
 function hearBar({ chances, grid }: HeardSong, { firstStep, isWhole }: Bar): HeardBar {
-  const rows = chances.slice(firstStep, firstStep + grid.stepsPerBar);
-  return {
-    shape: isWhole ? DRUMS.flatMap((drum) => rows.map((row) => SCALES[drum] * row[PART[drum]])) : null,
-    playing: mean(rows.map((row) => row[PART.playing])),
-  };
+  const { stepsPerBar } = grid;
+  const playing = meanOf(columnOf(chances, PART.playing, firstStep, firstStep + stepsPerBar));
+  if (!isWhole) return { shape: null, playing };
+  const shape = new Float32Array(DRUMS.length * stepsPerBar);
+  DRUMS.forEach((drum, index) => {
+    const [scale, column] = [SCALES[drum], PART[drum]];
+    for (let place = 0; place < stepsPerBar; place++)
+      shape[index * stepsPerBar + place] = scale * cellOf(chances, firstStep + place, column);
+  });
+  return { shape, playing };
 }
 
 /** Which kind a drum mostly is, over the steps where it is struck. */
@@ -49,9 +55,13 @@ function usualKind<Kind>(
   first: number,
   kinds: readonly Kind[],
 ): Kind {
-  const struck = steps.filter((step) => chances[step][PART[drum]] > 0.5);
-  const votes = struck.map((step) => softmax(strokes.odds[step].slice(first, first + kinds.length)));
-  return kinds[votes.length > 0 ? indexOfMax(meanRow(votes)) : 0];
+  const struck = steps.filter((step) => cellOf(chances, step, PART[drum]) > 0.5);
+  const votes = kinds.map(() => 0);
+  for (const step of struck)
+    softmax(kinds.map((_, kind) => cellOf(strokes.odds, step, first + kind))).forEach(
+      (vote, kind) => (votes[kind] += vote),
+    );
+  return kinds[indexOfMax(votes)];
 }
 
 function writeLoop(song: HeardSong, figure: Figure, bars: readonly Bar[]): DrumLoop {
@@ -59,7 +69,7 @@ function writeLoop(song: HeardSong, figure: Figure, bars: readonly Bar[]): DrumL
   const shapes = isOneBar(figure) ? [figure[0]] : figure;
   const [kick, snare, hat] = DRUMS.map((drum, index) =>
     shapes
-      .flatMap((shape) => shape.slice(index * grid.stepsPerBar, (index + 1) * grid.stepsPerBar))
+      .flatMap((shape) => [...shape.subarray(index * grid.stepsPerBar, (index + 1) * grid.stepsPerBar)])
       .map((value) => value / SCALES[drum]),
   );
   const steps = bars.flatMap(({ firstStep, isWhole }) =>
@@ -95,9 +105,12 @@ function writeSections(
 }
 
 function writeAccompaniment({ strokes, places, grid }: HeardSong): Accompaniment {
+  const steps = upTo(places.length);
   const [bass, strum] = [STROKE.bass, STROKE.strum].map((column) =>
     upTo(grid.stepsPerBar).map((place) =>
-      mean(strokes.chances.filter((_, step) => places[step] === place).map((row) => row[column])),
+      mean(
+        steps.filter((step) => places[step] === place).map((step) => cellOf(strokes.chances, step, column)),
+      ),
     ),
   );
   return {

@@ -1,6 +1,6 @@
-import { sum } from '@/lib/numbers';
-
+import { meanOf } from './curve';
 import { newMemory, splitInFour, splitInTwo } from './filter-bank';
+import type { Resampled } from './resample';
 import { SAMPLES_PER_TICK } from './timebase';
 import type { Sliced } from '../types';
 
@@ -8,8 +8,8 @@ import type { Sliced } from '../types';
 export const OCTAVES = 6;
 /** Then four bands that end at 4.1, 5.5, 8.3 and 11 kHz. */
 export const FILTER_BANDS = OCTAVES + 4;
-/** Three seconds, about 5 ms on Hermes. */
-const TICKS_PER_SLICE = 512;
+/** A second and a half: 3 ms on Hermes, and 15 if it is resampled from 96 kHz. */
+export const TICKS_PER_SLICE = 256;
 /** Full scale is 1, and a float file may pass it, but not by 20 dB. */
 const LOUDEST_SAMPLE = 10;
 
@@ -19,15 +19,20 @@ export interface Subband {
   readonly stride: number;
 }
 
-export interface Bands {
-  /** For each band and tick, the sum of squares. `POWER_SCALES` turns it into the mean power. */
-  readonly energies: readonly Float32Array[];
+export const SUBBAND_STRIDES = { body: 4, notes: 8, bass: 32 };
+
+export interface Subbands {
   /** Under 2,760 Hz. */
   readonly body: Subband;
   /** Under 1,380 Hz. */
   readonly notes: Subband;
   /** Under 345 Hz. */
   readonly bass: Subband;
+}
+
+export interface Bands extends Subbands {
+  /** For each band and tick, the sum of squares. `POWER_SCALES` turns it into the mean power. */
+  readonly energies: readonly Float32Array[];
 }
 
 /** How many of the song's samples each band's sample stands for. */
@@ -39,7 +44,7 @@ const OFFSET_RATE = 0.02;
 
 /** The lowest band has one sample a tick. Gives the offset to go on from. */
 function measureLowest(samples: Float32Array, energy: Float32Array, offset: number): number {
-  for (let tick = 0; tick < samples.length; tick++) {
+  for (let tick = 0, count = samples.length; tick < count; tick++) {
     const swing = samples[tick] - offset;
     offset += OFFSET_RATE * swing;
     energy[tick] = swing * swing;
@@ -47,44 +52,46 @@ function measureLowest(samples: Float32Array, energy: Float32Array, offset: numb
   return offset;
 }
 
-/** Filters a stretch at a time, so that only three low subbands are held for the whole song. */
-export function* measureBands(samples: Float32Array): Sliced<Bands> {
-  const ticks = Math.floor(samples.length / SAMPLES_PER_TICK);
-  const samplesOf = (stride: number, count: number) => new Float32Array((count * SAMPLES_PER_TICK) / stride);
-  const energies = STRIDES.map(() => new Float32Array(ticks));
-  const kept = [4, 8, 32].map((stride) => ({ samples: samplesOf(stride, ticks), stride }));
-  const [body, notes, bass] = kept;
-  const memories = STRIDES.map(() => newMemory(3));
-  // A split may write over its own input, since it writes behind where it reads.
-  const scratch = samplesOf(4, TICKS_PER_SLICE);
-  for (let from = 0, offset = 0; from < ticks; from += TICKS_PER_SLICE) {
-    yield 'spectrum';
-    const to = Math.min(ticks, from + TICKS_PER_SLICE);
-    const energy = energies.map((band) => band.subarray(from, to));
-    const stretch = ({ samples: whole, stride }: Subband) =>
-      whole.subarray((from * SAMPLES_PER_TICK) / stride, (to * SAMPLES_PER_TICK) / stride);
-    const spare = (stride: number) => scratch.subarray(0, ((to - from) * SAMPLES_PER_TICK) / stride);
-
-    let lower = stretch(body);
-    const quarters = { first: lower, second: spare(4), thirdEnergy: energy[8], fourthEnergy: energy[9] };
-    const sound = stretch({ samples, stride: 1 });
-    splitInFour(sound, quarters, memories[9]);
-    if (!Number.isFinite(sum(energy[9]))) {
-      // A damaged float file can hold an infinity, which would ring through the rest of the song.
-      splitInFour(
-        sound.map((sample) => (Math.abs(sample) < LOUDEST_SAMPLE ? sample : 0)),
-        quarters,
-        memories[9].fill(0),
-      );
-    }
-    splitInTwo(spare(4), { lower: spare(8), lowerEnergy: energy[7], upperEnergy: energy[6] }, memories[6]);
-    for (let band = OCTAVES - 1; band > 0; band--) {
-      const input = lower;
-      const subband = kept.find(({ stride }) => stride === STRIDES[band]);
-      lower = subband ? stretch(subband) : spare(STRIDES[band]);
-      splitInTwo(input, { lower, lowerEnergy: energy[band - 1], upperEnergy: energy[band] }, memories[band]);
-    }
-    offset = measureLowest(lower, energy[0], offset);
+/** A split may write over its own input, since it writes behind where it reads, so all share one `scratch`. */
+function split(
+  sound: Float32Array,
+  out: Bands,
+  scratch: Float32Array,
+  memories: Float64Array[],
+): Float32Array {
+  const { energies: energy, body, notes, bass } = out;
+  const spare = (stride: number) => scratch.subarray(0, sound.length / stride);
+  const quarters = { first: body.samples, second: spare(4), thirdEnergy: energy[8], fourthEnergy: energy[9] };
+  splitInFour(sound, quarters, memories[9]);
+  if (!Number.isFinite(meanOf(energy[9]))) {
+    // A damaged float file can hold a NaN or an infinity, which would ring through the rest of the song.
+    const mended = sound.map((sample) => (Math.abs(sample) < LOUDEST_SAMPLE ? sample : 0));
+    splitInFour(mended, quarters, memories[9].fill(0));
   }
-  return { energies, body, notes, bass };
+  splitInTwo(spare(4), { lower: spare(8), lowerEnergy: energy[7], upperEnergy: energy[6] }, memories[6]);
+  let lower = body.samples;
+  for (let band = OCTAVES - 1; band > 0; band--) {
+    const input = lower;
+    lower = [notes, bass].find(({ stride }) => stride === STRIDES[band])?.samples ?? spare(STRIDES[band]);
+    splitInTwo(input, { lower, lowerEnergy: energy[band - 1], upperEnergy: energy[band] }, memories[band]);
+  }
+  return lower;
+}
+
+/** Filters the ticks from one up to another, a slice at a time, into the room that is given for each slice. */
+export function* fillBands(
+  sound: Resampled,
+  first: number,
+  last: number,
+  roomFor: (from: number, to: number) => Bands,
+): Sliced<void> {
+  const memories = STRIDES.map(() => newMemory(3));
+  const scratch = new Float32Array((TICKS_PER_SLICE * SAMPLES_PER_TICK) / 4);
+  for (let from = first, offset = 0; from < last; from += TICKS_PER_SLICE) {
+    yield 'spectrum';
+    const to = Math.min(last, from + TICKS_PER_SLICE);
+    const room = roomFor(from, to);
+    const samples = sound.read(from * SAMPLES_PER_TICK, (to - from) * SAMPLES_PER_TICK);
+    offset = measureLowest(split(samples, room, scratch, memories), room.energies[0], offset);
+  }
 }

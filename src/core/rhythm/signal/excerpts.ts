@@ -1,5 +1,11 @@
-import type { MonoAudio } from '@/core/audio/mono-audio';
+import { ANALYSIS_RATE, type MonoAudio } from '@/core/audio/mono-audio';
 import { clamp, indexOfMax, sum } from '@/lib/numbers';
+
+import type { Bands } from './bands';
+import { fromFirstSound } from './first-sound';
+import type { Recording } from './recording';
+import { SAMPLES_PER_TICK } from './timebase';
+import type { Sliced } from '../types';
 
 const EXCERPT_SEC = 20;
 /** A song too short for two excerpts gets a longer one. */
@@ -15,17 +21,25 @@ const SILENT_RMS = 1e-5;
 export interface Excerpt {
   readonly audio: MonoAudio;
   readonly rms: number;
+  /** Its stretch of the whole song's bands, which spares filtering it again. */
+  readonly bands?: () => Sliced<Bands>;
+}
+
+/** Its ticks are counted from the song's first sound. */
+export interface PlacedExcerpt extends Excerpt {
+  readonly fromTick: number;
+  readonly toTick: number;
 }
 
 function powerBySecond({ samples, sampleRate }: MonoAudio): Float64Array {
   const powers = new Float64Array(Math.floor(samples.length / sampleRate));
-  for (let second = 0; second < powers.length; second++) {
+  for (let second = 0, seconds = powers.length; second < seconds; second++) {
     let total = 0;
     let squares = 0;
     for (let probe = 0; probe < PROBES_PER_SEC; probe++) {
       // Uneven steps, so that no steady click can fall between the probes every time.
-      const sample =
-        samples[Math.floor((second + ((probe * 0.618034 + second * 0.414214) % 1)) * sampleRate)] || 0;
+      const turns = probe * 0.618034 + second * 0.414214;
+      const sample = samples[((second + turns - (turns | 0)) * sampleRate) | 0] || 0;
       total += sample;
       squares += sample * sample;
     }
@@ -35,7 +49,9 @@ function powerBySecond({ samples, sampleRate }: MonoAudio): Float64Array {
 }
 
 /** Splits the song into equal parts and takes the loudest stretch of each. Silence gives none. */
-export function chooseExcerpts(song: MonoAudio): Excerpt[] {
+export function chooseExcerpts(audio: MonoAudio): PlacedExcerpt[] {
+  const song = fromFirstSound(audio);
+  const { sampleRate } = song;
   const powers = powerBySecond(song);
   const count = Math.max(
     clamp(Math.floor(powers.length / EXCERPT_SEC), 1, USUAL_EXCERPTS),
@@ -50,8 +66,20 @@ export function chooseExcerpts(song: MonoAudio): Excerpt[] {
     const loudest = indexOfMax(
       energies.map((energy, offset) => energy * (1 - CENTRE_PULL * offCentre(offset))),
     );
-    const from = Math.round(starts[loudest] * song.sampleRate);
-    const samples = song.samples.subarray(from, from + Math.round(lengthSec * song.sampleRate));
-    return { audio: { samples, sampleRate: song.sampleRate }, rms: Math.sqrt(energies[loudest] / lengthSec) };
+    const ticksIn = (sec: number) => Math.floor((sec * ANALYSIS_RATE) / SAMPLES_PER_TICK);
+    const fromTick = ticksIn(starts[loudest]);
+    const from = Math.round((fromTick * SAMPLES_PER_TICK * sampleRate) / ANALYSIS_RATE);
+    return {
+      audio: { samples: song.samples.subarray(from, from + Math.round(lengthSec * sampleRate)), sampleRate },
+      rms: Math.sqrt(energies[loudest] / lengthSec),
+      fromTick,
+      toTick: fromTick + ticksIn(lengthSec),
+    };
   }).filter(({ rms }) => rms > SILENT_RMS);
 }
+
+/** The tempo's networks hear one rate alone, so a song at 24,000 Hz has its excerpts filtered anew. */
+export const withBands = (excerpt: PlacedExcerpt, recording: Recording): Excerpt =>
+  recording.sampleRate === ANALYSIS_RATE
+    ? { ...excerpt, bands: () => recording.between(excerpt.fromTick, excerpt.toTick) }
+    : excerpt;

@@ -1,11 +1,13 @@
 // Each split is a fifth-order Butterworth made of two all-pass sections, which gives both halves of a band at
 // half its rate, and twice as loud. The upper half comes out with its spectrum mirrored.
-// Digital silence would decay into denormal numbers, which are slow, so a faint hum stands in for it.
+// A section is a lattice with one multiplication and one number to remember, so that six fit in registers.
+// Digital silence would decay into denormal numbers, which are slow, so each frame adds a faint hum.
+// The memory is stored in each frame: code after a long loop has never run when V8 compiles it, and undoes that.
 // The loops copy these into registers: Hermes would look a module's constant up for every sample.
 const COEFFICIENTS = { EARLY: 0.52786405, LATE: 0.10557281, HUM: 1e-18 };
 
 /** What a split remembers from one stretch of its input to the next. */
-export const newMemory = (splits: number): Float64Array => new Float64Array(4 * splits);
+export const newMemory = (splits: number): Float64Array => new Float64Array(2 * splits);
 
 /** The lower half as samples, and both as each frame's sum of squares. */
 export interface Halves {
@@ -17,33 +19,34 @@ export interface Halves {
 /** Splits a band in two, over all the frames that the energies have room for. */
 export function splitInTwo(input: Float32Array, out: Halves, memory: Float64Array): void {
   const { lower, lowerEnergy, upperEnergy } = out;
-  const { EARLY, LATE } = COEFFICIENTS;
+  const { EARLY, LATE, HUM } = COEFFICIENTS;
   const frames = upperEnergy.length;
   const perFrame = (lower.length / frames) | 0;
-  let lastEarly = memory[0];
-  let lastLate = memory[1];
-  let early = memory[2];
-  let late = memory[3];
   for (let frame = 0, to = 0, from = 0; frame < frames; frame++) {
+    let early = memory[0] + HUM;
+    let late = memory[1] + HUM;
     let lowerSum = 0;
     let upperSum = 0;
     for (const end = to + perFrame; to < end; to++, from += 2) {
       const first = input[from];
       const second = input[from + 1];
-      early = EARLY * (first - early) + lastEarly;
-      late = LATE * (second - late) + lastLate;
-      lastEarly = first;
-      lastLate = second;
-      const low = late + early;
-      const high = late - early;
+      const earlyTurn = EARLY * (first - early);
+      const lateTurn = LATE * (second - late);
+      const earlyOut = early + earlyTurn;
+      const lateOut = late + lateTurn;
+      early = first + earlyTurn;
+      late = second + lateTurn;
+      const low = lateOut + earlyOut;
+      const high = lateOut - earlyOut;
       lower[to] = low;
       lowerSum += low * low;
       upperSum += high * high;
     }
+    memory[0] = early;
+    memory[1] = late;
     lowerEnergy[frame] = lowerSum;
     upperEnergy[frame] = upperSum;
   }
-  memory.set([lastEarly, lastLate, early, late]);
 }
 
 /** The two lower quarters as samples, and the two upper ones as each frame's sum of squares. */
@@ -63,52 +66,66 @@ export function splitInFour(input: Float32Array, out: Quarters, memory: Float64A
   const { EARLY, LATE, HUM } = COEFFICIENTS;
   const frames = thirdEnergy.length;
   const perFrame = (first.length / frames) | 0;
-  let lastEarly = memory[0];
-  let lastLate = memory[1];
-  let early = memory[2];
-  let late = memory[3];
-  let lastLowEarly = memory[4];
-  let lastLowLate = memory[5];
-  let lowEarly = memory[6];
-  let lowLate = memory[7];
-  let lastHighEarly = memory[8];
-  let lastHighLate = memory[9];
-  let highEarly = memory[10];
-  let highLate = memory[11];
   for (let frame = 0, to = 0, from = 0; frame < frames; frame++) {
+    let early = memory[0] + HUM;
+    let late = memory[1] + HUM;
+    let lowEarly = memory[2] + HUM;
+    let lowLate = memory[3] + HUM;
+    let highEarly = memory[4] + HUM;
+    let highLate = memory[5] + HUM;
     let thirdSum = 0;
     let fourthSum = 0;
     for (const end = to + perFrame; to < end; to++, from += 4) {
-      // One NaN would spoil the rest of the song.
-      const a = input[from] || HUM;
-      const b = input[from + 1] || HUM;
-      early = EARLY * (a - early) + lastEarly;
-      late = LATE * (b - late) + lastLate;
-      lowEarly = EARLY * (late + early - lowEarly) + lastLowEarly;
-      highEarly = EARLY * (late - early - highEarly) + lastHighEarly;
-      lastLowEarly = late + early;
-      lastHighEarly = late - early + HUM;
+      let sample = input[from];
+      let turn = EARLY * (sample - early);
+      let earlyOut = early + turn;
+      early = sample + turn;
+      sample = input[from + 1];
+      turn = LATE * (sample - late);
+      let lateOut = late + turn;
+      late = sample + turn;
 
-      lastEarly = input[from + 2] || HUM;
-      lastLate = input[from + 3] || HUM;
-      early = EARLY * (lastEarly - early) + a;
-      late = LATE * (lastLate - late) + b;
-      lowLate = LATE * (late + early - lowLate) + lastLowLate;
-      highLate = LATE * (late - early - highLate) + lastHighLate;
-      lastLowLate = late + early;
-      lastHighLate = late - early + HUM;
+      sample = lateOut + earlyOut;
+      turn = EARLY * (sample - lowEarly);
+      const low = lowEarly + turn;
+      lowEarly = sample + turn;
+      sample = lateOut - earlyOut;
+      turn = EARLY * (sample - highEarly);
+      const high = highEarly + turn;
+      highEarly = sample + turn;
 
-      first[to] = lowLate + lowEarly;
-      second[to] = lowLate - lowEarly + HUM;
-      const third = highLate - highEarly;
-      const fourth = highLate + highEarly;
+      sample = input[from + 2];
+      turn = EARLY * (sample - early);
+      earlyOut = early + turn;
+      early = sample + turn;
+      sample = input[from + 3];
+      turn = LATE * (sample - late);
+      lateOut = late + turn;
+      late = sample + turn;
+
+      sample = lateOut + earlyOut;
+      turn = LATE * (sample - lowLate);
+      const nextLow = lowLate + turn;
+      lowLate = sample + turn;
+      sample = lateOut - earlyOut;
+      turn = LATE * (sample - highLate);
+      const nextHigh = highLate + turn;
+      highLate = sample + turn;
+
+      first[to] = nextLow + low;
+      second[to] = nextLow - low;
+      const third = nextHigh - high;
+      const fourth = nextHigh + high;
       thirdSum += third * third;
       fourthSum += fourth * fourth;
     }
     thirdEnergy[frame] = thirdSum;
     fourthEnergy[frame] = fourthSum;
+    memory[0] = early;
+    memory[1] = late;
+    memory[2] = lowEarly;
+    memory[3] = lowLate;
+    memory[4] = highEarly;
+    memory[5] = highLate;
   }
-  memory.set([lastEarly, lastLate, early, late]);
-  memory.set([lastLowEarly, lastLowLate, lowEarly, lowLate], 4);
-  memory.set([lastHighEarly, lastHighLate, highEarly, highLate], 8);
 }

@@ -3,6 +3,7 @@ import { ANALYSIS_RATE } from '@/core/audio/mono-audio';
 import type { Subband } from './bands';
 import { shortTimeFft } from './short-time-fft';
 import { SAMPLES_PER_FRAME } from './timebase';
+import { eachInSlices } from '../sliced';
 import type { Sliced } from '../types';
 
 export const FRAMES_PER_CHROMA = 8;
@@ -10,24 +11,29 @@ export const PITCH_CLASSES = 12;
 const FFT_SIZE = 512;
 const LOWEST_HZ = 60;
 const HIGHEST_HZ = 1200;
-const STEPS_PER_SLICE = 64;
 
-/** Adds the spectrum's peaks, up to a pitch, to their pitch classes. */
+/** The pitch class of each bin whose peaks count. Those of the bass, if it is parted off, follow the others'. */
+export function pitchClassesOf(binHz: number, bassTopHz = 0): Uint8Array {
+  return new Uint8Array(Math.ceil(HIGHEST_HZ / binHz) - 1).map((_, bin) => {
+    const semitone = Math.round(PITCH_CLASSES * Math.log2((bin * binHz) / 27.5));
+    return (semitone % PITCH_CLASSES) + ((bin + 1) * binHz < bassTopHz ? PITCH_CLASSES : 0);
+  });
+}
+
+/** Adds the spectrum's peaks to their pitch classes. */
 export function foldPartials(
-  bins: number[],
+  bins: Float64Array,
   binHz: number,
+  classes: Uint8Array,
   chroma: Float32Array,
   at: number,
-  topHz = HIGHEST_HZ,
 ) {
-  let below = Infinity;
-  let here = Infinity;
-  for (let bin = Math.floor(LOWEST_HZ / binHz), end = topHz / binHz; bin < end; bin++) {
-    const above = bins[bin];
-    if (here > below && here > above) {
-      const semitone = Math.round(PITCH_CLASSES * Math.log2(((bin - 1) * binHz) / 27.5));
-      chroma[at + (semitone % PITCH_CLASSES)] += Math.sqrt(here);
-    }
+  const lowest = Math.floor(LOWEST_HZ / binHz);
+  let below = bins[lowest];
+  let here = bins[lowest + 1];
+  for (let bin = lowest + 1, end = classes.length; bin < end; bin++) {
+    const above = bins[bin + 1];
+    if (here > below && here > above) chroma[at + classes[bin]] += Math.sqrt(here);
     below = here;
     here = above;
   }
@@ -39,11 +45,11 @@ export function* measureChroma(band: Subband, frames: number): Sliced<Float32Arr
   const chroma = new Float32Array(steps * PITCH_CLASSES);
   const binsAround = shortTimeFft(band, FFT_SIZE);
   const binHz = ANALYSIS_RATE / band.stride / FFT_SIZE;
-  for (let step = 0; step < steps; step++) {
-    if (step % STEPS_PER_SLICE === 0) yield 'harmony';
+  const classes = pitchClassesOf(binHz);
+  yield* eachInSlices('harmony', steps, (step) => {
     const centre = (step + 0.5) * FRAMES_PER_CHROMA * SAMPLES_PER_FRAME;
-    foldPartials(binsAround(centre), binHz, chroma, step * PITCH_CLASSES);
-  }
+    foldPartials(binsAround(centre), binHz, classes, chroma, step * PITCH_CLASSES);
+  });
   return chroma;
 }
 

@@ -1,9 +1,11 @@
 import { ANALYSIS_RATE, type MonoAudio } from '@/core/audio/mono-audio';
 import { sum } from '@/lib/numbers';
 
-import { measureBands, POWER_SCALES, type Bands } from './bands';
-import { resample } from './resample';
-import { SAMPLES_PER_FRAME } from './timebase';
+import { POWER_SCALES } from './bands';
+import { meanOf } from './curve';
+import { fromFirstSound } from './first-sound';
+import { measureBands, type SongBands } from './song-bands';
+import { SAMPLES_PER_FRAME, SAMPLES_PER_TICK } from './timebase';
 import type { Sliced } from '../types';
 
 /** 24,000 Hz, which is half of 48,000, only moves the bands by a ninth. Drums differ by more than that. */
@@ -14,8 +16,10 @@ const [BAND_FLOOR, SONG_FLOOR] = [1e-3, 1e-6];
 const ONSET_WEIGHTS = [0.3, 0.5, 0.7, 0.8, 0.9, 1, 0.7, 0.7, 0.7, 0.7];
 
 /** The whole song, as cheaply as it can be heard. */
-export interface Recording extends Bands {
+export interface Recording extends SongBands {
   readonly sampleRate: number;
+  /** Where the song's first sound is. The ticks and frames are counted from there. */
+  readonly startSec: number;
   readonly durationSec: number;
   /** Each band's mean energy in a tick, and the energy that counts as silence. */
   readonly means: readonly number[];
@@ -24,13 +28,6 @@ export interface Recording extends Bands {
   readonly power: number;
   /** How sharply the bands rise in each frame. */
   readonly onsets: Float32Array;
-}
-
-/** Its own loop, since V8 runs the shared one several times slower once that has met many kinds of array. */
-function meanEnergy(energy: Float32Array): number {
-  let total = 0;
-  for (let tick = 0, count = energy.length; tick < count; tick++) total += energy[tick];
-  return total / energy.length;
 }
 
 function addRises(onsets: Float32Array, energy: Float32Array, floor: number, weight: number) {
@@ -48,18 +45,32 @@ function addRises(onsets: Float32Array, energy: Float32Array, floor: number, wei
   }
 }
 
-export function* measureRecording(song: MonoAudio): Sliced<Recording> {
-  const isNear = song.sampleRate >= ANALYSIS_RATE && song.sampleRate < NEAR_RATE * ANALYSIS_RATE;
-  const samples = isNear ? song.samples : yield* resample(song);
-  const bands = yield* measureBands(samples);
-  const means = bands.energies.map(meanEnergy);
+const isNear = (rate: number) => rate >= ANALYSIS_RATE && rate < NEAR_RATE * ANALYSIS_RATE;
+
+export function* measureRecording(audio: MonoAudio): Sliced<Recording> {
+  const song = fromFirstSound(audio);
+  const sampleRate = [song.sampleRate, song.sampleRate / 2].find(isNear) ?? ANALYSIS_RATE;
+  const bands = yield* measureBands(song, sampleRate);
+  const means = bands.energies.map(meanOf);
   const power = sum(means.map((energy, band) => energy * POWER_SCALES[band]));
   const floors = means.map((energy, band) => BAND_FLOOR * energy + (SONG_FLOOR * power) / POWER_SCALES[band]);
-  const onsets = new Float32Array(Math.floor(samples.length / SAMPLES_PER_FRAME));
+  const onsets = new Float32Array(Math.floor((bands.ticks * SAMPLES_PER_TICK) / SAMPLES_PER_FRAME));
   for (const [band, energy] of bands.energies.entries()) {
     yield 'spectrum';
     addRises(onsets, energy, 2 * floors[band], ONSET_WEIGHTS[band]);
   }
-  const sampleRate = isNear ? song.sampleRate : ANALYSIS_RATE;
-  return { ...bands, sampleRate, durationSec: samples.length / sampleRate, means, floors, power, onsets };
+  const durationSec = audio.samples.length / audio.sampleRate;
+  const { energies, ticks, between } = bands;
+  return {
+    energies,
+    ticks,
+    between,
+    sampleRate,
+    startSec: song.startSec,
+    durationSec,
+    means,
+    floors,
+    power,
+    onsets,
+  };
 }

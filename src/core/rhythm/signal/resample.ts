@@ -1,11 +1,15 @@
-import { ANALYSIS_RATE } from '@/core/audio/mono-audio';
 import type { MonoAudio } from '@/core/audio/mono-audio';
 import { sum } from '@/lib/numbers';
 
-import type { Sliced } from '../types';
-
 const PHASES = 32;
-const OUTPUTS_PER_SLICE = 32768;
+const HALVING_TAPS = 7;
+
+/** Sound at another rate, which is worked out a stretch at a time and never held whole. */
+export interface Resampled {
+  readonly length: number;
+  /** The next call may overwrite the stretch. */
+  readonly read: (from: number, count: number) => Float32Array;
+}
 
 /** A short Lanczos filter for each sub-sample phase: onsets need no studio-grade stop band. */
 function designFilters(step: number): Float64Array[] {
@@ -22,17 +26,16 @@ function designFilters(step: number): Float64Array[] {
   });
 }
 
-function filterRange(
+function filter(
   input: Float32Array,
+  from: number,
   output: Float32Array,
   step: number,
   filters: Float64Array[],
-  from: number,
 ) {
   const length = filters[0].length;
-  const to = Math.min(output.length, from + OUTPUTS_PER_SLICE);
-  for (let i = from; i < to; i++) {
-    const position = i * step;
+  for (let i = 0, count = output.length; i < count; i++) {
+    const position = (from + i) * step;
     const start = position | 0;
     const taps = filters[((position - start) * PHASES) | 0];
     let value = 0;
@@ -43,14 +46,37 @@ function filterRange(
   }
 }
 
-export function* resample({ samples, sampleRate }: MonoAudio): Sliced<Float32Array> {
-  if (sampleRate === ANALYSIS_RATE) return samples;
-  const step = sampleRate / ANALYSIS_RATE;
-  const filters = designFilters(step);
-  const output = new Float32Array(Math.floor((samples.length - filters[0].length) / step));
-  for (let from = 0; from < output.length; from += OUTPUTS_PER_SLICE) {
-    filterRange(samples, output, step, filters, from);
-    yield 'spectrum';
+/** The half-band filter -1, 0, 9, 16, 9, 0, -1, which reads each sample once. */
+function halve(input: Float32Array, from: number, output: Float32Array) {
+  let first = input[2 * from];
+  let second = input[2 * from + 2];
+  let third = input[2 * from + 4];
+  for (let i = 0, middle = 2 * from + 3, count = output.length; i < count; i++, middle += 2) {
+    const fourth = input[middle + 3];
+    output[i] = 0.5 * input[middle] + 0.28125 * (second + third) - 0.03125 * (first + fourth);
+    first = second;
+    second = third;
+    third = fourth;
   }
-  return output;
+}
+
+export function resample(
+  { samples, sampleRate }: MonoAudio,
+  rate: number,
+  longestStretch: number,
+): Resampled {
+  const step = sampleRate / rate;
+  if (step === 1)
+    return { length: samples.length, read: (from, count) => samples.subarray(from, from + count) };
+  const filters = step === 2 ? null : designFilters(step);
+  const room = new Float32Array(longestStretch);
+  return {
+    length: Math.floor((samples.length - (filters?.[0].length ?? HALVING_TAPS)) / step),
+    read(from, count) {
+      const output = room.subarray(0, count);
+      if (filters) filter(samples, from, output, step, filters);
+      else halve(samples, from, output);
+      return output;
+    },
+  };
 }

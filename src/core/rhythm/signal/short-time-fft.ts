@@ -1,51 +1,74 @@
 import FFT from 'fft.js';
 
-import { clamp, zeros } from '@/lib/numbers';
+import { memoize } from '@/lib/memoize';
+import { clamp } from '@/lib/numbers';
 
 import type { Subband } from './bands';
 
-function applyWindow(frame: number[], window: number[], samples: Float32Array, from: number) {
-  for (let i = 0, size = frame.length; i < size; i += 2, from += 2) {
-    frame[i] = window[i] * samples[from];
-    frame[i + 1] = window[i + 1] * samples[from + 1];
-  }
-}
-
-/** Parts the even samples' spectrum from the odd ones', and joins them, for a bin and its mirror image at once. */
-function toPowers(paired: number[], turns: number[], powers: number[]) {
+/**
+ * Parts the even samples' spectrum from the odd ones', and joins them, for a bin and its mirror image at once.
+ * A Hann window is then twice a bin less its two neighbours, which spares a pass over the samples.
+ */
+function toPowers(paired: Float64Array, turns: Float64Array, scale: number, powers: Float64Array) {
   const size = paired.length;
-  for (let bin = 1, at = 2, mirror = size - 2; at <= mirror; bin++, at += 2, mirror -= 2) {
-    const re = paired[at];
-    const im = paired[at + 1];
-    const mirrorRe = paired[mirror];
-    const mirrorIm = paired[mirror + 1];
+  let re = 2 * (paired[0] + paired[1]);
+  let im = 0;
+  let mirrorRe = 2 * (paired[0] - paired[1]);
+  let mirrorIm = 0;
+  // How far each stands above the bin before it.
+  let riseRe = 0;
+  let riseIm = 0;
+  let mirrorRiseRe = 0;
+  let mirrorRiseIm = 0;
+  for (let bin = 0, mirror = size >> 1, at = 2; bin <= mirror; bin++, mirror--, at += 2) {
+    const lowRe = paired[at];
+    const lowIm = paired[at + 1];
+    const highRe = paired[size - at];
+    const highIm = paired[size - at + 1];
     const cos = turns[at];
     const sin = turns[at + 1];
-    const evenRe = re + mirrorRe;
-    const evenIm = im - mirrorIm;
-    const oddRe = cos * (im + mirrorIm) - sin * (re - mirrorRe);
-    const oddIm = cos * (mirrorRe - re) - sin * (im + mirrorIm);
-    const even = evenRe * evenRe + evenIm * evenIm + oddRe * oddRe + oddIm * oddIm;
-    const shared = 2 * (evenRe * oddRe + evenIm * oddIm);
-    powers[bin] = even + shared;
-    powers[mirror >> 1] = even - shared;
+    const evenRe = lowRe + highRe;
+    const evenIm = lowIm - highIm;
+    const sumIm = lowIm + highIm;
+    const gapRe = highRe - lowRe;
+    const oddRe = cos * sumIm + sin * gapRe;
+    const oddIm = cos * gapRe - sin * sumIm;
+
+    let nextRe = evenRe + oddRe;
+    let nextIm = evenIm + oddIm;
+    let bendRe = riseRe - (riseRe = nextRe - re);
+    let bendIm = riseIm - (riseIm = nextIm - im);
+    powers[bin] = scale * (bendRe * bendRe + bendIm * bendIm);
+    re = nextRe;
+    im = nextIm;
+
+    nextRe = evenRe - oddRe;
+    nextIm = evenIm - oddIm;
+    bendRe = mirrorRiseRe - (mirrorRiseRe = nextRe - mirrorRe);
+    bendIm = mirrorRiseIm - (mirrorRiseIm = nextIm - mirrorIm);
+    powers[mirror] = scale * (bendRe * bendRe + bendIm * bendIm);
+    mirrorRe = nextRe;
+    mirrorIm = nextIm;
   }
 }
 
+const workspaceOf = memoize((size: number) => ({
+  fft: new FFT(size / 2),
+  turns: new Float64Array(size).map((_, i) => (i % 2 ? Math.sin : Math.cos)((2 * Math.PI * (i >> 1)) / size)),
+  paired: new Float64Array(size),
+  powers: new Float64Array(size / 2 + 1),
+}));
+
 /**
- * Gives the power in each bin but the first, around one of the song's samples. The next call overwrites it.
- * Real samples are read as half as many complex ones, which fft.js transforms a third faster.
+ * Gives the power in each bin but the first, around one of the song's samples. Any next call overwrites it.
+ * Real samples are read in place as half as many complex ones, which fft.js transforms a third faster.
  */
-export function shortTimeFft({ samples, stride }: Subband, size: number): (centre: number) => number[] {
-  const fft = new FFT(size / 2);
-  const angleAt = (i: number) => (2 * Math.PI * i) / size;
-  const hann = zeros(size).map((_, i) => (1 - Math.cos(angleAt(i))) / size / stride);
-  const turns = zeros(size).map((_, i) => (i % 2 ? Math.sin : Math.cos)(angleAt(i >> 1)));
-  const [frame, paired, powers] = [zeros(size), zeros(size), zeros(size / 2)];
+export function shortTimeFft({ samples, stride }: Subband, size: number): (centre: number) => Float64Array {
+  const { fft, turns, paired, powers } = workspaceOf(size);
+  const [scale, latest] = [(2 * size * stride) ** -2, samples.length - size];
   return (centre) => {
-    applyWindow(frame, hann, samples, clamp(centre / stride - size / 2, 0, samples.length - size) | 0);
-    fft.transform(paired, frame);
-    toPowers(paired, turns, powers);
+    fft.transform(paired, samples.subarray(clamp(centre / stride - size / 2, 0, latest) | 0));
+    toPowers(paired, turns, scale, powers);
     return powers;
   };
 }

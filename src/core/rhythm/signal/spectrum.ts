@@ -1,9 +1,10 @@
-import { measureBands, OCTAVES, POWER_SCALES } from './bands';
+import { OCTAVES, POWER_SCALES } from './bands';
 import type { Excerpt } from './excerpts';
 import { measureChroma } from './harmony';
-import { resample } from './resample';
 import { shortTimeFft } from './short-time-fft';
+import { measureBands } from './song-bands';
 import { SAMPLES_PER_FRAME } from './timebase';
+import { eachInSlices } from '../sliced';
 import type { Sliced } from '../types';
 
 const FFT_SIZE = 256;
@@ -15,7 +16,6 @@ export const BAND_COUNT = FFT_BANDS + 4;
 /** Powers this far under the excerpt's own count as silence, so that its level does not matter. */
 const BIN_FLOOR = 3e-5;
 const BAND_FLOOR = 1e-6;
-const FRAMES_PER_SLICE = 128;
 
 export interface Spectrum {
   /** For each band and frame, the log power above the floor. */
@@ -27,7 +27,7 @@ export interface Spectrum {
 
 function measureTreble(energy: Float32Array, scale: number, levels: Float32Array, rises: Float32Array) {
   // Two frames from this one on, to line up with the longer window of the FFT bands.
-  for (let frame = 0, tick = 0; frame < levels.length - 1; frame++, tick += 2) {
+  for (let frame = 0, tick = 0, end = levels.length - 1; frame < end; frame++, tick += 2) {
     const level = Math.log(
       1 + (energy[tick] + energy[tick + 1] + energy[tick + 2] + energy[tick + 3]) * scale,
     );
@@ -37,7 +37,7 @@ function measureTreble(energy: Float32Array, scale: number, levels: Float32Array
 }
 
 function measureBins(
-  bins: number[],
+  bins: Float64Array,
   power: number,
   history: Float32Array,
   frame: number,
@@ -67,14 +67,13 @@ function measureBins(
   }
 }
 
-export function* measureSpectrum({ audio, rms }: Excerpt): Sliced<Spectrum> {
-  const buffer = yield* resample(audio);
-  const frames = Math.floor(buffer.length / SAMPLES_PER_FRAME);
+export function* measureSpectrum({ audio, rms, bands }: Excerpt): Sliced<Spectrum> {
+  const { energies, body, notes } = yield* bands?.() ?? (yield* measureBands(audio)).between(0, Infinity);
+  const frames = Math.floor((body.samples.length * body.stride) / SAMPLES_PER_FRAME);
   const curves = () => Array.from({ length: BAND_COUNT }, () => new Float32Array(frames));
   const out = { levels: curves(), rises: curves() };
   const power = rms * rms;
 
-  const { energies, body, notes } = yield* measureBands(buffer);
   for (let band = FFT_BANDS; band < BAND_COUNT; band++) {
     const source = OCTAVES + band - FFT_BANDS;
     const scale = POWER_SCALES[source] / (4 * BAND_FLOOR * power);
@@ -83,9 +82,8 @@ export function* measureSpectrum({ audio, rms }: Excerpt): Sliced<Spectrum> {
 
   const binsAround = shortTimeFft(body, FFT_SIZE);
   const histories = [new Float32Array(FFT_SIZE / 2).fill(1), new Float32Array(FFT_SIZE / 2).fill(1)];
-  for (let frame = 0; frame < frames; frame++) {
-    if (frame % FRAMES_PER_SLICE === 0) yield 'spectrum';
-    measureBins(binsAround(frame * SAMPLES_PER_FRAME), power, histories[frame % 2], frame, out);
-  }
+  yield* eachInSlices('spectrum', frames, (frame) =>
+    measureBins(binsAround(frame * SAMPLES_PER_FRAME), power, histories[frame % 2], frame, out),
+  );
   return { ...out, chroma: yield* measureChroma(notes, frames) };
 }
