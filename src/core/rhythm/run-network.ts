@@ -9,9 +9,8 @@ export const INPUT_LIMIT = 4;
 // double then has room for two sums side by side, which halves the work.
 const INPUT_SCALE = 128;
 const LANE = 2 ** 26;
-/** Eight units at a time, since on Hermes reading an input costs more than multiplying it. */
+/** Inputs are weighed this many at a time, so that each sum is read and written once for all of them. */
 const GROUP = 8;
-const PAIRS = GROUP / 2;
 /** Adding and taking away this much rounds a number, without a call. */
 const ROUNDER = 1.5 * 2 ** 52;
 
@@ -23,88 +22,76 @@ export interface Scaling {
   readonly scale: readonly number[];
 }
 
-/** The inputs that count, and where each one's weights start in its group. */
+/** The inputs that count, and where each one's weights start. */
 interface Active {
   readonly values: Float64Array;
   readonly places: Int32Array;
 }
 
+/** Each double holds a pair of units. */
 interface PackedLayer {
-  readonly units: number;
-  /** For each group of units and each input, four doubles of two weights each. */
-  readonly groups: readonly Float64Array[];
-  /** Two units to a double, as the weights are. */
+  readonly pairs: number;
+  /** For each input, its weights. */
+  readonly weights: Float64Array;
   readonly biases: Float64Array;
   readonly sums: Float64Array;
 }
 
-function packUnit(row: readonly number[], lane: number, weights: Float64Array, at: number) {
-  for (let i = 0, width = row.length - 1; i < width; i++, at += PAIRS) weights[at] += row[i] * lane;
+function packUnit(row: readonly number[], lane: number, weights: Float64Array, at: number, pairs: number) {
+  for (let i = 0; i < row.length; i++, at += pairs) weights[at] += row[i] * lane;
 }
 
 function pack(rows: Layer): PackedLayer {
-  const width = rows[0].length - 1;
-  const groups = Array.from(
-    { length: Math.ceil(rows.length / GROUP) },
-    () => new Float64Array(width * PAIRS),
-  );
-  const biases = new Float64Array(groups.length * PAIRS);
-  rows.forEach((row, unit) => {
-    const lane = unit % 2 ? LANE : 1;
-    packUnit(row, lane, groups[Math.floor(unit / GROUP)], (unit % GROUP) >> 1);
-    biases[unit >> 1] += INPUT_SCALE * row[width] * lane;
-  });
-  return { units: rows.length, groups, biases, sums: biases.slice() };
+  const pairs = (rows.length + 1) >> 1;
+  const weights = new Float64Array(rows[0].length * pairs);
+  rows.forEach((row, unit) => packUnit(row, unit % 2 ? LANE : 1, weights, unit >> 1, pairs));
+  const biases = weights.slice(-pairs).map((bias) => bias * INPUT_SCALE);
+  return { pairs, weights, biases, sums: biases.slice() };
 }
 
-/** Sets a layer's sums to `starts` and the weighed inputs. */
-function weigh(
-  { groups, sums }: PackedLayer,
-  starts: Float64Array,
-  { values, places }: Active,
-  count: number,
-) {
-  for (let group = 0, to = 0; group < groups.length; group++, to += PAIRS) {
-    const weights = groups[group];
-    let a = starts[to];
-    let b = starts[to + 1];
-    let c = starts[to + 2];
-    let d = starts[to + 3];
-    for (let i = 0; i < count; i++) {
-      const value = values[i];
-      const at = places[i];
-      a += value * weights[at];
-      b += value * weights[at + 1];
-      c += value * weights[at + 2];
-      d += value * weights[at + 3];
+/** Adds the weighed inputs to a layer's sums. */
+function weigh({ pairs, weights, sums }: PackedLayer, { values, places }: Active, count: number) {
+  for (let i = count; i % GROUP !== 0; i++) values[i] = places[i] = 0;
+  // prettier-ignore
+  for (let i = 0; i < count; i += GROUP) {
+    const a = values[i], b = values[i + 1], c = values[i + 2], d = values[i + 3];
+    const e = values[i + 4], f = values[i + 5], g = values[i + 6], h = values[i + 7];
+    const atA = places[i], atB = places[i + 1], atC = places[i + 2], atD = places[i + 3];
+    const atE = places[i + 4], atF = places[i + 5], atG = places[i + 6], atH = places[i + 7];
+    for (let pair = 0; pair < pairs; pair++) {
+      sums[pair] +=
+        a * weights[atA + pair] + b * weights[atB + pair] + c * weights[atC + pair] + d * weights[atD + pair] +
+        e * weights[atE + pair] + f * weights[atF + pair] + g * weights[atG + pair] + h * weights[atH + pair];
     }
-    sums[to] = a;
-    sums[to + 1] = b;
-    sums[to + 2] = c;
-    sums[to + 3] = d;
   }
 }
 
-/** Lists the units of a layer that are over `floor`, and gives their count. */
-function unpack({ units, sums }: PackedLayer, floor: number, { values, places }: Active): number {
+/** Lists the units of a layer that are over `floor`, as inputs to `nextPairs` pairs, and gives their count. */
+function unpack(
+  { pairs, sums }: PackedLayer,
+  floor: number,
+  { values, places }: Active,
+  nextPairs: number,
+): number {
   let count = 0;
-  for (let unit = 0; unit < units; unit += 2) {
-    const both = sums[unit >> 1];
+  for (let pair = 0; pair < pairs; pair++) {
+    const both = sums[pair];
     const upper = both / LANE + ROUNDER - ROUNDER;
     const lower = both - upper * LANE;
-    if (lower > floor) {
-      values[count] = lower * WEIGHT_STEP + ROUNDER - ROUNDER;
-      places[count++] = unit * PAIRS;
-    }
-    if (upper > floor) {
-      values[count] = upper * WEIGHT_STEP + ROUNDER - ROUNDER;
-      places[count++] = (unit + 1) * PAIRS;
-    }
+    // Written and then kept or not: half the units are off, and a branch would be guessed wrong.
+    values[count] = lower * WEIGHT_STEP + ROUNDER - ROUNDER;
+    places[count] = 2 * pair * nextPairs;
+    count += +(lower > floor);
+    values[count] = upper * WEIGHT_STEP + ROUNDER - ROUNDER;
+    places[count] = (2 * pair + 1) * nextPairs;
+    count += +(upper > floor);
   }
   return count;
 }
 
 interface Inputs {
+  /** A copy, so that the loop over them meets one kind of array. */
+  readonly features: Float32Array;
   readonly centre: Float64Array;
   readonly scale: Float64Array;
   /** As the first layer's sums have them. */
@@ -112,18 +99,23 @@ interface Inputs {
 }
 
 /** Lists how the inputs differ from the last ones, and gives their count. A fifth are the same from step to step. */
-function takeChanges(features: Numbers, { centre, scale, last }: Inputs, { values, places }: Active): number {
+function takeChanges(
+  { features, centre, scale, last }: Inputs,
+  { values, places }: Active,
+  pairs: number,
+): number {
   const limit = INPUT_LIMIT * INPUT_SCALE;
   let count = 0;
   for (let i = 0, width = centre.length; i < width; i++) {
     const exact = (features[i] - centre[i]) * scale[i];
-    // One NaN would stay in the sums for good.
-    const input = exact > limit ? limit : exact < -limit ? -limit : exact + ROUNDER - ROUNDER || 0;
+    // A NaN fails every test and gives 0, or it would stay in the sums for good.
+    const input =
+      exact > limit ? limit : exact >= -limit ? exact + ROUNDER - ROUNDER : exact < 0 ? -limit : 0;
     const change = input - last[i];
     if (change === 0) continue;
     last[i] = input;
     values[count] = change;
-    places[count++] = i * PAIRS;
+    places[count++] = i * pairs;
   }
   return count;
 }
@@ -134,22 +126,30 @@ export function compileNetwork(
 ): (features: Numbers) => number[] {
   const width = weights.centre.length;
   const inputs = {
+    features: new Float32Array(width),
     centre: new Float64Array(weights.centre),
     scale: new Float64Array(weights.scale).map((each) => each * INPUT_SCALE),
     last: new Float64Array(width),
   };
   const layers = weights.layers.map(pack);
-  const [first, last] = [layers[0], layers[layers.length - 1]];
-  const room = Math.max(width, ...layers.map(({ units }) => units + 1));
+  const units = weights.layers.map((rows) => rows.length);
+  const room = Math.max(width, ...units) + GROUP;
   const active = { values: new Float64Array(room), places: new Int32Array(room) };
   return (features) => {
     if (features.length !== width) throw new Error(`${features.length} inputs, not ${width}`);
-    weigh(first, first.sums, active, takeChanges(features, inputs, active));
-    for (let depth = 1; depth < layers.length; depth++)
-      weigh(layers[depth], layers[depth].biases, active, unpack(layers[depth - 1], 0, active));
-    unpack(last, -Infinity, active);
+    inputs.features.set(features);
+    let layer = layers[0];
+    weigh(layer, active, takeChanges(inputs, active, layer.pairs));
+    for (let depth = 1; depth < layers.length; depth++) {
+      const count = unpack(layer, 0, active, layers[depth].pairs);
+      layer = layers[depth];
+      layer.sums.set(layer.biases);
+      weigh(layer, active, count);
+    }
+    unpack(layer, -Infinity, active, 0);
     const outputs: number[] = [];
-    for (let unit = 0; unit < last.units; unit++) outputs[unit] = active.values[unit] / INPUT_SCALE;
+    for (let unit = 0; unit < units[units.length - 1]; unit++)
+      outputs[unit] = active.values[unit] / INPUT_SCALE;
     return outputs;
   };
 }

@@ -1,4 +1,4 @@
-import { valueAt, zeros } from '@/lib/numbers';
+import { zeros } from '@/lib/numbers';
 
 import type { Hit } from '../onsets/drum-hits';
 
@@ -36,19 +36,24 @@ export function foldHits(
   return profile;
 }
 
+/** The sum of a curve between two positions, where each frame reaches half a frame to either side. */
+function sumBetween(curve: Float32Array, frames: number, from: number, to: number): number {
+  let total = 0;
+  for (let frame = from > 0 ? (from + 0.5) | 0 : 0; frame - 0.5 < to && frame < frames; frame++)
+    total +=
+      curve[frame] * ((to < frame + 0.5 ? to : frame + 0.5) - (from > frame - 0.5 ? from : frame - 0.5));
+  return total;
+}
+
 /** A curve's mean in each of a beat's equal steps, beat after beat. The first is centred on the first beat. */
 export function sampleByBeat(curve: Float32Array, beats: readonly number[], steps: number): number[] {
-  const totals = zeros(curve.length + 2);
-  for (let frame = 0; frame <= curve.length; frame++) totals[frame + 1] = totals[frame] + (curve[frame] ?? 0);
-  const totalUpTo = (frame: number) => valueAt(totals, frame > -0.5 ? frame + 0.5 : 0);
+  const frames = curve.length;
   const values: number[] = [];
   for (let beat = 1; beat < beats.length; beat++) {
     const width = (beats[beat] - beats[beat - 1]) / steps;
-    let before = totalUpTo(beats[beat - 1] - width / 2);
     for (let step = 0; step < steps; step++) {
-      const after = totalUpTo(beats[beat - 1] + (step + 0.5) * width);
-      values.push((after - before) / width);
-      before = after;
+      const from = beats[beat - 1] + (step - 0.5) * width;
+      values.push(sumBetween(curve, frames, from, from + width) / width);
     }
   }
   return values;

@@ -1,4 +1,4 @@
-import { meanOf } from './curve';
+import { meanOf, viewOf } from './curve';
 import { newMemory, splitInFour, splitInTwo } from './filter-bank';
 import type { Resampled } from './resample';
 import { SAMPLES_PER_TICK } from './timebase';
@@ -60,7 +60,7 @@ function split(
   memories: Float64Array[],
 ): Float32Array {
   const { energies: energy, body, notes, bass } = out;
-  const spare = (stride: number) => scratch.subarray(0, sound.length / stride);
+  const spare = (stride: number) => viewOf(scratch, 0, sound.length / stride);
   const quarters = { first: body.samples, second: spare(4), thirdEnergy: energy[8], fourthEnergy: energy[9] };
   splitInFour(sound, quarters, memories[9]);
   if (!Number.isFinite(meanOf(energy[9]))) {

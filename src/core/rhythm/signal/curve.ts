@@ -21,3 +21,7 @@ export const meanOf = (curve: Float32Array): number => momentsOf(curve).mean;
 export function addScaled(sum: Float32Array, curve: Float32Array, gain: number): void {
   for (let i = 0, count = sum.length; i < count; i++) sum[i] += gain * curve[i];
 }
+
+/** As `subarray` within the array's bounds, which on Hermes first allocates as much again. */
+export const viewOf = (values: Float32Array, from: number, to: number): Float32Array =>
+  new Float32Array(values.buffer, values.byteOffset + from * Float32Array.BYTES_PER_ELEMENT, to - from);

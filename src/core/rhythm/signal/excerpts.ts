@@ -2,6 +2,7 @@ import { ANALYSIS_RATE, type MonoAudio } from '@/core/audio/mono-audio';
 import { clamp, indexOfMax, sum } from '@/lib/numbers';
 
 import type { Bands } from './bands';
+import { viewOf } from './curve';
 import { fromFirstSound } from './first-sound';
 import type { Recording } from './recording';
 import { SAMPLES_PER_TICK } from './timebase';
@@ -69,8 +70,9 @@ export function chooseExcerpts(audio: MonoAudio): PlacedExcerpt[] {
     const ticksIn = (sec: number) => Math.floor((sec * ANALYSIS_RATE) / SAMPLES_PER_TICK);
     const fromTick = ticksIn(starts[loudest]);
     const from = Math.round((fromTick * SAMPLES_PER_TICK * sampleRate) / ANALYSIS_RATE);
+    const to = Math.min(song.samples.length, from + Math.round(lengthSec * sampleRate));
     return {
-      audio: { samples: song.samples.subarray(from, from + Math.round(lengthSec * sampleRate)), sampleRate },
+      audio: { samples: viewOf(song.samples, from, to), sampleRate },
       rms: Math.sqrt(energies[loudest] / lengthSec),
       fromTick,
       toTick: fromTick + ticksIn(lengthSec),

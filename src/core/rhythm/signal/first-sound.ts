@@ -1,6 +1,8 @@
 import { MIN_SECONDS } from '@/core/audio/limits';
 import type { MonoAudio } from '@/core/audio/mono-audio';
 
+import { viewOf } from './curve';
+
 /** 60 dB under the song's peak. */
 const AUDIBLE_SHARE = 1e-3;
 /** In samples. Primes, so that no steady tone falls between the probes. */
@@ -26,5 +28,5 @@ export function fromFirstSound({
   };
   const roughly = search(samples.length % SEARCH_STRIDE, SEARCH_STRIDE);
   const start = search(Math.max(0, roughly - SEARCH_STRIDE), 1);
-  return { samples: samples.subarray(start), sampleRate, startSec: start / sampleRate };
+  return { samples: viewOf(samples, start, samples.length), sampleRate, startSec: start / sampleRate };
 }

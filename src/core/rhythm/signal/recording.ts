@@ -30,7 +30,8 @@ export interface Recording extends SongBands {
   readonly onsets: Float32Array;
 }
 
-function addRises(onsets: Float32Array, energy: Float32Array, floor: number, weight: number) {
+function addRises(onsets: Float32Array, energy: Float32Array, tickFloor: number, weight: number) {
+  const floor = 2 * tickFloor;
   const log = Math.log;
   let earlier = floor;
   let last = floor;
@@ -57,7 +58,7 @@ export function* measureRecording(audio: MonoAudio): Sliced<Recording> {
   const onsets = new Float32Array(Math.floor((bands.ticks * SAMPLES_PER_TICK) / SAMPLES_PER_FRAME));
   for (const [band, energy] of bands.energies.entries()) {
     yield 'spectrum';
-    addRises(onsets, energy, 2 * floors[band], ONSET_WEIGHTS[band]);
+    addRises(onsets, energy, floors[band], ONSET_WEIGHTS[band]);
   }
   const durationSec = audio.samples.length / audio.sampleRate;
   const { energies, ticks, between } = bands;

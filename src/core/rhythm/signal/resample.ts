@@ -1,6 +1,8 @@
 import type { MonoAudio } from '@/core/audio/mono-audio';
 import { sum } from '@/lib/numbers';
 
+import { viewOf } from './curve';
+
 const PHASES = 32;
 const HALVING_TAPS = 7;
 
@@ -67,13 +69,13 @@ export function resample(
 ): Resampled {
   const step = sampleRate / rate;
   if (step === 1)
-    return { length: samples.length, read: (from, count) => samples.subarray(from, from + count) };
+    return { length: samples.length, read: (from, count) => viewOf(samples, from, from + count) };
   const filters = step === 2 ? null : designFilters(step);
   const room = new Float32Array(longestStretch);
   return {
     length: Math.floor((samples.length - (filters?.[0].length ?? HALVING_TAPS)) / step),
     read(from, count) {
-      const output = room.subarray(0, count);
+      const output = viewOf(room, 0, count);
       if (filters) filter(samples, from, output, step, filters);
       else halve(samples, from, output);
       return output;

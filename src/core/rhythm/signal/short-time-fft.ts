@@ -4,6 +4,7 @@ import { memoize } from '@/lib/memoize';
 import { clamp } from '@/lib/numbers';
 
 import type { Subband } from './bands';
+import { viewOf } from './curve';
 
 /**
  * Parts the even samples' spectrum from the odd ones', and joins them, for a bin and its mirror image at once.
@@ -67,7 +68,8 @@ export function shortTimeFft({ samples, stride }: Subband, size: number): (centr
   const { fft, turns, paired, powers } = workspaceOf(size);
   const [scale, latest] = [(2 * size * stride) ** -2, samples.length - size];
   return (centre) => {
-    fft.transform(paired, samples.subarray(clamp(centre / stride - size / 2, 0, latest) | 0));
+    const from = clamp(centre / stride - size / 2, 0, latest) | 0;
+    fft.transform(paired, viewOf(samples, from, from + size));
     toPowers(paired, turns, scale, powers);
     return powers;
   };

@@ -9,6 +9,7 @@ import {
   type Subband,
   type Subbands,
 } from './bands';
+import { viewOf } from './curve';
 import { resample } from './resample';
 import { SAMPLES_PER_TICK } from './timebase';
 import type { Sliced } from '../types';
@@ -43,11 +44,11 @@ function cut(
 ): Bands {
   const [first, last] = [at * SAMPLES_PER_TICK, (at + to - from) * SAMPLES_PER_TICK];
   const stretchOf = ({ samples, stride }: Subband) => ({
-    samples: samples.subarray(first / stride, last / stride),
+    samples: viewOf(samples, first / stride, last / stride),
     stride,
   });
   return {
-    energies: energies.map((energy) => energy.subarray(from, to)),
+    energies: energies.map((energy) => viewOf(energy, from, to)),
     body: stretchOf(body),
     notes: stretchOf(notes),
     bass: stretchOf(bass),

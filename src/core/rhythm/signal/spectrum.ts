@@ -53,9 +53,9 @@ function measureBins(
     for (let bin = from; bin < to; bin++) {
       const binPower = bins[bin];
       const lifted = 1 + binPower * binScale;
-      const before = history[bin];
-      // Multiplying first spares a logarithm for each bin.
-      if (lifted > before && (growth *= lifted / before) > 1e200) {
+      const ratio = lifted / history[bin];
+      // Multiplying first spares a logarithm for each bin. No branch, since half of them rise, at random.
+      if ((growth *= 1 + (ratio - 1) * +(ratio > 1)) > 1e200) {
         rise += Math.log(growth);
         growth = 1;
       }
