@@ -42,6 +42,30 @@ describe('by the song’s drums', () => {
       playing({ bpm: 150 }, { kick: '0000000090000000', snare: '0000000090000000' }),
       { style: 'reggae', pedalBpm: 75, speed: 'half' },
     ],
+    [
+      'a one drop counted twice as fast, with its skank heard as a snare and its bass as a kick',
+      playing({ bpm: 144 }, { kick: '6000000090000000', snare: '0000700030007000' }),
+      { name: expect.stringMatching(/one drop/), pedalBpm: 72, reasons: expect.arrayContaining(['oneDrop']) },
+    ],
+    [
+      'the same, with the drop taken for the downbeat',
+      playing({ bpm: 160 }, { kick: '9000000020000000', snare: '5000500000004000' }),
+      { name: expect.stringMatching(/one drop/), pedalBpm: 80 },
+    ],
+    [
+      'jazz on a ride, with the hi-hat’s foot heard as a backbeat',
+      playing(
+        { bpm: 150, ...SHUFFLE },
+        {
+          stepsPerQuarter: 3,
+          kick: '300000100000',
+          snare: '000900000900',
+          hat: '900908900908',
+          timekeeper: 'ride',
+        },
+      ),
+      { folder: 'Jazz' },
+    ],
     ['house', playing({ bpm: 126 }, { kick: FOUR_KICKS, hat: '0090009000900090' }, 0.9), { style: 'dance' }],
     [
       'drum and bass',
@@ -107,6 +131,14 @@ describe('by the song’s drums', () => {
 describe('by style', () => {
   it.each([
     ['a fast backbeat', playing({ bpm: 170 }, {})],
+    [
+      'a fast, faint backbeat',
+      playing({ bpm: 156 }, { kick: '8000000080000000', snare: '1000500010005000' }),
+    ],
+    ['fast rock with a lone kick on 1', playing({ bpm: 150 }, { kick: '9000000000000000' })],
+    ['a soul beat with no kick on 3', playing({ bpm: 116 }, { kick: '9000009000900000' })],
+    ['a fast twist', playing({ bpm: 185 }, { snare: '0000904000009080', hat: '4070503030605030' })],
+    ['a backbeat whose kick was not heard', playing({ bpm: 130 }, { kick: '0000000000000000' })],
     ['rock with a kick on every beat', playing({ bpm: 126 }, { kick: FOUR_KICKS })],
     ['faint, muddled drums', playing({ bpm: 134 }, { kick: '5030503050305030', snare: '1040304010403040' })],
     [

@@ -1,8 +1,8 @@
-import { SPEEDS, type Speed } from '@/core/music/pedal-tempo';
+import type { Speed } from '@/core/music/pedal-tempo';
 
 import { candidateParts, type Candidate } from './candidate';
 import { GRADING } from './grading';
-import { costOf, groovePoints, heldBehind, likenessFor } from './groove-points';
+import { GROOVE_MARGIN, groovePoints, POINTS_PER_LIKENESS, toScore } from './groove-points';
 import { songLikeness } from './likeness';
 import { kinshipOf, tempoFit, WEIGHTS } from './matches';
 import type { Pairing } from './pairing';
@@ -16,79 +16,80 @@ const ROUNDING = 0.051;
 export interface Grade {
   readonly candidate: Candidate;
   readonly pairing: Pairing;
-  /** Out of 100, to one decimal, so that scores which look the same are the ones that tie. */
-  readonly score: number;
-  /** From the pedal tempo to the pattern's default. */
-  readonly distance: number;
+  /** For meter, feel and tempo. */
+  readonly points: number;
   /** To expect between the pattern and the song's own drums, from 0 to 1. Null where they are not compared. */
   readonly likeness: number | null;
-}
-
-/** Null if the score would stay under `toReach`, which is mostly known without comparing every stroke. */
-function gradePairing(
-  profile: SongProfile,
-  candidate: Candidate,
-  pairing: Pairing,
-  toReach: number,
-): Grade | null {
-  const { pattern, style } = candidate;
-  let points = WEIGHTS.tempo * tempoFit(pairing.pedalBpm, pattern);
-  let likeness: number | null = null;
-  // A sound check or another song's arrangement is no beat to play along with, in any meter or feel.
-  if (style !== null) {
-    points += pairing.points;
-    const lacking = toReach - ROUNDING - points;
-    if (lacking > WEIGHTS.groove) return null;
-    const styleCost = profile.styleCosts[style];
-    const cost = costOf(profile, candidate, pairing);
-    const mayOnlyFollow = profile.leadScore > 0 && styleCost > GRADING.followerCost;
-    const leastCost = cost + (mayOnlyFollow ? GRADING.followerCost : styleCost);
-    if (pairing.laid) {
-      const needed = lacking > 0 ? likenessFor(lacking, leastCost) : 0;
-      if (needed > profile.ceiling) return null;
-      likeness = songLikeness(pairing.laid, candidateParts(candidate), profile.ceilings, needed);
-      if (likeness === null) return null;
-    }
-    const fit = likeness ?? UNCOMPARED;
-    const asFollower = mayOnlyFollow
-      ? heldBehind(points + groovePoints(fit, leastCost), profile.leadScore)
-      : 0;
-    points = Math.max(points + groovePoints(fit, cost + styleCost), asFollower);
-  }
-  const distance = Math.abs(pairing.pedalBpm - pattern.defaultBpm);
-  return { candidate, pairing, distance, score: Math.round(10 * points) / 10, likeness };
+  /** The likeness, less the costs of playing the pattern at this tempo. */
+  readonly fit: number;
+  /** From the pedal tempo to the pattern's default. */
+  readonly distance: number;
+  /** Out of 100, as a claim to lead. The ranking revises it for the rows behind the first. */
+  score: number;
 }
 
 /** By falling score, then by distance to the default tempo. */
 export const compareGrades = (a: Grade, b: Grade): number => b.score - a.score || a.distance - b.distance;
 
-/** At the pattern's best speed. May be null if that stays under `toReach`. */
-export function gradeIfReaching(profile: SongProfile, candidate: Candidate, toReach: number): Grade | null {
-  const pairings = profile.pairingsFor(candidate);
+const distanceOf = ({ pattern }: Candidate, { pedalBpm }: Pairing) => Math.abs(pedalBpm - pattern.defaultBpm);
+
+/** A sound check or another song's arrangement is no beat to play along with, in any meter or feel. */
+function gradeByTempo(candidate: Candidate, pairings: readonly Pairing[]): Grade {
+  return pairings
+    .map((pairing) => {
+      const points = WEIGHTS.tempo * tempoFit(pairing.pedalBpm, candidate.pattern);
+      const distance = distanceOf(candidate, pairing);
+      return { candidate, pairing, points, likeness: null, fit: 0, distance, score: toScore(points) };
+    })
+    .reduce((best, grade) => (compareGrades(grade, best) < 0 ? grade : best));
+}
+
+/** With the best of the pairings. Null if it stays under `toReach`, which is mostly known without comparing every stroke. */
+export function gradeIfReaching(
+  profile: SongProfile,
+  candidate: Candidate,
+  pairings: readonly Pairing[],
+  toReach: number,
+): Grade | null {
+  const { pattern, style } = candidate;
+  if (style === null) return gradeByTempo(candidate, pairings);
+  const leadCost = profile.styleCosts[style] + GRADING.disuseCost * candidate.disuse;
+  const hatCost = pattern.groove === profile.song.groove ? 0 : GRADING.hatRateCost;
   let best: Grade | null = null;
+  // In likeness, with the points of the other three matches counted in.
+  let toBeat = (toReach - ROUNDING) / POINTS_PER_LIKENESS - GROOVE_MARGIN + leadCost;
   for (let index = 0; index < pairings.length; index++) {
-    const grade = gradePairing(
-      profile,
-      candidate,
-      pairings[index],
-      best && best.score > toReach ? best.score : toReach,
-    );
-    if (grade && (best === null || compareGrades(grade, best) < 0)) best = grade;
+    const pairing = pairings[index];
+    const points = pairing.points + WEIGHTS.tempo * tempoFit(pairing.pedalBpm, pattern);
+    const octaves = pairing.octave - candidate.defaultOctave;
+    const cost =
+      GRADING.octaveCost * (octaves < 0 ? -octaves : octaves) +
+      (pairing.speed === profile.feltSpeed ? hatCost : GRADING.speedCost);
+    const needed = toBeat - points / POINTS_PER_LIKENESS + cost;
+    if (needed >= (pairing.laid ? profile.ceiling : UNCOMPARED)) continue;
+    const likeness =
+      pairing.laid && songLikeness(pairing.laid, candidateParts(candidate), profile.mostAfter, needed);
+    if (pairing.laid && likeness === null) continue;
+    const fit = (likeness ?? UNCOMPARED) - cost;
+    const score = toScore(points + groovePoints(fit - leadCost));
+    best = { candidate, pairing, points, likeness, fit, distance: distanceOf(candidate, pairing), score };
+    toBeat = points / POINTS_PER_LIKENESS + fit;
   }
   return best;
 }
 
-export const gradeBest = (profile: SongProfile, candidate: Candidate) =>
-  gradeIfReaching(profile, candidate, 0)!;
-
-export const gradeAt = (profile: SongProfile, candidate: Candidate, speed: Speed) =>
-  gradePairing(profile, candidate, profile.pairingsFor(candidate)[SPEEDS.indexOf(speed)], 0)!;
+/** At the pattern's best speed, unless one is given. */
+export function gradeOf(profile: SongProfile, candidate: Candidate, speed?: Speed): Grade {
+  const pairings = profile.pairingsFor(candidate);
+  const allowed = speed ? pairings.filter((pairing) => pairing.speed === speed) : pairings;
+  return gradeIfReaching(profile, candidate, allowed, -Infinity)!;
+}
 
 /** The highest score of any pattern with this one's meter, swing and style. */
 export function scoreCeiling(profile: SongProfile, candidate: Candidate): number {
   if (candidate.style === null) return WEIGHTS.tempo;
   if (kinshipOf(profile.song, candidate.pattern) === 'otherMeter') return 100 - WEIGHTS.meter;
   const points = Math.max(...profile.pairingsFor(candidate).map((pairing) => pairing.points));
-  const likeness = Math.max(profile.ceiling, UNCOMPARED);
-  return points + WEIGHTS.tempo + groovePoints(likeness, profile.styleCosts[candidate.style]) + ROUNDING;
+  const fit = Math.max(profile.ceiling, UNCOMPARED) - profile.styleCosts[candidate.style];
+  return points + WEIGHTS.tempo + groovePoints(fit) + ROUNDING;
 }

@@ -9,28 +9,32 @@ import type { PartCue, RankItem } from './types';
 
 /**
  * Works out its reasons and cues when they are read, since few of a card's thousands of rows ever are. A class,
- * because Hermes is slow to give each object getters of its own.
+ * because Hermes is slow to give each object getters of its own, or `#` fields.
  */
 export class GradedItem implements RankItem {
   readonly pattern: Pattern;
   readonly score: number;
   readonly pedalBpm: number;
   readonly speed: Speed;
-  readonly #source: { profile: SongProfile; grade: Grade; reasons?: Reason[]; cues?: PartCue[] };
+  private readonly profile: SongProfile;
+  private readonly grade: Grade;
+  private explained?: Reason[];
+  private cues?: PartCue[];
 
   constructor(profile: SongProfile, grade: Grade) {
     this.pattern = grade.candidate.pattern;
     this.score = grade.score;
     this.pedalBpm = grade.pairing.pedalBpm;
     this.speed = grade.pairing.speed;
-    this.#source = { profile, grade };
+    this.profile = profile;
+    this.grade = grade;
   }
 
   get reasons(): readonly Reason[] {
-    return (this.#source.reasons ??= explain(this.#source.profile, this.#source.grade));
+    return (this.explained ??= explain(this.profile, this.grade));
   }
 
   get partCues(): readonly PartCue[] {
-    return (this.#source.cues ??= partCues(this.#source.profile, this.#source.grade));
+    return (this.cues ??= partCues(this.profile, this.grade));
   }
 }

@@ -2,17 +2,18 @@ import { STEPS_PER_QUARTER } from '@/core/catalog/parts/types';
 import { digitPositions } from '@/core/music/bar';
 import type { Drum } from '@/core/music/drum-part';
 import { readTimeSig } from '@/core/music/time-signature';
-import { sum, zeros } from '@/lib/numbers';
+import { memoize } from '@/lib/memoize';
 
+import { GRADING } from './grading';
 import { mapDrums, type WrittenLoop } from './song/written-loop';
 import type { SongDescription } from './types';
 
 /** In steps. A slot further than this from any step of the pattern can meet no stroke. */
 const ON_A_STEP = 0.25;
 
-/** One drum of a song's loop on the steps of a pattern's, twice over so that any start reads straight on. */
+/** One drum of a song's loop on the steps of a pattern's, and on again, so that any start reads straight on. */
 export interface LaidRow {
-  readonly chances: readonly number[];
+  readonly chances: Float64Array;
   /** The hits to expect while the pattern's loop plays once. */
   readonly hits: number;
   /** The chance that there are none. */
@@ -20,50 +21,67 @@ export interface LaidRow {
 }
 
 export interface LaidLoop extends Readonly<Record<Drum, LaidRow>> {
-  readonly share: number;
-  /** In the pattern's steps. */
-  readonly length: number;
+  /** In the pattern's steps: its loop may start on any bar line before this. */
+  readonly starts: number;
 }
 
-/** The song's loops, for a pattern's loop of so many steps. */
-export type LaidSong = (steps: number) => readonly LaidLoop[];
+/** A song at one pace. */
+export interface LaidSong {
+  /** For each loop, of the time in which drums play. */
+  readonly shares: readonly number[];
+  /** One of the loops, for a pattern's loop of so many steps. */
+  readonly lay: (loop: number, steps: number) => LaidLoop;
+}
 
-function layLoop(
-  { share, bars }: WrittenLoop,
-  places: readonly number[],
-  barSteps: number,
-  steps: number,
-): LaidLoop {
-  const rows = mapDrums((drum) => ([] as number[]).concat(...bars.map((bar) => bar[drum])));
-  const slots = rows.kick.length;
-  const length = Math.round((slots / places.length) * barSteps);
+/** The slots that may be played, and where they fall, in the song's bars. */
+type Hits = Record<Drum, { readonly places: number[]; readonly chances: number[] }> & {
+  readonly bars: number;
+};
+
+function hitsOf({ bars }: WrittenLoop, positions: readonly number[]): Hits {
+  const slots = positions.length;
+  const rows = mapDrums((drum) => {
+    const row = ([] as number[]).concat(...bars.map((bar) => bar[drum]));
+    const places: number[] = [];
+    for (let slot = 0; slot < row.length; slot++)
+      if (row[slot] > 0) places.push(Math.floor(slot / slots) + positions[slot % slots]);
+    return { places, chances: row.filter((chance) => chance > 0) };
+  });
+  return { ...rows, bars: (bars.length * bars[0].kick.length) / slots };
+}
+
+function layLoop(loop: Hits, barSteps: number, steps: number): LaidLoop {
+  const length = Math.round(loop.bars * barSteps);
   const repeats = Math.ceil(steps / length);
   const scale = steps / (repeats * length);
-  const stepOfSlot = Array.from({ length: slots * repeats }, (_, slot) => {
-    const place = Math.floor(slot / places.length) * barSteps + places[slot % places.length];
-    const step = Math.round(place);
-    return Math.abs(place - step) < ON_A_STEP ? step % steps : -1;
-  });
-  const lay = (row: readonly number[]): LaidRow => {
-    const chances = zeros(steps);
-    for (let slot = 0, end = stepOfSlot.length; slot < end; slot++) {
-      const step = stepOfSlot[slot];
-      if (step >= 0) chances[step] += scale * row[slot % slots];
+  const starts = Math.min(steps, length);
+  const lay = ({ places, chances }: Hits[Drum]): LaidRow => {
+    const laid = new Float64Array(steps + starts);
+    let hits = 0;
+    for (let bar = 0, end = repeats * loop.bars; bar < end; bar += loop.bars) {
+      for (let hit = 0, count = places.length; hit < count; hit++) {
+        const place = (bar + places[hit]) * barSteps;
+        const step = (place + ON_A_STEP) | 0;
+        hits += chances[hit];
+        if (place - step >= ON_A_STEP) continue;
+        const at = step % steps;
+        laid[at] += scale * chances[hit];
+        if (at < starts) laid[at + steps] = laid[at];
+      }
     }
-    const hits = sum(row) * repeats;
-    return { chances: chances.concat(chances), hits: scale * hits, silent: Math.exp(-hits) };
+    return { chances: laid, hits: scale * hits, silent: GRADING.silenceTrust * Math.exp(-hits) };
   };
-  return { share, length, kick: lay(rows.kick), snare: lay(rows.snare), hat: lay(rows.hat) };
+  return { starts, kick: lay(loop.kick), snare: lay(loop.snare), hat: lay(loop.hat) };
 }
 
-/** `pace` is the pattern's quarter notes to one of the song's. */
-export function laySong(song: SongDescription, loops: readonly WrittenLoop[], pace: number): LaidSong {
-  const barSteps = readTimeSig(song.timeSig).quarters * pace * STEPS_PER_QUARTER;
-  const bySteps: Record<number, readonly LaidLoop[]> = {};
-  let places: number[] | undefined;
-  return (steps) =>
-    (bySteps[steps] ??= loops.map((loop) => {
-      places ??= digitPositions(song.timeSig, song.swingUnit).map((position) => position * barSteps);
-      return layLoop(loop, places, barSteps, steps);
-    }));
+/** The song at any pace, which is the pattern's quarter notes to one of the song's. */
+export function laySong(song: SongDescription, loops: readonly WrittenLoop[]): (pace: number) => LaidSong {
+  const positions = digitPositions(song.timeSig, song.swingUnit);
+  const hits = loops.map((loop) => hitsOf(loop, positions));
+  const shares = loops.map(({ share }) => share);
+  return memoize((pace: number) => {
+    const barSteps = readTimeSig(song.timeSig).quarters * pace * STEPS_PER_QUARTER;
+    const bySteps = loops.map((): LaidLoop[] => []);
+    return { shares, lay: (loop, steps) => (bySteps[loop][steps] ??= layLoop(hits[loop], barSteps, steps)) };
+  });
 }

@@ -1,5 +1,4 @@
 import { SPEED_FACTORS, SPEEDS, type Speed } from '@/core/music/pedal-tempo';
-import { memoize } from '@/lib/memoize';
 import { sum } from '@/lib/numbers';
 
 import type { Candidate } from './candidate';
@@ -22,11 +21,9 @@ export interface SongProfile {
   readonly feltSpeed: Speed;
   readonly character: Character;
   readonly styleCosts: Readonly<Record<PatternStyle, number>>;
-  /** The score of the first pattern, behind which those of other styles may follow closely. 0 while it is sought. */
-  readonly leadScore: number;
-  /** The most likeness that a pattern could have with each loop, and with the whole song. */
-  readonly ceilings: readonly number[];
+  /** The most likeness that a pattern could have with the song, and that the loops after each could add. */
   readonly ceiling: number;
+  readonly mostAfter: readonly number[];
   /** One for each of `SPEEDS`. */
   readonly pairingsFor: (candidate: Candidate) => readonly Pairing[];
 }
@@ -36,17 +33,17 @@ export function profileSong(song: SongDescription): SongProfile {
   const character = characterOf(song, heard);
   const feltSpeed =
     character.gentle > 0.5 && song.timeSig === '4/4' && song.bpm > FASTEST_GENTLE_BPM ? 'half' : 'same';
-  const ceilings = expected.map(likenessCeiling);
-  const laidAt = memoize((pace: number) => laySong(song, expected, pace / SPEED_FACTORS[feltSpeed]));
+  const ceilings = expected.map((loop) => loop.share * likenessCeiling(loop));
+  const atPace = laySong(song, expected);
+  const laidAt = (pace: number) => atPace(pace / SPEED_FACTORS[feltSpeed]);
   const pairings: Record<string, readonly Pairing[]> = {};
   return {
     song,
     feltSpeed,
     character,
     styleCosts: styleCosts(character),
-    leadScore: 0,
-    ceilings,
-    ceiling: sum(expected.map(({ share }, loop) => share * ceilings[loop])),
+    ceiling: sum(ceilings),
+    mostAfter: ceilings.map((_, loop) => sum(ceilings, loop + 1)),
     pairingsFor: ({ pattern, meterKey }) =>
       (pairings[meterKey] ??= SPEEDS.map((speed) => pair(song, pattern, speed, laidAt))),
   };

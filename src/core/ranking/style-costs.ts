@@ -41,6 +41,7 @@ export function styleCosts(song: Character): Record<PatternStyle, number> {
     drumAndBass: by(song.twoStep, FOREIGN, AT_HOME_BY_NAME),
     dance: by(song.fourOnTheFloor, FOREIGN, by(song.clubBeat, GRADING.danceCost, 0)),
     reggae: by(song.oneDrop, UNUSUAL, AT_HOME),
+    toms: UNUSUAL,
     ska: OTHER_SOUND,
     metal: OTHER_SOUND,
     hipHop: ELECTRONIC,

@@ -3,7 +3,7 @@ import { memoize } from '@/lib/memoize';
 
 /** The first that a pattern's folder, name or kit shows is its style. Plain words, since Hermes is slow at regexes. */
 const STYLE_WORDS = {
-  exercise: ['metronome', 'beat elements', 'cymbal beats', 'mallet'],
+  exercise: ['metronome', 'beat elements', 'cymbal beats', 'mallet', ' video'],
   marching: ['march'],
   polka: ['polka'],
   latin: [
@@ -20,10 +20,11 @@ const STYLE_WORDS = {
     'world percussion',
   ],
   beatbox: ['beatbox'],
-  train: [' train'],
   jazz: ['jazz'],
   brushes: ['brush', 'brsh'],
+  train: [' train'],
   hands: ['hand percussion', 'cajon', '/percussion'],
+  toms: [' toms', ' tom beat'],
   drumAndBass: ['drum & bass', 'drum&bass', 'drum and bass'],
   dance: ['techno', 'disco', ' house'],
   reggae: ['reggae'],

@@ -25,8 +25,9 @@ export function topGrade(profile: SongProfile, patterns: readonly Pattern[]): Gr
   let best: Grade | null = null;
   for (const { group, ceiling } of groups) {
     if (best && ceiling < best.score) break;
+    const pairings = profile.pairingsFor(group[0]);
     for (const candidate of group) {
-      const grade = gradeIfReaching(profile, candidate, best?.score ?? 0);
+      const grade = gradeIfReaching(profile, candidate, pairings, best ? best.score : -Infinity);
       if (grade && (best === null || isAhead(grade, best))) best = grade;
     }
   }

@@ -64,7 +64,7 @@ export interface PatternPart {
 }
 
 /** The bare bones of a part: the steps of each line's firm hits, each once and in any order. */
-export interface PartStrokes extends Omit<PatternPart, 'hits'> {
+export interface PartStrokes extends Pick<PatternPart, 'number' | 'bars' | 'stepsPerBar'> {
   readonly kick: readonly number[];
   readonly snare: readonly number[];
   readonly time: readonly number[];

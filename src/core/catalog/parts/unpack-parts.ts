@@ -11,9 +11,6 @@ import {
   type Voice,
 } from './types';
 
-const VOICE_BY_CODE: (Voice | undefined)[] = [];
-for (const voice of VOICES) VOICE_BY_CODE[VOICE_LETTERS[voice].charCodeAt(0)] = voice;
-
 const LOUDEST_CODE = 'z'.charCodeAt(0);
 const ZERO_CODE = '0'.charCodeAt(0);
 const MIDDLE_OF_LETTER = 2;
@@ -23,44 +20,83 @@ const PART_HEAD = /^(\d+),([1-9]\d?\/(?:1|2|4|8|16)),([1-9]),(8|16|),(\d+(?:\.\d
 
 type PartHead = Omit<PatternPart, 'hits'>;
 
-/** Where one voice's hits go. Voices that share `steps` put each step there once. */
-interface HitSink {
-  readonly softest: number;
-  readonly steps: number[];
-  readonly velocities: number[] | null;
+/** By the code of a voice's letter: which row its hits go to, and the letter of the softest that counts. */
+interface Sorting {
+  readonly rows: readonly (number | undefined)[];
+  readonly floors: readonly number[];
 }
 
-// The inner loop of ranking a card on Hermes, so it calls nothing for a hit and reads only locals.
-function readHits(text: string, length: number, sinkOf: (voice: Voice) => HitSink | null) {
+function sortingBy(
+  rowOf: (voice: Voice) => number | undefined,
+  softestOf: (voice: Voice) => number,
+): Sorting {
+  const sorting = { rows: [] as (number | undefined)[], floors: [] as number[] };
+  for (const voice of VOICES) {
+    const code = VOICE_LETTERS[voice].charCodeAt(0);
+    sorting.rows[code] = rowOf(voice);
+    sorting.floors[code] = SOFTEST_CODE + softestOf(voice) / VELOCITIES_PER_LETTER;
+  }
+  return sorting;
+}
+
+const BY_VOICE = sortingBy(
+  (voice) => VOICES.indexOf(voice),
+  () => 0,
+);
+const BY_LINE = sortingBy(
+  (voice) => ({ kick: 0, snare: 1, time: 2, other: undefined })[VOICE_LINES[voice]],
+  (voice) => FIRM_VELOCITY[VOICE_LINES[voice]],
+);
+
+/** A brush keeps the time as well as the backbeat, with strokes of any loudness. */
+const BRUSH_AS_TIME = sortingBy(
+  (voice) => (voice === 'brush' ? 2 : undefined),
+  () => 0,
+);
+
+/**
+ * Puts each step in its row once. The inner loop of ranking a card on Hermes, so it calls nothing for a voice or
+ * a hit, and reads only locals.
+ */
+function readHits(
+  text: string,
+  from: number,
+  length: number,
+  { rows, floors }: Sorting,
+  stepsByRow: number[][],
+  velocitiesByRow: number[][] | null,
+) {
   const softestCode = SOFTEST_CODE;
   const loudestCode = LOUDEST_CODE;
   const zeroCode = ZERO_CODE;
+  const nineCode = ZERO_CODE + 9;
   let steps: number[] | null = null;
-  let velocities: number[] | null = null;
+  let row: number | undefined = 0;
   let floorCode = 0;
+  let count = 0;
   let isShared = false;
   let step = 0;
   let gap = 0;
   let digits = 0;
-  for (let index = 0, end = text.length; index < end; index++) {
+  for (let index = from, end = text.length; index < end; index++) {
     const code = text.charCodeAt(index);
     if (code >= softestCode) {
-      gap = digits || gap;
+      step += gap = digits || gap;
       digits = 0;
-      step += gap;
-      if (steps === null || code < floorCode || code > loudestCode || step >= length) continue;
+      if (code < floorCode || steps === null || code > loudestCode || step >= length) continue;
       if (isShared && steps.includes(step)) continue;
-      steps[steps.length] = step;
-      velocities?.push((code - softestCode) * VELOCITIES_PER_LETTER + MIDDLE_OF_LETTER);
-    } else if (code >= zeroCode && code < zeroCode + 10) {
+      if (velocitiesByRow !== null)
+        (velocitiesByRow[row!] ??= [])[count] =
+          (code - softestCode) * VELOCITIES_PER_LETTER + MIDDLE_OF_LETTER;
+      steps[count++] = step;
+    } else if (code <= nineCode && code >= zeroCode) {
       digits = digits * 10 + code - zeroCode;
     } else {
-      const voice = VOICE_BY_CODE[code];
-      const sink = voice ? sinkOf(voice) : null;
-      steps = sink && sink.steps;
-      velocities = sink && sink.velocities;
-      floorCode = softestCode + (sink ? sink.softest / VELOCITIES_PER_LETTER : 0);
-      isShared = steps !== null && steps.length > 0;
+      row = rows[code];
+      steps = row === undefined ? null : (stepsByRow[row] ??= []);
+      floorCode = floors[code];
+      count = steps === null ? 0 : steps.length;
+      isShared = count > 0;
       step = gap = digits = 0;
     }
   }
@@ -84,50 +120,34 @@ const readHead = memoize((text: string): PartHead | null => {
 function readParts<Part>(
   packed: string,
   maxParts: number | undefined,
-  read: (head: PartHead, hits: string) => Part,
+  read: (head: PartHead, text: string, hitsAt: number) => Part,
 ): Part[] {
   const parts: Part[] = [];
   const texts = packed.split(' ', maxParts);
   for (let index = 0; index < texts.length; index++) {
-    const hitsAt = texts[index].lastIndexOf(',') + 1;
-    const head = readHead(texts[index].slice(0, hitsAt));
-    if (head) parts.push(read(head, texts[index].slice(hitsAt)));
+    const text = texts[index];
+    const hitsAt = text.lastIndexOf(',') + 1;
+    const head = readHead(text.slice(0, hitsAt));
+    if (head) parts[parts.length] = read(head, text, hitsAt);
   }
   return parts;
 }
 
-function readPart(head: PartHead, text: string): PatternPart {
-  const lines: (HitSink & { voice: Voice; velocities: number[] })[] = [];
-  readHits(text, head.bars * head.stepsPerBar, (voice) => {
-    lines.push({ voice, softest: 0, steps: [], velocities: [] });
-    return lines[lines.length - 1];
-  });
-  const hits = lines.flatMap(({ voice, steps, velocities }) =>
-    steps.map((step, index) => ({ step, voice, velocity: velocities[index] })),
+function readPart(head: PartHead, text: string, hitsAt: number): PatternPart {
+  const [stepsByVoice, velocities]: number[][][] = [[], []];
+  readHits(text, hitsAt, head.bars * head.stepsPerBar, BY_VOICE, stepsByVoice, velocities);
+  const hits = stepsByVoice.flatMap((steps, row) =>
+    steps.map((step, index) => ({ step, voice: VOICES[row], velocity: velocities[row][index] })),
   );
   return { ...head, hits: hits.sort((a, b) => a.step - b.step) };
 }
 
-function readStrokes(
-  { number, timeSig, bars, stepsPerBar, swingUnit, hatsPerQuarter }: PartHead,
-  text: string,
-): PartStrokes {
-  const strokes = {
-    number,
-    timeSig,
-    bars,
-    stepsPerBar,
-    swingUnit,
-    hatsPerQuarter,
-    kick: [],
-    snare: [],
-    time: [],
-  };
-  readHits(text, bars * stepsPerBar, (voice) => {
-    const line = VOICE_LINES[voice];
-    return line === 'other' ? null : { softest: FIRM_VELOCITY[line], steps: strokes[line], velocities: null };
-  });
-  return strokes;
+function readStrokes({ number, bars, stepsPerBar }: PartHead, text: string, hitsAt: number): PartStrokes {
+  const lines: number[][] = [[], [], []];
+  readHits(text, hitsAt, bars * stepsPerBar, BY_LINE, lines, null);
+  if (text.includes(VOICE_LETTERS.brush))
+    readHits(text, hitsAt, bars * stepsPerBar, BRUSH_AS_TIME, lines, null);
+  return { number, bars, stepsPerBar, kick: lines[0], snare: lines[1], time: lines[2] };
 }
 
 /** Leaves out whatever in the text is damaged. */

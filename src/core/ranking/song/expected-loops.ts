@@ -5,12 +5,15 @@ import { clamp, indexOfMax, sum, zeros } from '@/lib/numbers';
 import { GRADING } from '../grading';
 import type { SongDescription } from '../types';
 import { heardLoops, type HeardLoops } from './heard-loops';
+import { readOneDrop } from './one-drop';
 import { DRUM_GROUPS, kindOfBar, typicalBars, type TypicalBar, type TypicalBars } from './typical-bars';
 import { mapDrums, turnBars, type WrittenBar, type WrittenLoop } from './written-loop';
 
 /** A typical bar that explains under this share of a heard one is left out, for speed. */
 const NEGLIGIBLE = 0.005;
 const LEAST_DOUBT = 0.02;
+/** The log odds, before the drums are weighed, that the bar starts between two beats that were heard. */
+const OFF_THE_BEAT = -3.5;
 /** A heard chance with these odds says nothing, since most slots have no kick or snare. */
 const NEUTRAL_ODDS = { kick: 0.5, snare: 0.35, hat: 1 };
 
@@ -80,15 +83,6 @@ function mayBeOffTheBeat({ timeSig, swingUnit }: SongDescription, { kick }: Writ
   return timeSig === '4/4' && swingUnit === null && kicksOn(2) > kicksOn(0);
 }
 
-/** The log odds, before the drums are weighed, that the bar starts so many sixteenths after the line that was heard. */
-function turnLogOdds(slots: number, barSlots: number, { knowsDownbeat }: HeardLoops): number {
-  if (slots === 0) return 0;
-  if (barSlots === 16 && slots % 4 !== 0) return -GRADING.downbeatLogOdds / 2;
-  if (!knowsDownbeat) return 0;
-  // Half a bar later the backbeat is the same, and the chords, which placed the line, know better than the kick.
-  return barSlots === 16 && slots === 8 ? -Infinity : -GRADING.downbeatLogOdds;
-}
-
 /** The sixteenth on which the bar most likely starts: a backbeat heard on 1 and 3 is a late bar line. */
 function likeliestTurn(song: SongDescription, heard: HeardLoops, { kickAndSnare }: TypicalBars): number {
   const [mainBar] = heard.loops[0].bars;
@@ -102,7 +96,7 @@ function likeliestTurn(song: SongDescription, heard: HeardLoops, { kickAndSnare 
         share * Math.log(sum(explanations(hitOdds(bar, DRUM_GROUPS.kickAndSnare, heard.trust), kickAndSnare)))
       );
     });
-    return sum(fits) + turnLogOdds(turn * stride, barSlots, heard);
+    return sum(fits) + (stride === 2 && turn % 2 === 1 ? OFF_THE_BEAT : 0);
   });
   return indexOfMax(logChances) * stride;
 }
@@ -115,10 +109,16 @@ export interface SongLoops {
 }
 
 export function songLoops(song: SongDescription): SongLoops {
-  const typical = typicalBars(kindOfBar(song));
   const whole = heardLoops(song);
+  // The drum part's networks have weighed what drummers play already.
+  const isSettled = whole.trust.snare === 1;
+  if (isSettled && whole.knowsDownbeat) {
+    const heard = readOneDrop(song, whole.loops) ?? whole.loops;
+    return { heard, expected: heard };
+  }
+  const typical = typicalBars(kindOfBar(song));
   const loops = whole.loops.map((loop) => inTypicalBars(loop, typical.hats[0].chances.length));
-  const turn = likeliestTurn(song, { ...whole, loops }, typical);
+  const turn = whole.knowsDownbeat ? 0 : likeliestTurn(song, { ...whole, loops }, typical);
   const heard = loops.map(({ share, bars }) => ({ share, bars: turnBars(bars, turn) }));
   const expected = heard.map(({ share, bars }) => ({
     share,

@@ -4,6 +4,7 @@ import { clamp, sum } from '@/lib/numbers';
 
 import { GRADING } from '../grading';
 import type { SongDescription } from '../types';
+import { at } from './named-beats';
 import { mapDrums, type WrittenBar, type WrittenLoop } from './written-loop';
 
 /** Which steps of a quarter note are its four written sixteenths. A shuffle leaves the last empty. */
@@ -16,6 +17,8 @@ const STATED_HATS = { eighth: [0.9, 0.03, 0.9, 0.03], sixteenth: [0.9, 0.9, 0.9,
 /** The first engine's `drumPresence` from where its accents begin to count, and to where they count in full. */
 const FAINT_DRUMS = 0.2;
 const CLEAR_DRUMS = 0.7;
+/** With the snare this much surer there than on 2 and 4, the bar line that was heard is in doubt. */
+const BACKBEAT_ON_1_AND_3 = 0.6;
 
 /** What is known of a song's drums, and how far it counts against what drummers usually play. */
 export interface HeardLoops {
@@ -46,11 +49,13 @@ function fromDrumPart(song: SongDescription, part: DrumPart): HeardLoops {
   const loops = part.loops.map((loop, index) => {
     const rows = mapDrums((drum) => writtenBars(song, loop, loop[drum]));
     return {
-      share: seconds[index] / sum(seconds) || 0,
+      share: seconds[index] / sum(seconds),
       bars: rows.kick.map((_, bar) => mapDrums((drum) => rows[drum][bar])),
     };
   });
-  return { loops, trust: mapDrums(() => 1), knowsDownbeat: true };
+  const [{ snare }] = loops[0].bars;
+  const hasLateBarLine = song.timeSig === '4/4' && at(snare, 0, 8) - at(snare, 4, 12) > BACKBEAT_ON_1_AND_3;
+  return { loops, trust: mapDrums(() => 1), knowsDownbeat: !hasLateBarLine };
 }
 
 /** The first engine's one bar of loudnesses. A tapped song has none, and says only how the hats go. */

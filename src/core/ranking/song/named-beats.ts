@@ -29,7 +29,7 @@ export const NAMED_BEAT_TESTS: Record<NamedBeat, (bar: WrittenBar, bpm: number) 
         ramp(kick[8] - kick[0], 0.25, 0.5) *
         left(kick, 4, 12) *
         left(kick, 6, 10) *
-        between(bpm / 2, 55, 90),
+        between(bpm / 2, 55, 100),
     ),
   fourOnTheFloor: ({ kick, snare }, bpm) =>
     played(kick, 0, 8) *
@@ -40,7 +40,7 @@ export const NAMED_BEAT_TESTS: Record<NamedBeat, (bar: WrittenBar, bpm: number) 
   // Rock at this tempo comes close, so the figure must be beyond doubt.
   twoStep: ({ kick, snare }, bpm) =>
     Math.max(
-      ramp(kick[10] - kick[8], 0.55, 0.8) * played(snare, 4, 12) * isDrumAndBassTempo(bpm),
+      ramp(kick[10] - Math.max(kick[6], kick[8]), 0.55, 0.8) * played(snare, 4, 12) * isDrumAndBassTempo(bpm),
       played(kick, 5, 13) * played(snare, 2, 6, 10, 14) * isDrumAndBassTempo(2 * bpm),
     ),
   twoBeat: ({ kick, snare }, bpm) =>
@@ -48,6 +48,8 @@ export const NAMED_BEAT_TESTS: Record<NamedBeat, (bar: WrittenBar, bpm: number) 
       played(kick, 0, 8) * left(kick, 6, 10) * played(snare, 4, 12) * ramp(bpm, 175, 190),
       played(kick, 0, 4, 8, 12) * played(snare, 2, 6, 10, 14) * ramp(2 * bpm, 175, 190),
     ),
-  jazzTime: ({ kick, snare }) =>
-    ramp(Math.max(at(snare, 4, 12), snare[8]), 0.6, 0.4) * ramp(at(kick, 0, 8), 0.85, 0.6),
+  jazzTime: ({ kick, snare, hat }) =>
+    played(hat, 4, 12) *
+    ramp(Math.max(at(snare, 4, 12), snare[8]), 0.6, 0.4) *
+    ramp(at(kick, 0, 8), 0.85, 0.6),
 };

@@ -1,0 +1,62 @@
+import { STEPS_PER_QUARTER } from '@/core/catalog/parts/types';
+import { DRUMS, type Drum } from '@/core/music/drum-part';
+import { indexOfMax, sum } from '@/lib/numbers';
+
+import { candidateParts } from './candidate';
+import type { Grade } from './grade';
+import { GRADING } from './grading';
+import { POINTS_PER_LIKENESS } from './groove-points';
+import { DRUM_WEIGHTS, partLikenesses } from './likeness';
+import { mapDrums } from './song/written-loop';
+import type { SongProfile } from './song-profile';
+
+const RUNNERS_UP = 2;
+const COMPARED_STEPS = 8 * STEPS_PER_QUARTER;
+
+type Strokes = Record<Drum, ReadonlySet<number>>;
+
+/** Where the part for the song's main beat plays, in the song's steps. */
+function mainStrokes({ candidate, pairing: { laid, pace } }: Grade): Strokes {
+  const parts = candidateParts(candidate);
+  const part = parts[laid ? indexOfMax(partLikenesses(laid, parts, 0)) : 0];
+  return mapDrums((drum) => {
+    const steps = new Set<number>();
+    for (let start = 0; start < COMPARED_STEPS * pace; start += part.bars * part.stepsPerBar) {
+      part[drum === 'hat' ? 'time' : drum].forEach((step) => {
+        if (start + step < COMPARED_STEPS * pace) steps.add(Math.round((start + step) / pace));
+      });
+    }
+    return steps;
+  });
+}
+
+function rowUnlikeness(a: ReadonlySet<number>, b: ReadonlySet<number>): number {
+  let unshared = a.size + b.size;
+  a.forEach((step) => (unshared -= 2 * Number(b.has(step))));
+  return unshared / (a.size + b.size || 1);
+}
+
+const unlikeness = (a: Strokes, b: Strokes) =>
+  sum(DRUMS.map((drum) => DRUM_WEIGHTS[drum] * rowUnlikeness(a[drum], b[drum])));
+
+/** The second and third rows. Where the song was misheard, a twin of the first pattern is no help, so other beats are favoured. */
+export function chooseRunnersUp({ styleCosts }: SongProfile, [lead, ...others]: readonly Grade[]): Grade[] {
+  const rows = others.map((grade) => {
+    const { style } = grade.candidate;
+    const cost = GRADING.followerShare * Math.max(0, style === null ? 0 : styleCosts[style]);
+    const merit = grade.score / POINTS_PER_LIKENESS - cost;
+    return { grade, merit, strokes: mainStrokes(grade), unlike: GRADING.mostUnlikeness };
+  });
+  const chosen: Grade[] = [];
+  let above = mainStrokes(lead);
+  while (chosen.length < RUNNERS_UP && rows.length > 0) {
+    for (const row of rows) row.unlike = Math.min(row.unlike, unlikeness(row.strokes, above));
+    const [best] = rows.splice(
+      indexOfMax(rows.map((row) => row.merit + GRADING.varietyShare * row.unlike)),
+      1,
+    );
+    chosen.push(best.grade);
+    above = best.strokes;
+  }
+  return chosen;
+}
