@@ -10,6 +10,11 @@ export const PLACE = offsetsOf(PLACE_OUTPUTS);
 
 /** What it costs, in log odds, to lose count: a bar cut short, or the beat tracker slipping. About eight clear bars. */
 const JUMP_COST = 70;
+/**
+ * What the count that starts on the song's first note gains in each bar. Twelve times as many songs start on
+ * beat 1 as on beat 3, so this settles it where a riff leaves both open. A pickup stands out by far more.
+ */
+const OPENING_ODDS = 2;
 
 export function kindOfPlace(place: number, { places, stepsPerBar, offbeat }: BarGrid): number {
   if (place === 0) return PLACE.first;
@@ -18,15 +23,22 @@ export function kindOfPlace(place: number, { places, stepsPerBar, offbeat }: Bar
   return place % places.length === offbeat ? PLACE.offbeat : PLACE.between;
 }
 
-/** Each step's place in its bar, from 0: the likeliest count through the whole song (Viterbi 1967). */
-export function* countSteps({ values: scores, rows: steps, width }: Table, grid: BarGrid): Sliced<number[]> {
+/** The likeliest count through the whole song (Viterbi 1967). One that has a bar line on `openingStep` gains `odds` a bar. */
+function* likeliestCount(
+  { values: scores, rows: steps, width }: Table,
+  grid: BarGrid,
+  openingStep: number,
+  odds: number,
+): Sliced<number[]> {
   const { stepsPerBar } = grid;
   const kinds = upTo(stepsPerBar).map((place) => kindOfPlace(place, grid));
   const jumped = new Uint8Array(steps * stepsPerBar);
   // Counts are kept by their place at step 0, so that going on by a step moves nothing.
   const totals = new Float64Array(stepsPerBar);
+  const opening = (stepsPerBar - (openingStep % stepsPerBar)) % stepsPerBar;
   const leaders = new Uint8Array(steps + 1);
   yield* eachInSlices('bars', steps, (step) => {
+    totals[opening] += odds / stepsPerBar;
     const afterJump = totals[leaders[step]] - JUMP_COST;
     for (let count = 0, best = -Infinity; count < stepsPerBar; count++) {
       const jumps = totals[count] < afterJump;
@@ -46,6 +58,13 @@ export function* countSteps({ values: scores, rows: steps, width }: Table, grid:
     if (jumped[step * stepsPerBar + count]) count = leaders[step];
   }
   return places;
+}
+
+/** Each step's place in its bar, from 0. */
+export function* countSteps(scores: Table, grid: BarGrid, openingStep: number): Sliced<number[]> {
+  const places = yield* likeliestCount(scores, grid, openingStep, 0);
+  // Only where it is needed, since it also holds the count back from following a bar that is cut short.
+  return places[openingStep] === 0 ? places : yield* likeliestCount(scores, grid, openingStep, OPENING_ODDS);
 }
 
 export interface Bar {

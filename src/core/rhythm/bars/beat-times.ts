@@ -8,6 +8,12 @@ import type { Steps } from './track-steps';
 /** An onset this sharp is a note. Hiss and a chord's dying ring stay under it. */
 const AUDIBLE_ONSET = 1.5;
 
+export const firstAudibleStep = ({ strengths }: Steps): number =>
+  Math.max(
+    0,
+    strengths.findIndex((strength) => strength > AUDIBLE_ONSET),
+  );
+
 /** Leaves out the bars of silence before and after the music. */
 export function audibleBars(bars: readonly Bar[], { strengths }: Steps): Bar[] {
   const audible = bars.map(({ firstStep }, bar) =>

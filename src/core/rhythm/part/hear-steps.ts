@@ -6,6 +6,7 @@ import type { Table } from './table';
 import { describePart, PART_OUTPUTS } from './use-repeats';
 import { describePlaces } from '../bars/bar-cues';
 import { countSteps, PLACE_OUTPUTS } from '../bars/bar-lines';
+import { firstAudibleStep } from '../bars/beat-times';
 import { widthOf, type Network } from '../network';
 import type { Sliced } from '../types';
 
@@ -24,7 +25,7 @@ export function* countBars(
 ): Sliced<number[]> {
   const describe = yield* describePlaces(steps, strokes.chances, changes, grid);
   const scores = yield* hearEach('bars', steps.due.length, widthOf(PLACE_OUTPUTS), network, describe);
-  return yield* countSteps(scores, grid);
+  return yield* countSteps(scores, grid, firstAudibleStep(steps));
 }
 
 export function* hearSteps(song: MeasuredSong, networks: PartNetworks): Sliced<HeardSteps> {

@@ -1,6 +1,7 @@
 import { indexOfMax } from '@/lib/numbers';
 
-import { squaredDistance } from '../part/table';
+import { fillTable, squaredDistance, type Table } from '../part/table';
+import type { Sliced } from '../types';
 
 /** A bar's chances, weighed so that squared differences count strokes. */
 export type BarShape = Float32Array;
@@ -26,40 +27,44 @@ const FILL_STROKES = 5;
 /** What it costs to call a silent bar played, or a played one a rest. More than a fill, so that no beat hides in a rest. */
 const REST_STROKES = 7;
 
-const misfit = (shape: BarShape, model: BarShape): number =>
-  FILL_STROKES * (1 - Math.exp(-squaredDistance(shape, model) / FILL_STROKES));
+/** What it costs to say that a bar plays a figure's bar. */
+function costOf({ shape, playing }: HeardBar, model: BarShape): number {
+  const misfit = shape ? FILL_STROKES * (1 - Math.exp(-squaredDistance(shape, model) / FILL_STROKES)) : 0;
+  return playing * misfit + REST_STROKES * (1 - playing);
+}
 
 /** For each bar, its cost as each half of each figure, and last as a rest. */
-export function costsOf({ shape, playing }: HeardBar, figures: readonly Figure[]): number[] {
-  const costs: number[] = [];
-  for (let state = 0; state < 2 * figures.length; state++) {
-    const model = figures[state >> 1][state & 1];
-    costs.push((shape ? playing * misfit(shape, model) : 0) + REST_STROKES * (1 - playing));
-  }
-  costs.push(REST_STROKES * playing);
-  return costs;
-}
+export const costsOf = (bars: readonly HeardBar[], figures: readonly Figure[]): Sliced<Table> =>
+  fillTable('sections', bars.length, 2 * figures.length + 1, (bar, out, at) => {
+    for (let state = 0; state < 2 * figures.length; state++)
+      out[at++] = costOf(bars[bar], figures[state >> 1][state & 1]);
+    out[at] = REST_STROKES * bars[bar].playing;
+  });
 
 /** The cheapest way through the song, where each new section costs `sectionCost` and starts on a figure's first bar. */
 export function assignBars(
-  costs: readonly (readonly number[])[],
+  { values: costs, rows: bars, width: states }: Table,
   sectionCost: number,
 ): { turns: Turn[]; cost: number } {
-  const rest = costs[0].length - 1;
+  const rest = states - 1;
   const before = (state: number) => (state === rest ? rest : state ^ 1);
-  let scores: number[] = costs[0].map(() => -Infinity);
-  const origins = costs.map((barCosts, bar) => {
-    const leader = indexOfMax(scores);
-    const fresh = (bar === 0 ? 0 : scores[leader]) - sectionCost;
-    const isFresh = scores.map((_, state) => state % 2 === 0 && fresh > scores[before(state)]);
-    scores = barCosts.map((cost, state) => (isFresh[state] ? fresh : scores[before(state)]) - cost);
-    return { leader, isFresh };
-  });
+  let scores = new Float64Array(states).fill(-Infinity);
+  let earlier = scores.slice();
+  const [leaders, isFresh] = [new Uint8Array(bars), new Uint8Array(bars * states)];
+  for (let bar = 0, at = 0; bar < bars; bar++) {
+    [earlier, scores] = [scores, earlier];
+    leaders[bar] = indexOfMax(earlier);
+    const fresh = (bar === 0 ? 0 : earlier[leaders[bar]]) - sectionCost;
+    for (let state = 0; state < states; state++, at++) {
+      isFresh[at] = Number(state % 2 === 0 && fresh > earlier[before(state)]);
+      scores[state] = (isFresh[at] ? fresh : earlier[before(state)]) - costs[at];
+    }
+  }
   const turns: Turn[] = [];
-  for (let bar = costs.length - 1, state = indexOfMax(scores); bar >= 0; bar--) {
-    const startsSection = origins[bar].isFresh[state];
+  for (let bar = bars - 1, state = indexOfMax(scores); bar >= 0; bar--) {
+    const startsSection = isFresh[bar * states + state] === 1;
     turns.push({ figure: state === rest ? null : state >> 1, half: state % 2, startsSection });
-    state = startsSection ? origins[bar].leader : before(state);
+    state = startsSection ? leaders[bar] : before(state);
   }
   return { turns: turns.reverse(), cost: -Math.max(...scores) };
 }

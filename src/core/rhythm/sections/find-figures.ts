@@ -2,8 +2,7 @@ import { MAX_LOOPS, MAX_SECTIONS } from '@/core/music/drum-part';
 import { indexOfMax } from '@/lib/numbers';
 
 import { assignBars, costsOf, type BarShape, type Figure, type HeardBar, type Turn } from './assign-bars';
-import { meanRow, squaredDistance, upTo } from '../part/table';
-import { inSlices } from '../sliced';
+import { cellOf, meanRow, squaredDistance, upTo, type Table } from '../part/table';
 import type { Sliced } from '../types';
 
 /** A figure is first guessed from a phrase of this many bars, at up to this many places in the song. */
@@ -69,14 +68,14 @@ function guessFigures(bars: readonly HeardBar[]): Figure[] {
 }
 
 /** How much better the song would be explained with a guess than it is now, phrase by phrase. */
-function gainOf(guessCosts: readonly (readonly number[])[], costsNow: readonly number[]): number {
+function gainOf({ values: costs, width }: Table, costsNow: readonly number[]): number {
   let gain = 0;
   for (let start = 0; start < costsNow.length; start += PHRASE_BARS) {
     let inTurn = 0;
     let turnedRound = 0;
     for (let bar = start; bar < start + PHRASE_BARS && bar < costsNow.length; bar++) {
-      inTurn += costsNow[bar] - guessCosts[bar][bar % 2];
-      turnedRound += costsNow[bar] - guessCosts[bar][1 - (bar % 2)];
+      inTurn += costsNow[bar] - costs[bar * width + (bar % 2)];
+      turnedRound += costsNow[bar] - costs[bar * width + 1 - (bar % 2)];
     }
     gain += Math.max(0, inTurn, turnedRound);
   }
@@ -91,7 +90,7 @@ const holdsFill = ({ figures, turns }: Form): boolean =>
 
 function* fit(bars: readonly HeardBar[], guesses: readonly Figure[]) {
   for (let figures = guesses, round = 0; ; round++) {
-    const costs = yield* inSlices('sections', bars.length, (bar) => costsOf(bars[bar], figures));
+    const costs = yield* costsOf(bars, figures);
     yield 'sections';
     const { turns, cost } = assignBars(costs, SECTION_COST);
     if (round === REFINEMENTS) return { figures, turns, cost, costs };
@@ -103,14 +102,13 @@ function* fit(bars: readonly HeardBar[], guesses: readonly Figure[]) {
 /** The one to three beats that the song mostly plays, added one at a time, and where each is played. */
 export function* findFigures(bars: readonly HeardBar[]): Sliced<Form> {
   const guesses = guessFigures(bars);
-  const guessCosts: number[][][] = [];
-  for (const guess of guesses)
-    guessCosts.push(yield* inSlices('sections', bars.length, (bar) => costsOf(bars[bar], [guess])));
+  const guessCosts: Table[] = [];
+  for (const guess of guesses) guessCosts.push(yield* costsOf(bars, [guess]));
   let best = yield* fit(bars, []);
   for (let tries = 0; tries < MOST_TRIES && best.figures.length < MAX_LOOPS && guesses.length > 0; tries++) {
     const { turns, costs } = best;
-    const costsNow = turns.map(
-      ({ figure, half }, bar) => costs[bar][figure === null ? costs[bar].length - 1 : 2 * figure + half],
+    const costsNow = turns.map(({ figure, half }, bar) =>
+      cellOf(costs, bar, figure === null ? costs.width - 1 : 2 * figure + half),
     );
     const next = indexOfMax(guessCosts.map((each) => gainOf(each, costsNow)));
     guessCosts.splice(next, 1);

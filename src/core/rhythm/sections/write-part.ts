@@ -1,6 +1,5 @@
 import {
   DRUMS,
-  SNARE_VOICES,
   toRow,
   type Accompaniment,
   type Drum,
@@ -8,14 +7,15 @@ import {
   type DrumPart,
   type Section,
 } from '@/core/music/drum-part';
-import { indexOfMax, mean, roundTo, softmax, sum } from '@/lib/numbers';
+import { mean, roundTo, sum } from '@/lib/numbers';
 
 import type { Figure, HeardBar } from './assign-bars';
 import { findFigures, isOneBar, type Form } from './find-figures';
+import { snareVoiceIn, timekeeperIn } from './voices';
 import { onWrittenGrid, type BarGrid } from '../bars/bar-grid';
 import type { Bar } from '../bars/bar-lines';
 import type { HeardSteps } from '../part/hear-steps';
-import { HEARD_TIMEKEEPERS, STROKE } from '../part/hear-strokes';
+import { STROKE } from '../part/hear-strokes';
 import { cellOf, columnOf, upTo } from '../part/table';
 import { PART } from '../part/use-repeats';
 import { meanOf } from '../signal/curve';
@@ -25,7 +25,7 @@ import type { Sliced } from '../types';
 /** Scales a drum's chances, so that a hi-hat stroke counts half as much as a kick when bars are compared. */
 const SCALES: Record<Drum, number> = { kick: 1, snare: 1, hat: Math.SQRT1_2 };
 /** With fewer strokes than this in a bar, nothing keeps the time. */
-const FEWEST_TIMEKEEPER_STROKES = 1.5;
+export const FEWEST_TIMEKEEPER_STROKES = 1.5;
 
 export interface HeardSong extends HeardSteps {
   readonly grid: BarGrid;
@@ -47,23 +47,6 @@ function hearBar({ chances, grid }: HeardSong, { firstStep, isWhole }: Bar): Hea
   return { shape, playing };
 }
 
-/** Which kind a drum mostly is, over the steps where it is struck. */
-function usualKind<Kind>(
-  { strokes, chances }: HeardSong,
-  steps: readonly number[],
-  drum: Drum,
-  first: number,
-  kinds: readonly Kind[],
-): Kind {
-  const struck = steps.filter((step) => cellOf(chances, step, PART[drum]) > 0.5);
-  const votes = kinds.map(() => 0);
-  for (const step of struck)
-    softmax(kinds.map((_, kind) => cellOf(strokes.odds, step, first + kind))).forEach(
-      (vote, kind) => (votes[kind] += vote),
-    );
-  return kinds[indexOfMax(votes)];
-}
-
 function writeLoop(song: HeardSong, figure: Figure, bars: readonly Bar[]): DrumLoop {
   const { grid } = song;
   const shapes = isOneBar(figure) ? [figure[0]] : figure;
@@ -82,8 +65,8 @@ function writeLoop(song: HeardSong, figure: Figure, bars: readonly Bar[]): DrumL
     kick: toRow(onWrittenGrid(kick, grid)),
     snare: toRow(onWrittenGrid(snare, grid)),
     hat: toRow(onWrittenGrid(hat, grid)),
-    timekeeper: keepsTime ? usualKind(song, steps, 'hat', STROKE.timekeeper, HEARD_TIMEKEEPERS) : 'none',
-    snareVoice: usualKind(song, steps, 'snare', STROKE.snareVoice, SNARE_VOICES),
+    timekeeper: keepsTime ? timekeeperIn(song, steps) : 'none',
+    snareVoice: snareVoiceIn(song, steps),
   };
 }
 

@@ -80,8 +80,7 @@ export function chooseExcerpts(audio: MonoAudio): PlacedExcerpt[] {
   }).filter(({ rms }) => rms > SILENT_RMS);
 }
 
-/** The tempo's networks hear one rate alone, so a song at 24,000 Hz has its excerpts filtered anew. */
-export const withBands = (excerpt: PlacedExcerpt, recording: Recording): Excerpt =>
-  recording.sampleRate === ANALYSIS_RATE
-    ? { ...excerpt, bands: () => recording.between(excerpt.fromTick, excerpt.toTick) }
-    : excerpt;
+export const withBands = (excerpt: PlacedExcerpt, { excerptBands }: Recording): Excerpt => ({
+  ...excerpt,
+  bands: () => excerptBands(excerpt.fromTick, excerpt.toTick),
+});

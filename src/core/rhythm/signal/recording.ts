@@ -4,7 +4,7 @@ import { sum } from '@/lib/numbers';
 import { POWER_SCALES } from './bands';
 import { meanOf } from './curve';
 import { fromFirstSound } from './first-sound';
-import { measureBands, type SongBands } from './song-bands';
+import { filterStretches, measureBands, type BandsBetween, type SongBands } from './song-bands';
 import { SAMPLES_PER_FRAME, SAMPLES_PER_TICK } from './timebase';
 import type { Sliced } from '../types';
 
@@ -18,6 +18,8 @@ const ONSET_WEIGHTS = [0.3, 0.5, 0.7, 0.8, 0.9, 1, 0.7, 0.7, 0.7, 0.7];
 /** The whole song, as cheaply as it can be heard. */
 export interface Recording extends SongBands {
   readonly sampleRate: number;
+  /** The tempo's networks hear `ANALYSIS_RATE` alone, so a song at 24,000 Hz has its excerpts filtered anew. */
+  readonly excerptBands: BandsBetween;
   /** Where the song's first sound is. The ticks and frames are counted from there. */
   readonly startSec: number;
   readonly durationSec: number;
@@ -66,6 +68,7 @@ export function* measureRecording(audio: MonoAudio): Sliced<Recording> {
     energies,
     ticks,
     between,
+    excerptBands: sampleRate === ANALYSIS_RATE ? between : filterStretches(song),
     sampleRate,
     startSec: song.startSec,
     durationSec,

@@ -2,7 +2,7 @@ import { OCTAVES, POWER_SCALES } from './bands';
 import type { Excerpt } from './excerpts';
 import { measureChroma } from './harmony';
 import { shortTimeFft } from './short-time-fft';
-import { measureBands } from './song-bands';
+import { filterStretches } from './song-bands';
 import { SAMPLES_PER_FRAME } from './timebase';
 import { eachInSlices } from '../sliced';
 import type { Sliced } from '../types';
@@ -68,7 +68,7 @@ function measureBins(
 }
 
 export function* measureSpectrum({ audio, rms, bands }: Excerpt): Sliced<Spectrum> {
-  const { energies, body, notes } = yield* bands?.() ?? (yield* measureBands(audio)).between(0, Infinity);
+  const { energies, body, notes } = yield* bands?.() ?? filterStretches(audio)(0, Infinity);
   const frames = Math.floor((body.samples.length * body.stride) / SAMPLES_PER_FRAME);
   const curves = () => Array.from({ length: BAND_COUNT }, () => new Float32Array(frames));
   const out = { levels: curves(), rises: curves() };
