@@ -1,6 +1,7 @@
 import { isCover } from './cover-name';
 import { midiAddress } from './midi';
 import { createIdMaker, nameKey, patternIds, patternKey } from './pattern-id';
+import { placePattern } from './place-pattern';
 import { tempoRange } from './tempo-range';
 import type { Catalog, CatalogFolder, Pattern, PatternFacts } from './types';
 
@@ -50,7 +51,7 @@ export function buildCatalog(source: Catalog['source'], listed: readonly ListedF
         pc,
       } as const;
       patterns.push(
-        facts ? { ...facts, ...place, ...judgeUse(folder, name, facts) } : { ...place, role: 'unread' },
+        facts ? placePattern(place, facts, judgeUse(folder, name, facts)) : { ...place, role: 'unread' },
       );
     });
   }

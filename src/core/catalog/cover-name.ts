@@ -1,9 +1,11 @@
+import { memoize } from '@/lib/memoize';
+
 /** The manager adds this to a song that is copied, once for each copy. */
 const COPY_MARKS = /( copy( ?\(?\d+\)?)?)+$/i;
 /** "Title- Artist", "Title - Artist", "Title by Artist" or "Title (Artist)". */
 const TITLE_AND_ARTIST = /^(.+?)(?: ?- ([A-Z\d].*)| by ([A-Z].*)| \(([A-Z][^()]*)\))$/;
 /** The maker's packs of covers are named like "Queen Style" and "Popular Covers 3". */
-const PACK_OF_COVERS = /\b(styles?|covers)\b/i;
+const isPackOfCovers = memoize((folder: string) => /\b(styles?|covers)\b/i.test(folder));
 
 const BEAT_WORDS = new Set(
   `afro and backbeat ballad basic bass beat beatbox beats blues bossa brushes cajon chill clave country disco double
@@ -32,8 +34,10 @@ export interface CoverName {
 }
 
 export function readCoverName(name: string): CoverName {
-  const bare = name.replace(COPY_MARKS, '');
-  const match = TITLE_AND_ARTIST.exec(bare);
+  // Hermes is slow at regexes, and most of a card's names need neither.
+  const bare = name.toLowerCase().includes(' copy') ? name.replace(COPY_MARKS, '') : name;
+  const mayNameArtist = bare.includes('- ') || bare.includes(' by ') || bare.endsWith(')');
+  const match = mayNameArtist ? TITLE_AND_ARTIST.exec(bare) : null;
   return match
     ? { title: match[1], artist: match[2] ?? match[3] ?? match[4] }
     : { title: bare, artist: null };
@@ -42,6 +46,6 @@ export function readCoverName(name: string): CoverName {
 /** A cover is named after a song, not after a kind of beat: with its artist, or in a pack of covers. */
 export function isCover(folder: string, name: string): boolean {
   const { title, artist } = readCoverName(name);
-  if (artist === null) return PACK_OF_COVERS.test(folder) && !describesBeat(title);
+  if (artist === null) return isPackOfCovers(folder) && !describesBeat(title);
   return /[a-z]/i.test(artist) && !describesBeat(title) && !describesBeat(artist);
 }

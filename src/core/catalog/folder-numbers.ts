@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MIDI_VALUES, midiAddress } from './midi';
+import { placePattern } from './place-pattern';
 import type { AddressCertainty, Catalog, CatalogFolder } from './types';
 
 /** Leaves room for every folder of a card to follow it within MIDI's 16,384 banks. */
@@ -117,8 +118,11 @@ export function applyFolderNumbers(catalog: Catalog, numbers: FolderNumbers): Ca
   const patterns = catalog.patterns.flatMap((pattern) => {
     const folder = folderById.get(pattern.folderId);
     if (!folder) return [];
-    const address = midiAddress({ folderNumber: folder.number, songNumber: pattern.pc + 1 });
-    return [{ ...pattern, ...address, addressCertainty: folder.addressCertainty }];
+    const { id, name, folderId } = pattern;
+    const { addressCertainty } = folder;
+    const { msb, lsb, pc } = midiAddress({ folderNumber: folder.number, songNumber: pattern.pc + 1 });
+    const place = { id, name, folder: pattern.folder, folderId, addressCertainty, msb, lsb, pc };
+    return [pattern.role === 'unread' ? { ...pattern, ...place } : placePattern(place, pattern)];
   });
   return { ...catalog, folders, patterns };
 }

@@ -36,7 +36,7 @@ export interface PatternFacts extends Bar {
  */
 export type AddressCertainty = 'sure' | 'unconfirmed' | 'unknown';
 
-interface PatternPlace extends MidiAddress {
+export interface PatternPlace extends MidiAddress {
   readonly addressCertainty: AddressCertainty;
   /** Follows from the folder and name alone, so it holds across catalogs. */
   readonly id: string;

@@ -7,7 +7,7 @@ import { styleOf, type PatternStyle } from './style';
 
 /** A transition moves on by one part, so a player can hardly use more. */
 const PLAYABLE_PARTS = 3;
-const MOST_LISTED_SONGS = 250;
+const MOST_USE = Math.log1p(250);
 
 /** What the ranking needs of a pattern for any song. */
 export interface Candidate {
@@ -27,7 +27,7 @@ export const toCandidate = (pattern: KnownPattern): Candidate => ({
   pattern,
   meterKey: `${pattern.timeSig} ${pattern.swingUnit} ${pattern.groove}`,
   style: pattern.role === 'groove' ? styleOf(pattern) : null,
-  disuse: 1 - Math.min(1, Math.log1p(pattern.listedSongs) / Math.log1p(MOST_LISTED_SONGS)),
+  disuse: pattern.listedSongs === 0 ? 1 : Math.max(0, 1 - Math.log1p(pattern.listedSongs) / MOST_USE),
   defaultOctave: Math.log2(pattern.defaultBpm),
   parts: null,
 });

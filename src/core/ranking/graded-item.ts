@@ -1,40 +1,36 @@
-import type { Pattern } from '@/core/catalog/types';
-import type { Speed } from '@/core/music/pedal-tempo';
-
 import type { Grade } from './grade';
 import { partCues } from './part-cues';
-import { explain, type Reason } from './reasons';
+import { explain } from './reasons';
 import type { SongProfile } from './song-profile';
-import type { PartCue, RankItem } from './types';
+import type { RankItem } from './types';
 
-/**
- * Works out its reasons and cues when they are read, since few of a card's thousands of rows ever are. A class,
- * because Hermes is slow to give each object getters of its own, or `#` fields.
- */
-export class GradedItem implements RankItem {
-  readonly pattern: Pattern;
-  readonly score: number;
-  readonly pedalBpm: number;
-  readonly speed: Speed;
-  private readonly profile: SongProfile;
-  private readonly grade: Grade;
-  private explained?: Reason[];
-  private cues?: PartCue[];
+type Explanations = Pick<RankItem, 'reasons' | 'partCues'>;
 
-  constructor(profile: SongProfile, grade: Grade) {
-    this.pattern = grade.candidate.pattern;
-    this.score = grade.score;
-    this.pedalBpm = grade.pairing.pedalBpm;
-    this.speed = grade.pairing.speed;
-    this.profile = profile;
-    this.grade = grade;
-  }
+interface Source {
+  readonly profile: SongProfile;
+  readonly grade: Grade;
+  explained?: Explanations['reasons'];
+  cues?: Explanations['partCues'];
+}
 
-  get reasons(): readonly Reason[] {
-    return (this.explained ??= explain(this.profile, this.grade));
-  }
+/** Worked out when they are read, since few of a card's thousands of rows ever are. */
+const EXPLANATIONS: Explanations & ThisType<{ source: Source }> = {
+  get reasons() {
+    return (this.source.explained ??= explain(this.source.profile, this.source.grade));
+  },
+  get partCues() {
+    return (this.source.cues ??= partCues(this.source.profile, this.source.grade));
+  },
+};
 
-  get partCues(): readonly PartCue[] {
-    return (this.cues ??= partCues(this.profile, this.grade));
-  }
+/** From a prototype, because Hermes is slow to give each object getters of its own, or a class's fields. */
+export function gradedItem(profile: SongProfile, grade: Grade): RankItem {
+  const item: { -readonly [Key in keyof RankItem]: RankItem[Key] } & { source: Source } =
+    Object.create(EXPLANATIONS);
+  item.pattern = grade.candidate.pattern;
+  item.score = grade.score;
+  item.pedalBpm = grade.pairing.pedalBpm;
+  item.speed = grade.pairing.speed;
+  item.source = { profile, grade };
+  return item;
 }

@@ -14,30 +14,30 @@ const { kick: KICK_WEIGHT, snare: SNARE_WEIGHT, hat: HAT_WEIGHT } = DRUM_WEIGHTS
  * loop of ranking a card on Hermes, where a call for each drum would cost more than its strokes do.
  */
 function partLikeness(loop: LaidLoop, part: PartStrokes, toBeat: number, hatWeight: number): number {
-  const { kick, snare, time } = part;
-  const kicks = kick.length;
-  const snares = snare.length;
+  const { steps, snareAt: kicks, timeAt, end } = part;
   let best = toBeat;
-  for (let start = 0, end = loop.starts; start < end; start += part.stepsPerBar) {
+  for (let start = 0, starts = loop.starts; start < starts; start += part.stepsPerBar) {
     let row = loop.kick;
     let chances = row.chances;
     let shared = 0;
-    for (let stroke = 0; stroke < kicks; stroke++) shared += chances[kick[stroke] + start];
+    let stroke = 0;
+    while (stroke < kicks) shared += chances[steps[stroke++] + start];
     let likeness = KICK_WEIGHT * (kicks === 0 ? row.silent : (2 * shared) / (row.hits + kicks));
     if (likeness + SNARE_WEIGHT + hatWeight <= best) continue;
 
+    const snares = timeAt - kicks;
     row = loop.snare;
     chances = row.chances;
     shared = 0;
-    for (let stroke = 0; stroke < snares; stroke++) shared += chances[snare[stroke] + start];
+    while (stroke < timeAt) shared += chances[steps[stroke++] + start];
     likeness += SNARE_WEIGHT * (snares === 0 ? row.silent : (2 * shared) / (row.hits + snares));
     if (likeness + hatWeight <= best) continue;
 
-    const hats = time.length;
+    const hats = end - timeAt;
     row = loop.hat;
     chances = row.chances;
     shared = 0;
-    for (let stroke = 0; stroke < hats; stroke++) shared += chances[time[stroke] + start];
+    while (stroke < end) shared += chances[steps[stroke++] + start];
     likeness += hatWeight * (hats === 0 ? row.silent : (2 * shared) / (row.hits + hats));
     if (likeness > best) best = likeness;
   }
@@ -50,8 +50,7 @@ export const partLikenesses = (
   parts: readonly PartStrokes[],
   loop: number,
   hatWeight = HAT_WEIGHT,
-): number[] =>
-  parts.map((part) => partLikeness(song.lay(loop, part.bars * part.stepsPerBar), part, 0, hatWeight));
+): number[] => parts.map((part) => partLikeness(song.lay(loop, part.length), part, 0, hatWeight));
 
 /**
  * The likeness to expect over the whole song, each loop played with its better part. Null as soon as it is
@@ -69,7 +68,7 @@ export function songLikeness(
     let best = floor > 0 ? floor : 0;
     for (let index = 0, count = parts.length; index < count; index++) {
       const part = parts[index];
-      best = partLikeness(lay(loop, part.bars * part.stepsPerBar), part, best, HAT_WEIGHT);
+      best = partLikeness(lay(loop, part.length), part, best, HAT_WEIGHT);
     }
     if (best === floor) return null;
     total += shares[loop] * best;

@@ -4,7 +4,7 @@ import type { Speed } from '@/core/music/pedal-tempo';
 import { candidatesOf, toCandidate } from './candidate';
 import { cardVersions } from './card-versions';
 import { gradeOf } from './grade';
-import { GradedItem } from './graded-item';
+import { gradedItem } from './graded-item';
 import { orderGrades } from './order-grades';
 import { profileSong } from './song-profile';
 import { strengthOf } from './strength';
@@ -25,7 +25,7 @@ export function rankPatterns(song: SongDescription, { patterns }: Catalog): Rank
   const profile = profileSong(song);
   const grades = candidatesOf(patterns).map((candidate) => gradeOf(profile, candidate));
   return orderGrades(profile, grades)
-    .map((grade): RankItem => new GradedItem(profile, grade))
+    .map((grade) => gradedItem(profile, grade))
     .concat(patterns.filter(({ role }) => role === 'unread').map(unreadItem));
 }
 
@@ -33,7 +33,7 @@ export function rankPatterns(song: SongDescription, { patterns }: Catalog): Rank
 export function ratePattern(song: SongDescription, pattern: Pattern, speed?: Speed): RankItem {
   if (pattern.role === 'unread') return unreadItem(pattern);
   const profile = profileSong(song);
-  return new GradedItem(profile, gradeOf(profile, toCandidate(pattern), speed));
+  return gradedItem(profile, gradeOf(profile, toCandidate(pattern), speed));
 }
 
 /**
@@ -44,7 +44,7 @@ export function suggestPattern(song: SongDescription, title: string, catalog: Ca
   if (version) return ratePattern(song, version);
   const profile = profileSong(song);
   const grade = topGrade(profile, catalog.patterns);
-  return grade ? new GradedItem(profile, grade) : unreadItem(catalog.patterns[0]);
+  return grade ? gradedItem(profile, grade) : unreadItem(catalog.patterns[0]);
 }
 
 export function adviceStrength(song: SongDescription, { pattern, speed }: RankItem): AdviceStrength {

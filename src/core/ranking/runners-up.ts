@@ -7,7 +7,6 @@ import type { Grade } from './grade';
 import { GRADING } from './grading';
 import { POINTS_PER_LIKENESS } from './groove-points';
 import { DRUM_WEIGHTS, partLikenesses } from './likeness';
-import { mapDrums } from './song/written-loop';
 import type { SongProfile } from './song-profile';
 
 const RUNNERS_UP = 2;
@@ -18,16 +17,19 @@ type Strokes = Record<Drum, ReadonlySet<number>>;
 /** Where the part for the song's main beat plays, in the song's steps. */
 function mainStrokes({ candidate, pairing: { laid, pace } }: Grade): Strokes {
   const parts = candidateParts(candidate);
-  const part = parts[laid ? indexOfMax(partLikenesses(laid, parts, 0)) : 0];
-  return mapDrums((drum) => {
-    const steps = new Set<number>();
-    for (let start = 0; start < COMPARED_STEPS * pace; start += part.bars * part.stepsPerBar) {
-      part[drum === 'hat' ? 'time' : drum].forEach((step) => {
-        if (start + step < COMPARED_STEPS * pace) steps.add(Math.round((start + step) / pace));
-      });
+  const { steps, length, snareAt, timeAt, end } =
+    parts[laid ? indexOfMax(partLikenesses(laid, parts, 0)) : 0];
+  const played = (from: number, to: number) => {
+    const songSteps = new Set<number>();
+    for (let start = 0; start < COMPARED_STEPS * pace; start += length) {
+      for (let stroke = from; stroke < to; stroke++) {
+        const step = Math.round((start + steps[stroke]) / pace);
+        if (step < COMPARED_STEPS) songSteps.add(step);
+      }
     }
-    return steps;
-  });
+    return songSteps;
+  };
+  return { kick: played(0, snareAt), snare: played(snareAt, timeAt), hat: played(timeAt, end) };
 }
 
 function rowUnlikeness(a: ReadonlySet<number>, b: ReadonlySet<number>): number {

@@ -42,14 +42,18 @@ const STYLES = Object.entries(STYLE_WORDS).flatMap(([style, words]) =>
   words.map(() => style as PatternStyle),
 );
 
-function firstWordIn(text: string): number {
+/** The place of the first of these words that the text has, or `none`. */
+function firstWordIn(text: string, none: number): number {
   const lower = ` ${text.toLowerCase()} `;
+  const words = WORDS;
   let index = 0;
-  while (index < WORDS.length && !lower.includes(WORDS[index])) index++;
+  while (index < none && !lower.includes(words[index])) index++;
   return index;
 }
 
-const firstWordInFolder = memoize(firstWordIn);
+const firstWordInFolder = memoize((folder: string) =>
+  memoize((kit: string | null) => firstWordIn(`${folder} /${kit}`, WORDS.length)),
+);
 
 export const styleOf = ({ folder, name, kit }: KnownPattern): PatternStyle =>
-  STYLES[Math.min(firstWordInFolder(`${folder} /${kit}`), firstWordIn(name))] ?? 'kit';
+  STYLES[firstWordIn(name, firstWordInFolder(folder)(kit))] ?? 'kit';

@@ -9,14 +9,23 @@ import {
 import type { KnownPattern } from '@/core/catalog/types';
 import type { Timekeeper } from '@/core/music/drum-part';
 import { readTimeSig } from '@/core/music/time-signature';
+import { memoize } from '@/lib/memoize';
 
 const SHOWN_TRAITS = 3;
 const WIDELY_USED_SONGS = 40;
 const TOMS: Voice[] = ['highTom', 'midTom', 'lowTom'];
 const HAND_DRUMS: Voice[] = ['handBass', 'handSlap', 'highHandDrum', 'lowHandDrum'];
 
-const perBar = ({ hits, bars }: PatternPart, ...voices: Voice[]) =>
-  hits.filter(({ voice }) => voices.includes(voice)).length / bars;
+const hitsByVoice = memoize(({ hits }: PatternPart) => {
+  const counts: Partial<Record<Voice, number>> = {};
+  hits.forEach(({ voice }) => (counts[voice] = (counts[voice] ?? 0) + 1));
+  return counts;
+}, new WeakMap());
+
+function perBar(part: PatternPart, ...voices: Voice[]): number {
+  const counts = hitsByVoice(part);
+  return voices.reduce((total, voice) => total + (counts[voice] ?? 0), 0) / part.bars;
+}
 
 /** Where a line plays firmly, in beats from the bar line. A swung "and" counts as a half. */
 function beatsOf({ hits, stepsPerBar, swingUnit, timeSig }: PatternPart, line: 'kick' | 'snare'): number[] {

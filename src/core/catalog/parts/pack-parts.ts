@@ -1,6 +1,6 @@
 import type { PatternHit, PatternPart, Voice } from './types';
 
-// Stored cards hold these letters, so none may change. docs/catalog.md describes the whole text.
+// Stored cards hold these letters, so none may change, nor may the order of their lines. docs/catalog.md describes the whole text.
 export const VOICE_LETTERS: Record<Voice, string> = {
   kick: 'K',
   handBass: 'J',

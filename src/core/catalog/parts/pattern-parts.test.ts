@@ -63,6 +63,12 @@ describe('a song read from a card', () => {
   });
 });
 
+const linesOf = ({ steps, snareAt, timeAt, end }) => ({
+  kick: [...steps.slice(0, snareAt)],
+  snare: [...steps.slice(snareAt, timeAt)],
+  time: [...steps.slice(timeAt, end)],
+});
+
 it("gives a part's firm strokes by line, each step once, and no more parts than asked for", () => {
   const verse = track(
     1,
@@ -74,7 +80,14 @@ it("gives a part's firm strokes by line, each step once, and no more parts than 
     at(45, [3]),
   );
   const facts = songFacts('Mine', 'Song', parseSongFile(songFileBytes({ tracks: [verse, verse] })));
-  expect(patternStrokes(facts, 1)).toMatchObject([{ number: 1, kick: [0], snare: [12], time: [0] }]);
+  expect(patternStrokes(facts, 1).map(linesOf)).toEqual([{ kick: [0], snare: [12], time: [0] }]);
+});
+
+it('counts a brush’s soft strokes as keeping the time', () => {
+  const brushed = { loops: '1,4/4,1,,1,KuBe12u6eFn24n' };
+  expect(patternStrokes(brushed, 1).map(linesOf)).toEqual([
+    { kick: [0], snare: [12], time: [0, 24, 12, 18] },
+  ]);
 });
 
 describe('the bundled patterns', () => {

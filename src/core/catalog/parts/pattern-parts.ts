@@ -1,3 +1,5 @@
+import { memoize } from '@/lib/memoize';
+
 import { findBundledPattern } from '../catalog';
 import type { KnownPattern } from '../types';
 import { accentPart } from './accent-part';
@@ -17,8 +19,10 @@ function withLoops<Part>(pattern: KnownPattern, unpack: (packed: string) => Part
 }
 
 /** The main loop of each part, in the pedal's order. Never empty. */
-export const patternParts = (pattern: KnownPattern): readonly PatternPart[] =>
-  withLoops(pattern, unpackParts);
+export const patternParts = memoize(
+  (pattern: KnownPattern): readonly PatternPart[] => withLoops(pattern, unpackParts),
+  new WeakMap(),
+);
 
 /** The same for the first `maxParts` parts, with no more than matching needs, and quicker. */
 export const patternStrokes = (pattern: KnownPattern, maxParts: number): readonly PartStrokes[] =>

@@ -63,9 +63,13 @@ export interface PatternPart {
   readonly hits: readonly PatternHit[];
 }
 
-/** The bare bones of a part: the steps of each line's firm hits, each once and in any order. */
-export interface PartStrokes extends Pick<PatternPart, 'number' | 'bars' | 'stepsPerBar'> {
-  readonly kick: readonly number[];
-  readonly snare: readonly number[];
-  readonly time: readonly number[];
+/** The bare bones of a part, in one array because a card has thousands. */
+export interface PartStrokes extends Pick<PatternPart, 'number' | 'stepsPerBar'> {
+  /** Of the loop, in steps. */
+  readonly length: number;
+  /** Those of the kick's firm hits, then the snare's, then those that keep the time. In a line, each stands once. */
+  readonly steps: Uint16Array;
+  readonly snareAt: number;
+  readonly timeAt: number;
+  readonly end: number;
 }
