@@ -15,7 +15,7 @@ export function AboutScreen() {
   return (
     <Page>
       <TopBar>
-        <Heading level={1} kind="heading" flex={1}>
+        <Heading level={1} kind="heading" style={{ flex: 1 }}>
           {t('about.title')}
         </Heading>
       </TopBar>

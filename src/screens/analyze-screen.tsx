@@ -23,7 +23,7 @@ export function AnalyzeScreen() {
   return (
     <Page glow>
       <TopBar onBack={cancelRun}>
-        <Heading level={1} kind="heading" flex={1}>
+        <Heading level={1} kind="heading" style={{ flex: 1 }}>
           {t('analyze.title')}
         </Heading>
       </TopBar>
@@ -37,7 +37,7 @@ export function AnalyzeScreen() {
         ) : (
           <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={space.lg}>
             <PulsingDisc />
-            <Copy kind="heading" textAlign="center" numberOfLines={2}>
+            <Copy kind="heading" style={{ textAlign: 'center' }} numberOfLines={2}>
               {run.file.name}
             </Copy>
             <StageList current={run.state.status === 'running' ? run.state.stage : 'matching'} />

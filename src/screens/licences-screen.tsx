@@ -10,7 +10,7 @@ export function LicencesScreen() {
   return (
     <Page>
       <TopBar>
-        <Heading level={1} kind="heading" flex={1}>
+        <Heading level={1} kind="heading" style={{ flex: 1 }}>
           {t('about.licences.title')}
         </Heading>
       </TopBar>

@@ -64,7 +64,7 @@ function FoundPattern({ song, item }: { song: Song; item: RankItem }) {
   return (
     <Page glow>
       <TopBar>
-        <Copy kind="strong" tone="quiet" flex={1} numberOfLines={1}>
+        <Copy kind="strong" tone="quiet" style={{ flex: 1 }} numberOfLines={1}>
           {song.title}
         </Copy>
       </TopBar>

@@ -41,7 +41,7 @@ export function SetScreen({ set, setSongs }: { set: SongSet; setSongs: readonly 
   return (
     <Page glow>
       <TopBar>
-        <Heading level={1} kind="heading" flex={1} numberOfLines={2}>
+        <Heading level={1} kind="heading" style={{ flex: 1 }} numberOfLines={2}>
           {set.name}
         </Heading>
         <RoundButton icon="ellipsis-horizontal" label={t('sets.more')} onPress={() => setSheet('actions')} />
@@ -77,7 +77,7 @@ export function SetScreen({ set, setSongs }: { set: SongSet; setSongs: readonly 
               </YStack>
             }
             footer={
-              <Copy kind="note" tone="quiet" textAlign="center" paddingTop={space.md}>
+              <Copy kind="note" tone="quiet" style={{ textAlign: 'center', paddingTop: space.md }}>
                 {t('sets.dragHint')}
               </Copy>
             }

@@ -12,7 +12,7 @@ export function TapInScreen({ title }: { title: string }) {
   return (
     <Page>
       <TopBar>
-        <Heading level={1} kind="heading" flex={1}>
+        <Heading level={1} kind="heading" style={{ flex: 1 }}>
           {t('tapIn.title')}
         </Heading>
       </TopBar>

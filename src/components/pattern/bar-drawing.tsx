@@ -49,7 +49,7 @@ export function BarDrawing({ label, picture, blankLabel, renderPlayhead }: BarDr
             testID="lane"
             kind="caption"
             tone="quiet"
-            lineHeight={height}
+            style={{ lineHeight: height }}
             maxFontSizeMultiplier={1}>
             {t(`bar.lanes.${name}`)}
           </Copy>
@@ -73,7 +73,10 @@ export function BarDrawing({ label, picture, blankLabel, renderPlayhead }: BarDr
         ))}
         {blank && (
           <View style={styles.blank}>
-            <Copy kind="note" tone="quiet" paddingHorizontal={space.sm} backgroundColor={colors.panel}>
+            <Copy
+              kind="note"
+              tone="quiet"
+              style={{ paddingHorizontal: space.sm, backgroundColor: colors.panel }}>
               {blankText}
             </Copy>
           </View>

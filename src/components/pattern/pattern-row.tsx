@@ -64,11 +64,16 @@ export function PatternRow({ songId, rank, item, aiReason }: PatternRowProps) {
                   testID="pattern-name"
                   kind="figure"
                   tone={playing ? 'onWash' : 'text'}
-                  flexShrink={1}
+                  style={{ flexShrink: 1 }}
                   numberOfLines={2}>
                   {pattern.name}
                 </Copy>
-                <Copy testID="pattern-folder" kind="label" tone="quiet" flexShrink={1} numberOfLines={1}>
+                <Copy
+                  testID="pattern-folder"
+                  kind="label"
+                  tone="quiet"
+                  style={{ flexShrink: 1 }}
+                  numberOfLines={1}>
                   {pattern.folder}
                 </Copy>
               </XStack>
@@ -121,7 +126,7 @@ function Settings({ item, ownBpm }: { item: RankItem; ownBpm?: number }) {
         {address ? (
           <PositionText address={address} />
         ) : (
-          <Copy kind="label" tone="amber" flexShrink={1}>
+          <Copy kind="label" tone="amber" style={{ flexShrink: 1 }}>
             {t('address.unknown')}
           </Copy>
         )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, corner, space } from '@/constants/theme';
 import type { SongSetup } from '@/data/songs/song-setup';
@@ -17,23 +17,14 @@ export function PedalTile({ setup: { status, pedalBpm } }: { setup: SongSetup })
   const { t } = useTranslation();
   const chosen = status !== 'suggested';
   return (
-    <YStack
-      minWidth={TILE}
-      minHeight={TILE}
-      alignItems="center"
-      justifyContent="center"
-      paddingHorizontal={space.xs}
-      borderRadius={corner.tile}
-      borderWidth={1}
-      borderColor={chosen ? colors.accent : colors.accentOutline}
-      backgroundColor={chosen ? colors.accent : 'transparent'}>
-      <Copy testID="setup-bpm" kind="heading" lineHeight={22} tone={chosen ? 'onAccent' : 'text'}>
+    <View style={[styles.tile, chosen && styles.chosenTile]}>
+      <Copy testID="setup-bpm" kind="heading" style={{ lineHeight: 22 }} tone={chosen ? 'onAccent' : 'text'}>
         {pedalBpm ?? '–'}
       </Copy>
       <Copy kind="caption" tone={chosen ? 'onAccent' : 'quiet'}>
         {t('setup.pedal')}
       </Copy>
-    </YStack>
+    </View>
   );
 }
 
@@ -50,26 +41,26 @@ export function SetupSummary({ heading, setup, detail }: SetupSummaryProps) {
   const { t } = useTranslation();
   const chosen = setup.status !== 'suggested';
   return (
-    <XStack flexGrow={1} flexShrink={1} alignItems="center" gap={12}>
+    <View style={styles.summary}>
       <PedalTile setup={setup} />
-      <YStack flex={1}>
+      <View style={styles.lines}>
         {heading}
-        <XStack alignItems="center" gap={space.xs}>
+        <View style={styles.pattern}>
           {chosen && <Icon name="checkmark-circle" size={14} tone="accent" />}
           <Copy
             testID="setup-pattern"
             kind="label"
             tone={chosen ? 'accent' : 'quiet'}
-            flexShrink={1}
+            style={{ flexShrink: 1 }}
             numberOfLines={1}>
             {chosen ? setup.name : t('setup.suggestion', { name: setup.name })}
           </Copy>
-        </XStack>
-        <XStack flexWrap="wrap" justifyContent="space-between" columnGap={space.sm}>
+        </View>
+        <View style={styles.place}>
           {setup.address ? (
             <PositionText address={setup.address} tone={chosen ? 'text' : 'quiet'} />
           ) : (
-            <Copy kind="label" tone="amber" flexShrink={1}>
+            <Copy kind="label" tone="amber" style={{ flexShrink: 1 }}>
               {describeNoAddress(setup, t).label}
             </Copy>
           )}
@@ -78,8 +69,27 @@ export function SetupSummary({ heading, setup, detail }: SetupSummaryProps) {
               {detail}
             </Copy>
           )}
-        </XStack>
-      </YStack>
-    </XStack>
+        </View>
+      </View>
+    </View>
   );
 }
+
+// Plain views, since a list draws many of these before its first frame.
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: TILE,
+    minHeight: TILE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: corner.tile,
+    borderWidth: 1,
+    borderColor: colors.accentOutline,
+  },
+  chosenTile: { borderColor: colors.accent, backgroundColor: colors.accent },
+  summary: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 12 },
+  lines: { flex: 1 },
+  pattern: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  place: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+});

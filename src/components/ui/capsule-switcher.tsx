@@ -41,7 +41,7 @@ export function CapsuleSwitcher<Value extends string>({
                 backgroundColor={colors.accentWash}
               />
             )}
-            <Copy kind="label" tone={chosen ? 'text' : 'quiet'} textAlign="center">
+            <Copy kind="label" tone={chosen ? 'text' : 'quiet'} style={{ textAlign: 'center' }}>
               {option.label}
             </Copy>
           </Touchable>

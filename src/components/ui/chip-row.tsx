@@ -34,7 +34,11 @@ export function ChipRow<Value extends string | null>({
               paddingVertical={space.sm}
               borderRadius={corner.pill}
               backgroundColor={chosen ? colors.accent : colors.panel}>
-              <Copy kind="label" tone={chosen ? 'onAccent' : 'text'} numberOfLines={1} maxWidth={200}>
+              <Copy
+                kind="label"
+                tone={chosen ? 'onAccent' : 'text'}
+                numberOfLines={1}
+                style={{ maxWidth: 200 }}>
                 {item.label}
               </Copy>
             </XStack>

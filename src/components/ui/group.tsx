@@ -10,7 +10,7 @@ import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
 export function GroupHeading({ children }: { children: string }) {
-  return <Heading paddingTop={space.sm}>{children}</Heading>;
+  return <Heading style={{ paddingTop: space.sm }}>{children}</Heading>;
 }
 
 /** A card of rows with hairlines between them. */
@@ -77,7 +77,7 @@ export function ValueRow({ label, value }: { label: string; value: string }) {
       paddingHorizontal={space.md}
       paddingVertical={space.sm}>
       <Copy tone="quiet">{label}</Copy>
-      <Copy kind="strong" flexShrink={1}>
+      <Copy kind="strong" style={{ flexShrink: 1 }}>
         {value}
       </Copy>
     </XStack>

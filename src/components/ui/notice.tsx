@@ -39,7 +39,7 @@ export function Notice({ look, icon, title, hint, children }: NoticeProps) {
         <YStack flex={1} gap={2}>
           <Copy kind="strong">{title}</Copy>
           {hint && (
-            <Copy kind="note" opacity={0.8}>
+            <Copy kind="note" style={{ opacity: 0.8 }}>
               {hint}
             </Copy>
           )}

@@ -46,7 +46,7 @@ export function PillButton({
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
-      <Copy kind="strong" tone={tone} flexShrink={1} textAlign="center">
+      <Copy kind="strong" tone={tone} style={{ flexShrink: 1, textAlign: 'center' }}>
         {label}
       </Copy>
     </Touchable>

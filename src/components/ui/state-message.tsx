@@ -28,10 +28,13 @@ export function StateMessage({ level, icon, tone = 'accent', title, hint, childr
       paddingVertical={space.lg}>
       <Icon name={icon} size={52} tone={tone} />
       <YStack aria-live="polite" width="100%" maxWidth={340} gap={space.sm}>
-        <Heading level={level} kind="heading" textAlign="center" maxWidth={290} alignSelf="center">
+        <Heading
+          level={level}
+          kind="heading"
+          style={{ textAlign: 'center', maxWidth: 290, alignSelf: 'center' }}>
           {title}
         </Heading>
-        <Copy tone="quiet" textAlign="center">
+        <Copy tone="quiet" style={{ textAlign: 'center' }}>
           {hint}
         </Copy>
       </YStack>

@@ -32,8 +32,7 @@ export function LicenceList() {
                 key={index}
                 kind="note"
                 tone="quiet"
-                paddingHorizontal={space.md}
-                paddingBottom={space.sm}>
+                style={{ paddingHorizontal: space.md, paddingBottom: space.sm }}>
                 {paragraph}
               </Copy>
             ))}

@@ -50,7 +50,7 @@ export function AiAdvice({ songId, result, ranking }: AiAdviceProps) {
               <Copy aria-hidden tone="amber">
                 •
               </Copy>
-              <Copy testID="ai-tip" flex={1}>
+              <Copy testID="ai-tip" style={{ flex: 1 }}>
                 {tip}
               </Copy>
             </XStack>

@@ -35,7 +35,7 @@ export function AiSection({ song, ranking }: { song: Song; ranking: readonly Ran
     <Panel testID={`ai-${status}`} gap={12}>
       <XStack alignItems="center" gap={space.sm}>
         <Icon name="sparkles" tone="amber" />
-        <Heading flex={1}>{t('ai.title')}</Heading>
+        <Heading style={{ flex: 1 }}>{t('ai.title')}</Heading>
       </XStack>
       {!song.aiResult && (
         <Copy kind="note" tone="quiet">
@@ -50,7 +50,7 @@ export function AiSection({ song, ranking }: { song: Song; ranking: readonly Ran
         onPress={hasKey ? () => void runAi(song.id, language) : openSettings}
       />
       {!hasKey && (
-        <Copy kind="note" tone="quiet" textAlign="center">
+        <Copy kind="note" tone="quiet" style={{ textAlign: 'center' }}>
           {t('ai.needsKey')}
         </Copy>
       )}

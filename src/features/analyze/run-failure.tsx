@@ -19,7 +19,7 @@ export function RunFailure({ run, problem }: { run: AnalysisRun; problem: FilePr
 
   return (
     <StateMessage icon="alert-circle-outline" tone="danger" title={title} hint={hint}>
-      <Copy kind="label" textAlign="center" numberOfLines={2}>
+      <Copy kind="label" style={{ textAlign: 'center' }} numberOfLines={2}>
         {run.file.name}
       </Copy>
       {isForWantOfSpace(run.state) ? (

@@ -26,7 +26,7 @@ export function ClickButton({ songId }: { songId: string }) {
         label={t(clicking ? 'listen.stopClick' : 'listen.playClick')}
         onPress={() => (clicking ? stopListening() : listenTo(songId, null))}
       />
-      <Copy kind="note" tone={refused ? 'amber' : 'quiet'} textAlign="center">
+      <Copy kind="note" tone={refused ? 'amber' : 'quiet'} style={{ textAlign: 'center' }}>
         {t(refused ? 'listen.refused' : alone ? 'listen.clickAlone' : 'listen.clickHint')}
       </Copy>
     </YStack>

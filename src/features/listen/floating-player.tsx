@@ -84,7 +84,7 @@ function PlayerCard({ drums, listening: { plan, balance }, onPickFile }: PlayerC
           paddingTop={space.sm}
           paddingLeft={space.md}
           paddingRight={space.sm}>
-          <Copy kind="note" flex={1}>
+          <Copy kind="note" style={{ flex: 1 }}>
             {t('listen.alone', { bpm: drums.pedalBpm })}
           </Copy>
           <PillButton
@@ -101,10 +101,10 @@ function PlayerCard({ drums, listening: { plan, balance }, onPickFile }: PlayerC
         <Icon name="pulse" tone="accent" />
         <YStack flex={1} paddingHorizontal={space.sm} paddingVertical={space.sm}>
           <XStack alignItems="baseline" gap={space.sm}>
-            <Copy kind="strong" flexShrink={1} numberOfLines={1}>
+            <Copy kind="strong" style={{ flexShrink: 1 }} numberOfLines={1}>
               {drums.pattern.name}
             </Copy>
-            <Copy kind="label" tone="onWash" flexShrink={0}>
+            <Copy kind="label" tone="onWash" style={{ flexShrink: 0 }}>
               {t('listen.part', { part: drums.part })}
             </Copy>
           </XStack>

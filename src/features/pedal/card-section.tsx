@@ -56,7 +56,7 @@ export function CardSection() {
         {outcome && (
           <ImportOutcomeView outcome={outcome} onConfirm={confirmImport} onDecline={() => setOutcome(null)} />
         )}
-        <Copy kind="note" tone="quiet" paddingBottom={4}>
+        <Copy kind="note" tone="quiet" style={{ paddingBottom: 4 }}>
           {card
             ? t('card.importedOn', { date: new Date(card.importedAt) })
             : t('card.hint', { max: MAX_CARD_SONGS })}

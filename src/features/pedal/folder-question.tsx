@@ -27,7 +27,7 @@ function QuestionRow({ text, answers }: { text: string; answers: [label: string,
       paddingLeft={12}
       borderRadius={corner.row}
       backgroundColor={colors.amberWash}>
-      <Copy kind="label" flexGrow={1} flexShrink={1} flexBasis={120}>
+      <Copy kind="label" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 }}>
         {text}
       </Copy>
       {answers.map(([label, onPress]) => (

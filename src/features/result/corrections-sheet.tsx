@@ -90,7 +90,7 @@ function Corrections({ song, renderPlayhead }: Pick<CorrectionsSheetProps, 'song
             label={t('correct.downbeatEarlier')}
             onPress={() => take({ moveDownbeat: -1 })}
           />
-          <Copy testID="downbeat" aria-live="polite" kind="label" flex={1} textAlign="center">
+          <Copy testID="downbeat" aria-live="polite" kind="label" style={{ flex: 1, textAlign: 'center' }}>
             {shift === 0 ? t('correct.downbeatHeard') : t('correct.downbeatMoved', { beat: 1 + shift })}
           </Copy>
           <RoundButton

@@ -34,7 +34,7 @@ export function Doubts({ song, detected }: { song: Song; detected: Rhythm }) {
     <>
       {steps.length > 0 && (
         <XStack flexWrap="wrap" alignItems="center" columnGap={space.sm} rowGap={space.xs}>
-          <Copy kind="label" tone="amber" flexShrink={1}>
+          <Copy kind="label" tone="amber" style={{ flexShrink: 1 }}>
             {t('correct.unsure')}
           </Copy>
           {steps.map((step) => (
@@ -54,7 +54,7 @@ export function Doubts({ song, detected }: { song: Song; detected: Rhythm }) {
             size={18}
             tone="quiet"
           />
-          <Copy kind="note" tone="quiet" flex={1}>
+          <Copy kind="note" tone="quiet" style={{ flex: 1 }}>
             {t(`result.drifts.${drift.direction ?? 'varies'}`, { ...drift })} {t('result.driftHint')}
           </Copy>
         </XStack>

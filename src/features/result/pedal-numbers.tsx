@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack, type GetProps } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
-import { Copy } from '@/components/ui/copy';
+import { Copy, type CopyProps } from '@/components/ui/copy';
 import { Panel } from '@/components/ui/panel';
 import { colors, corner, space } from '@/constants/theme';
 import { tempoControls } from '@/core/catalog/midi';
@@ -13,12 +13,7 @@ const STAGE_DIGIT = 44;
 const MARGINS = 110;
 
 /** `ruled` parts it from the figure before, which it would otherwise run on from. */
-function Figure({
-  label,
-  ruled,
-  children,
-  ...props
-}: { label: string; ruled: boolean } & GetProps<typeof Copy>) {
+function Figure({ label, ruled, children, ...props }: { label: string; ruled: boolean } & CopyProps) {
   return (
     <YStack
       accessible
@@ -66,14 +61,14 @@ export function ByHandPanel({ address, pedalBpm, remarks }: NumbersProps & { rem
         ))}
       </XStack>
       {!address?.confirmed && (
-        <Copy kind="label" tone="amber" textAlign="center">
+        <Copy kind="label" tone="amber" style={{ textAlign: 'center' }}>
           {address ? t('pattern.unconfirmed') : `${t('address.unknown')}. ${t('address.unknownHint')}`}
         </Copy>
       )}
       {remarks
         .filter((remark) => typeof remark === 'string' && remark !== '')
         .map((remark, index) => (
-          <Copy key={index} kind="note" textAlign="center">
+          <Copy key={index} kind="note" style={{ textAlign: 'center' }}>
             {String(remark)}
           </Copy>
         ))}
@@ -94,8 +89,7 @@ export function MidiPanel({ address, pedalBpm }: NumbersProps & { address: Pedal
             ruled={part !== 'msb'}
             label={part.toUpperCase()}
             kind="giant"
-            fontSize={44}
-            lineHeight={52}>
+            style={{ fontSize: 44, lineHeight: 52 }}>
             {address[part]}
           </Figure>
         ))}

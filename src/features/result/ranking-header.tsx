@@ -77,7 +77,11 @@ export function RankingHeader({ rhythm, ranking, filter, onSearchFocus }: Rankin
             paddingRight={12}
             borderRadius={corner.pill}
             backgroundColor={folder ? colors.accent : colors.panel}>
-            <Copy kind="label" tone={folder ? 'onAccent' : 'text'} flexShrink={1} numberOfLines={1}>
+            <Copy
+              kind="label"
+              tone={folder ? 'onAccent' : 'text'}
+              style={{ flexShrink: 1 }}
+              numberOfLines={1}>
               {style}
             </Copy>
             <Icon name="chevron-down" size={16} tone={folder ? 'onAccent' : 'quiet'} />

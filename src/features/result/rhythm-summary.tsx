@@ -42,7 +42,7 @@ export function RhythmSummary({ song, action }: { song: Song; action: ReactNode 
     <>
       <YStack>
         <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap={space.sm}>
-          <Copy testID="bpm" kind="giant" fontSize={44} lineHeight={48}>
+          <Copy testID="bpm" kind="giant" style={{ fontSize: 44, lineHeight: 48 }}>
             {t('rhythm.bpmFigure', { bpm: rhythm.bpm })}
           </Copy>
           {action}
@@ -82,7 +82,7 @@ function Confidence({ value, corrected }: { value?: number; corrected: boolean }
       {(corrected || low) && (
         <Icon name={corrected ? 'checkmark-circle' : 'alert-circle'} size={12} tone={tone} />
       )}
-      <Copy kind="caption" tone={tone} flexShrink={1}>
+      <Copy kind="caption" tone={tone} style={{ flexShrink: 1 }}>
         {corrected ? t('rhythm.corrected') : t('rhythm.confidence', { value })}
       </Copy>
     </XStack>

@@ -66,7 +66,7 @@ export function SectionTimeline({ stretches, chosen, onChoose }: TimelineProps) 
                 <Copy
                   kind="caption"
                   tone={tone}
-                  textAlign="center"
+                  style={{ textAlign: 'center' }}
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.3}>
                   {share >= NAME_SHARE ? stretch.name : stretch.mark}
@@ -101,7 +101,7 @@ export function SectionStepper({ stretches, chosen, onChoose }: TimelineProps & 
   return (
     <XStack alignItems="center" gap={space.sm}>
       {arrow('back', chosen - 1)}
-      <Copy testID="section-name" aria-live="polite" kind="label" flex={1} textAlign="center">
+      <Copy testID="section-name" aria-live="polite" kind="label" style={{ flex: 1, textAlign: 'center' }}>
         {describe(stretches[chosen])}
       </Copy>
       {arrow('forward', chosen + 1)}

@@ -35,7 +35,7 @@ export function SongSource({ song, onPickFile }: { song: Song; onPickFile: () =>
             key={index}
             kind="note"
             tone="quiet"
-            textAlign="center"
+            style={{ textAlign: 'center' }}
             numberOfLines={index === 0 ? 2 : undefined}>
             {line}
           </Copy>

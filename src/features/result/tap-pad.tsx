@@ -53,7 +53,11 @@ export function TapPad({ onTempo }: { onTempo: (bpm: number, refines: boolean) =
       <Copy kind="figure" tone={tapping ? 'onAccent' : 'onWash'}>
         {t('correct.tap')}
       </Copy>
-      <Copy testID="tap-progress" kind="caption" tone={tapping ? 'onAccent' : 'onWash'} textAlign="center">
+      <Copy
+        testID="tap-progress"
+        kind="caption"
+        tone={tapping ? 'onAccent' : 'onWash'}
+        style={{ textAlign: 'center' }}>
         {tapping ? progress : t('tempo.tapHint', { needed: FEWEST_TAPS })}
       </Copy>
     </Touchable>

@@ -40,7 +40,11 @@ export function TitleField({ song }: { song: Song }) {
       <YStack justifyContent="center">
         {/* A field can neither end in an ellipsis nor, in a browser, take its text's height. This does both for it. */}
         <YStack opacity={focused ? 0 : 1} paddingBottom={ABOVE_AND_BELOW} {...INSETS}>
-          <Heading level={1} kind="heading" fontVariant={[]} numberOfLines={focused ? 5 : 2} {...type}>
+          <Heading
+            level={1}
+            kind="heading"
+            numberOfLines={focused ? 5 : 2}
+            style={[type, { fontVariant: [] }]}>
             {text.trim() ? text : song.title}
           </Heading>
         </YStack>

@@ -33,7 +33,7 @@ export function KeepSuggestionsButton({ setSongs }: { setSongs: readonly SetSong
         busy={busy !== null}
         onPress={() => run('keep', keep)}
       />
-      <Copy kind="note" tone="quiet" textAlign="center">
+      <Copy kind="note" tone="quiet" style={{ textAlign: 'center' }}>
         {t('sets.suggestionsHint')}
       </Copy>
     </YStack>

@@ -72,7 +72,7 @@ export function SongPickerSheet({ set, songs, search, onClose }: SongPickerSheet
           <PickRow title={title} number={numbers.get(id)} held={held.has(id)} onPress={() => toggle(id)} />
         )}
         ListEmptyComponent={
-          <Copy tone="quiet" textAlign="center" paddingVertical={space.lg}>
+          <Copy tone="quiet" style={{ textAlign: 'center', paddingVertical: space.lg }}>
             {t(songs.length > 0 ? 'songs.noMatch' : 'sets.nothingToAdd')}
           </Copy>
         }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 
 import { SetupSummary } from '@/components/pattern/setup-summary';
 import { Copy } from '@/components/ui/copy';
@@ -18,23 +18,16 @@ export const SongRow = memo(function SongRow({ song }: { song: Song }) {
   const { bpm, timeSig } = currentRhythm(song);
 
   const heading = (
-    <XStack alignItems="center" gap={space.sm}>
-      <Copy testID="song-title" kind="strong" flex={1} numberOfLines={1}>
+    <View style={styles.heading}>
+      <Copy testID="song-title" kind="strong" style={{ flex: 1 }} numberOfLines={1}>
         {song.title}
       </Copy>
       {song.aiResult && (
-        <Copy
-          kind="caption"
-          tone="amber"
-          overflow="hidden"
-          paddingHorizontal={space.sm}
-          paddingVertical={2}
-          borderRadius={corner.tile}
-          backgroundColor={colors.amberWash}>
+        <Copy kind="caption" tone="amber" style={styles.badge}>
           {t('ai.badge')}
         </Copy>
       )}
-    </XStack>
+    </View>
   );
 
   return (
@@ -44,13 +37,25 @@ export const SongRow = memo(function SongRow({ song }: { song: Song }) {
       deleteLabel={t('songs.delete', { title: song.title })}
       onPress={() => router.navigate({ pathname: '/song/[id]', params: { id: song.id } })}
       onDelete={() => watchWrite(songStore.discard(song.id))}>
-      <XStack paddingVertical={10}>
+      <View style={styles.row}>
         <SetupSummary
           heading={heading}
           setup={useSetup(song)}
           detail={`${timeSig} · ${Math.round(bpm)} ${t('rhythm.bpm')}`}
         />
-      </XStack>
+      </View>
     </SwipeToDelete>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingVertical: 10 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  badge: {
+    overflow: 'hidden',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: corner.tile,
+    backgroundColor: colors.amberWash,
+  },
 });

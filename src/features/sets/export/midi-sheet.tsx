@@ -47,7 +47,7 @@ export function MidiSheet({ songbook, setSongs, onClose }: MidiSheetProps) {
         <YStack flex={1}>
           <Copy kind="strong" numberOfLines={1}>{`${index + 1}. ${cue.title}`}</Copy>
           {commands !== null && (
-            <Copy testID="midi-commands" kind="note" tone="onWash" userSelect="text">
+            <Copy testID="midi-commands" kind="note" tone="onWash" style={{ userSelect: 'text' }}>
               {commands}
             </Copy>
           )}

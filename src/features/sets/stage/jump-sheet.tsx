@@ -34,8 +34,7 @@ export function JumpSheet({ setSongs, current, onJump, onClose }: JumpSheetProps
             style={[styles.row, index === current && styles.current]}>
             <Copy
               kind="heading"
-              fontSize={24}
-              lineHeight={32}
+              style={{ fontSize: 24, lineHeight: 32 }}
               tone={index === current ? 'onWash' : 'text'}
               numberOfLines={1}>
               {`${index + 1}. ${item.song.title}`}

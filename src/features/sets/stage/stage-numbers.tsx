@@ -31,7 +31,7 @@ function Figure({ testID, label, value, points, tone = 'text' }: FigureProps) {
       <StageText points={17} tone="quiet" numberOfLines={1}>
         {label}
       </StageText>
-      <StageText testID={testID} points={points} tone={tone} letterSpacing={-2}>
+      <StageText testID={testID} points={points} tone={tone} style={{ letterSpacing: -2 }}>
         {value}
       </StageText>
     </YStack>
@@ -68,7 +68,7 @@ export function StageNumbers({ setup, crowded }: { setup: SongSetup; crowded: bo
                 <>
                   {t('cue.columns.folderNumber')}
                   {!address.confirmed && (
-                    <UnconfirmedMark kind="caption" fontSize={17} maxFontSizeMultiplier={1} />
+                    <UnconfirmedMark kind="caption" style={{ fontSize: 17 }} maxFontSizeMultiplier={1} />
                   )}
                 </>
               }
@@ -87,10 +87,7 @@ export function StageNumbers({ setup, crowded }: { setup: SongSetup; crowded: bo
           <StageText
             points={28}
             tone="amber"
-            flex={1}
-            alignSelf="center"
-            textAlign="center"
-            paddingVertical={space.md}>
+            style={{ flex: 1, alignSelf: 'center', textAlign: 'center', paddingVertical: space.md }}>
             {describeNoAddress(setup, t).label}
           </StageText>
         )}
@@ -98,12 +95,12 @@ export function StageNumbers({ setup, crowded }: { setup: SongSetup; crowded: bo
       </XStack>
       {!sideways && tempo}
       {address && (
-        <StageText testID="stage-midi" points={34} textAlign="center">
+        <StageText testID="stage-midi" points={34} style={{ textAlign: 'center' }}>
           {(['msb', 'lsb', 'pc'] as const).map((part, index) => (
             <Fragment key={part}>
               <StageText
                 points={18}
-                lineHeight={undefined}
+                style={{ lineHeight: undefined }}
                 tone="quiet">{`${index > 0 ? ' · ' : ''}${part.toUpperCase()} `}</StageText>
               {address[part]}
             </Fragment>

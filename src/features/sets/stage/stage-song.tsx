@@ -37,7 +37,7 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
         aria-level={1}
         points={crowded || song.title.length > LONG_TITLE ? 30 : 40}
         numberOfLines={3}
-        textAlign={textAlign}>
+        style={{ textAlign }}>
         {song.title}
       </StageText>
       <StageText
@@ -46,7 +46,7 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
         kind="strong"
         tone="onWash"
         numberOfLines={2}
-        textAlign={textAlign}>
+        style={{ textAlign }}>
         {`${pattern} · ${rhythm.timeSig}`}
       </StageText>
     </YStack>
@@ -62,7 +62,7 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
   const reminders = (
     <YStack gap={space.xs}>
       {note !== '' && (
-        <StageText testID="stage-note" points={crowded ? 22 : 26} textAlign={textAlign}>
+        <StageText testID="stage-note" points={crowded ? 22 : 26} style={{ textAlign }}>
           {note}
         </StageText>
       )}
@@ -72,7 +72,7 @@ export function StageSong({ song, blinking }: { song: Song; blinking: boolean })
           points={crowded ? 19 : 22}
           kind="strong"
           tone="onWash"
-          textAlign={textAlign}>
+          style={{ textAlign }}>
           {parts}
         </StageText>
       )}
