@@ -1,4 +1,4 @@
-import { expect, openApp, openTab, radio, shown, shownText, songRow, test } from './support/app';
+import { expect, openApp, openTab, radio, shown, shownText, songRow, test, TEXT } from './support/app';
 import { anAiResult, aSong } from '../test/support/songs';
 
 test('the chosen language applies at once, to numbers too, and is kept', async ({ page }) => {
@@ -48,7 +48,7 @@ for (const [locale, heading] of [
         await openApp(page, [], path);
         const overflowing = () =>
           page
-            .locator('span:visible')
+            .locator(`${TEXT}:visible`)
             .evaluateAll((texts) =>
               texts
                 .filter(

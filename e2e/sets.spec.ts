@@ -10,6 +10,7 @@ import {
   songRow,
   swipeLeft,
   test,
+  TEXT,
   textsFromTop,
 } from './support/app';
 import { expectAccessible } from './support/axe';
@@ -201,7 +202,7 @@ for (const locale of ['es-MX', 'fr-FR', 'de-DE']) {
     test('no text is cut, in the dock or on a set', async ({ page }) => {
       const cutTexts = () =>
         page
-          .locator('[role=tab] span:visible, [role=button] span:visible')
+          .locator(`:is([role=tab], [role=button]) ${TEXT}:visible`)
           .evaluateAll((texts) =>
             texts
               .filter(

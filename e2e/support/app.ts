@@ -15,6 +15,9 @@ export const test = base.extend({
   },
 });
 
+/** The selector of a text, which React Native's Text marks in a browser. */
+export const TEXT = '[dir=auto]';
+
 export const button = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name, exact: true });
 export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
