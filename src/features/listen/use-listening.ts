@@ -1,6 +1,4 @@
-import { useSyncExternalStore } from 'react';
-
-import { useStore } from '@/hooks/use-store';
+import { useStore, useStoreValue } from '@/hooks/use-store';
 import { createStore } from '@/lib/store';
 
 import { patternOf } from './plan-sound';
@@ -8,10 +6,9 @@ import { listeningStore, type PlayerState } from './player';
 
 /** Draws again only when the picked value changes, so that a long list does not follow every change. */
 export function useListening<Value>(songId: string, pick: (listening: PlayerState) => Value): Value | null {
-  return useSyncExternalStore(listeningStore.subscribe, () => {
-    const listening = listeningStore.get();
-    return listening?.songId === songId ? pick(listening) : null;
-  });
+  return useStoreValue(listeningStore, (listening) =>
+    listening?.songId === songId ? pick(listening) : null,
+  );
 }
 
 export const usePlayingPatternId = (songId: string) =>
@@ -30,10 +27,7 @@ export const playerHeightStore = createStore(0);
 
 /** The height that the floating player takes from the foot of the screen: 0 while it is hidden. */
 export function usePlayerRoom(): number {
-  const shown = useSyncExternalStore(
-    listeningStore.subscribe,
-    () => (listeningStore.get()?.plan.drums ?? 'click') !== 'click',
-  );
+  const shown = useStoreValue(listeningStore, (listening) => (listening?.plan.drums ?? 'click') !== 'click');
   const height = useStore(playerHeightStore);
   return shown ? height : 0;
 }
