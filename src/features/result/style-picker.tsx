@@ -65,7 +65,7 @@ export function StylePicker({ ranking, folderId, onChoose, onClose }: StylePicke
             label={name}
             onPress={() => onChoose(id)}>
             <Copy kind="note" tone="quiet">
-              {count}
+              {t('common.number', { number: count })}
             </Copy>
             <Icon
               name={id === folderId ? 'checkmark-circle' : 'ellipse-outline'}
