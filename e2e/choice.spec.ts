@@ -47,6 +47,13 @@ test('one tap keeps a pattern, and its own tempo and note outlast a correction a
   await expect(shown(page, 'setup-pattern')).toHaveText(name);
 });
 
+test('a pattern that is kept at half time says so, whatever speed the ranking gives it', async ({ page }) => {
+  await openSong(page, aSong({ chosenPattern: aChoice('Rock 1', 60) }));
+  await expect(shown(page, 'choice')).toContainText('Half time');
+  await page.getByRole('searchbox').fill('Rock 1');
+  await expect(shown(page, 'pattern-row').filter({ hasText: 'Pedal 60 BPM' })).toContainText('Half time');
+});
+
 test('the Pattern screen chooses, takes a tapped tempo and lets go', async ({ page }) => {
   const song = aSong();
   await openApp(page, [song], `/song/${song.id}/rock--rock-2`);

@@ -44,14 +44,15 @@ export function ResultScreen({ song }: { song: Song }) {
 
   const patternId = song.chosenPattern && setup.match?.pattern.id;
   const pedalBpm = song.chosenPattern?.pedalBpm;
+  const speed = setup.match?.speed;
   const shared = useMemo<RowContextValue>(
     () => ({
-      choice: patternId && pedalBpm ? { patternId, pedalBpm } : null,
+      choice: patternId && pedalBpm && speed ? { patternId, pedalBpm, speed } : null,
       playingId,
       renderPlay: (pattern, ownBpm) => <PlayButton songId={id} pattern={pattern} pedalBpm={ownBpm} />,
       editChoice: () => setSheet('choice'),
     }),
-    [id, patternId, pedalBpm, playingId],
+    [id, patternId, pedalBpm, speed, playingId],
   );
 
   return (

@@ -5,6 +5,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { colors, corner, size, space } from '@/constants/theme';
 import { pedalAddress } from '@/core/catalog/pedal-address';
+import type { Pattern } from '@/core/catalog/types';
 import type { RankItem } from '@/core/ranking/types';
 import { choosePattern } from '@/data/songs/choose-pattern';
 import { watchWrite } from '@/lib/failed-write';
@@ -35,8 +36,8 @@ export function PatternRow({ songId, rank, item, aiReason }: PatternRowProps) {
   const { t } = useTranslation();
   const shared = use(RowContext);
   const { pattern, score } = item;
-  const ownBpm = shared?.choice?.patternId === pattern.id ? shared.choice.pedalBpm : undefined;
-  const chosen = ownBpm !== undefined;
+  const choice = shared?.choice?.patternId === pattern.id ? shared.choice : null;
+  const chosen = choice !== null;
   const playing = shared?.playingId === pattern.id;
   const byAi = aiReason !== undefined;
   const parts = rank === 1 && !byAi ? describeParts(item.partCues, t) : null;
@@ -96,11 +97,11 @@ export function PatternRow({ songId, rank, item, aiReason }: PatternRowProps) {
                 {parts}
               </Copy>
             )}
-            <Settings item={item} ownBpm={ownBpm} />
+            <Settings pattern={pattern} tempo={choice ?? item} />
           </YStack>
         </XStack>
       </Touchable>
-      <View style={styles.play}>{shared?.renderPlay(pattern, ownBpm)}</View>
+      <View style={styles.play}>{shared?.renderPlay(pattern, choice?.pedalBpm)}</View>
       <View style={styles.choose}>
         <ChooseButton
           name={pattern.name}
@@ -115,11 +116,11 @@ export function PatternRow({ songId, rank, item, aiReason }: PatternRowProps) {
 }
 
 /** What to set, by hand and then over MIDI. */
-function Settings({ item, ownBpm }: { item: RankItem; ownBpm?: number }) {
+function Settings({ pattern, tempo }: { pattern: Pattern; tempo: Pick<RankItem, 'pedalBpm' | 'speed'> }) {
   const { t } = useTranslation();
-  const address = pedalAddress(item.pattern);
-  const bpm = ownBpm ?? item.pedalBpm;
-  const speed = bpm === item.pedalBpm && describeSpeed(item.speed, t);
+  const address = pedalAddress(pattern);
+  const bpm = tempo.pedalBpm;
+  const speed = describeSpeed(tempo.speed, t);
   return (
     <YStack gap={space.xs} minHeight={size.touch} marginRight={CHOOSE_BUTTON_WIDTH + space.xs}>
       <XStack flexWrap="wrap" columnGap={space.sm}>

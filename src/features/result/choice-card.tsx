@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { describeParts } from '@/components/pattern/describe-reasons';
+import { describeParts, describeSpeed } from '@/components/pattern/describe-reasons';
 import { describeNoAddress } from '@/components/pattern/describe-setup';
 import { SetupSummary } from '@/components/pattern/setup-summary';
 import { Copy } from '@/components/ui/copy';
@@ -22,6 +22,7 @@ export function ChoiceCard({ song, setup, onPress }: { song: Song; setup: SongSe
   const remarks = [
     status === 'moved' && t('choice.moved', { folder }),
     address === null && describeNoAddress(setup, t).hint,
+    match && describeSpeed(match.speed, t),
     songBpm !== pedalBpm && t('choice.ownTempo', { bpm: songBpm }),
     match && describeParts(match.partCues, t),
   ].filter((remark) => typeof remark === 'string');
