@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { aDrumPart } from './rhythms';
 import type { Rhythm } from '../../src/core/music/rhythm';
 import type { AiResult, Song } from '../../src/data/songs/song';
 
@@ -97,7 +98,7 @@ export const anAiResult = (overrides: Partial<AiResult> = {}): AiResult => ({
 
 const WORDS = ['Été', 'River', 'Corazón', 'Über', 'Night', 'Zug', 'Amber', 'Niño', 'Road', 'Cœur', 'Blue'];
 
-export const manySongs = (count: number, { withAi = false } = {}): Song[] =>
+export const manySongs = (count: number, { withAi = false, withDrums = false } = {}): Song[] =>
   Array.from({ length: count }, (_, index) => {
     const title = `${WORDS[index % 11]} ${WORDS[Math.floor(index / 11) % 11]} ${index + 1}`;
     return aSong({
@@ -105,6 +106,7 @@ export const manySongs = (count: number, { withAi = false } = {}): Song[] =>
       fileName: `${title}.mp3`,
       createdAt: new Date(Date.UTC(2025, 0, 1) + index * 3_600_000).toISOString(),
       bpm: 60 + ((index * 37) % 1400) / 10,
+      ...(withDrums && { drumPart: aDrumPart() }),
       ...(withAi && { aiResult: anAiResult() }),
     });
   });
