@@ -80,6 +80,16 @@ describe('by the song’s drums', () => {
       { style: oneOf('country', 'train'), pedalBpm: 210, speed: 'double' },
     ],
     [
+      'the same two-beat, with its snare taken for the beat',
+      playing({ bpm: 105 }, { kick: '0090009000900090', snare: '8000800080008000' }),
+      { style: oneOf('country', 'train'), pedalBpm: 210 },
+    ],
+    [
+      'Motown, with the snare on every beat',
+      playing({ bpm: 130 }, { kick: '0000009000900090', snare: FOUR_KICKS }),
+      { name: expect.stringMatching(/4 on snare/), pedalBpm: 130 },
+    ],
+    [
       'a half-time shuffle',
       playing(
         { bpm: 86, groove: 'sixteenth', ...SWUNG_SIXTEENTHS },
@@ -118,6 +128,11 @@ describe('by the song’s drums', () => {
     };
     const leaders = rank(playing({ bpm: 107 }, loop)).slice(0, 3);
     expect(leaders.map(({ pattern }) => pattern.name)).toContain('Rock 13');
+  });
+
+  it('still hears a one drop once the player has halved its tempo', () => {
+    const song = playing({ bpm: 144 }, { kick: '6000000090000000', snare: '0000700030007000' });
+    expect(first(applyCorrection(song, { beatBpm: 72 }))).toMatchObject({ style: 'reggae', pedalBpm: 72 });
   });
 
   it('tells the 6/8 patterns apart under sixteenth hats', () => {

@@ -28,6 +28,6 @@ export const GRADING = {
   /** The share of a style's cost that counts for the second and third rows, at another speed, and without drums. */
   followerShare: 0.25,
   /** For the second and third rows, a beat gains this share of its unlikeness to the rows above, up to `mostUnlikeness`. */
-  varietyShare: 0.5,
+  varietyShare: 0.4,
   mostUnlikeness: 0.1,
 };

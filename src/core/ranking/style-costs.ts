@@ -6,7 +6,7 @@ import type { PatternStyle } from './style';
 // In likeness. One kick of three in the wrong place is about 0.1.
 const FOREIGN = 0.2;
 const UNUSUAL = 0.08;
-const ELECTRONIC = 0.05;
+const ELECTRONIC = 0.06;
 const OTHER_SOUND = 0.03;
 const NEARLY_GENERAL = 0.015;
 export const AT_HOME = -0.1;

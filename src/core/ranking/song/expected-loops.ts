@@ -80,7 +80,7 @@ function inTypicalBars({ share, bars }: WrittenLoop, slots: number): WrittenLoop
 /** In a fast two-beat the snare is often taken for the beat, which puts the kicks between the beats. */
 function mayBeOffTheBeat({ timeSig, swingUnit }: SongDescription, { kick }: WrittenBar): boolean {
   const kicksOn = (sixteenth: number) => sum(kick.filter((_, slot) => slot % 4 === sixteenth));
-  return timeSig === '4/4' && swingUnit === null && kicksOn(2) > kicksOn(0);
+  return timeSig === '4/4' && swingUnit !== 'eighth' && kicksOn(2) > kicksOn(0);
 }
 
 /** The sixteenth on which the bar most likely starts: a backbeat heard on 1 and 3 is a late bar line. */

@@ -17,8 +17,7 @@ const STATED_HATS = { eighth: [0.9, 0.03, 0.9, 0.03], sixteenth: [0.9, 0.9, 0.9,
 /** The first engine's `drumPresence` from where its accents begin to count, and to where they count in full. */
 const FAINT_DRUMS = 0.2;
 const CLEAR_DRUMS = 0.7;
-/** With the snare this much surer there than on 2 and 4, the bar line that was heard is in doubt. */
-const BACKBEAT_ON_1_AND_3 = 0.6;
+const CLEARLY_SURER = 0.6;
 
 /** What is known of a song's drums, and how far it counts against what drummers usually play. */
 export interface HeardLoops {
@@ -44,6 +43,11 @@ function writtenBars(song: SongDescription, grid: StepGrid, row: string): number
   );
 }
 
+/** A backbeat on 1 and 3, or a two-beat whose snare was taken for the beat, which puts every kick between the beats. */
+const seemsTurned = ({ kick, snare }: WrittenBar) =>
+  at(snare, 0, 8) - at(snare, 4, 12) > CLEARLY_SURER ||
+  Math.min(kick[2], kick[6], kick[10], kick[14]) - at(kick, 0, 4, 8, 12) > CLEARLY_SURER;
+
 function fromDrumPart(song: SongDescription, part: DrumPart): HeardLoops {
   const seconds = secondsPerLoop(part);
   const loops = part.loops.map((loop, index) => {
@@ -53,9 +57,8 @@ function fromDrumPart(song: SongDescription, part: DrumPart): HeardLoops {
       bars: rows.kick.map((_, bar) => mapDrums((drum) => rows[drum][bar])),
     };
   });
-  const [{ snare }] = loops[0].bars;
-  const hasLateBarLine = song.timeSig === '4/4' && at(snare, 0, 8) - at(snare, 4, 12) > BACKBEAT_ON_1_AND_3;
-  return { loops, trust: mapDrums(() => 1), knowsDownbeat: !hasLateBarLine };
+  const isTurned = song.timeSig === '4/4' && loops[0].bars.every(seemsTurned);
+  return { loops, trust: mapDrums(() => 1), knowsDownbeat: !isTurned };
 }
 
 /** The first engine's one bar of loudnesses. A tapped song has none, and says only how the hats go. */
