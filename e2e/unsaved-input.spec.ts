@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, expect, openApp, shown, test } from './support/app';
+import { button, expect, openApp, openSong, shown, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expectOrder, openedSheet, openWithSets, storedSets } from './support/sets';
 import { aSet } from '../test/support/sets';
@@ -75,4 +75,17 @@ test('a folder number is asked about until it is saved', async ({ page }) => {
   await expect(button(page, 'Save')).toHaveCount(0);
   await button(page, 'Close').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a tempo that cannot be saved is asked about, and one that can is saved', async ({ page }) => {
+  await openSong(page, aSong());
+  await button(page, 'Correct').click();
+  const tempo = page.getByLabel('Tempo in quarter notes');
+  await tempo.fill('1255');
+  await button(page, 'Close').click();
+  await answer(page, 'Cancel');
+  await tempo.fill('125.5');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(shown(page, 'bpm')).toHaveText('125.5');
 });

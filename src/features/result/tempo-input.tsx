@@ -6,6 +6,7 @@ import { XStack, YStack } from 'tamagui';
 import { Copy } from '@/components/ui/copy';
 import { BareInput, FieldError, FieldLabel } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
+import { UnsavedInput } from '@/components/ui/unsaved-input';
 import { colors, corner, fonts, space } from '@/constants/theme';
 import { isPlayable } from '@/core/music/correction-steps';
 import { PEDAL_MAX_BPM, PEDAL_MIN_BPM } from '@/core/music/pedal-tempo';
@@ -104,6 +105,7 @@ export function TempoInput({ label, bpm, decimals, onChange, onType, onScale, de
         <TapPad onTempo={(tapped, refines) => void send(roundTo(tapped, decimals), refines)} />
         {onScale && scaler('double', '×2', 2)}
       </XStack>
+      {!!draft && typed === null && <UnsavedInput />}
     </YStack>
   );
 }
