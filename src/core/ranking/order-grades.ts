@@ -66,12 +66,15 @@ export function orderGrades(profile: SongProfile, grades: readonly Grade[]): Gra
   const lead = grades.reduce((best, grade) => (compareGrades(grade, best) < 0 ? grade : best));
   grades.forEach((grade) => (grade.score = followerScore(profile, grade, lead.score)));
   const ordered = sorted(grades);
-  const firstRows = new Set([lead, ...chooseRunnersUp(profile, ordered.slice(0, SHORTLIST))]);
-  const scores = [...firstRows].map(({ score }) => score);
+  const firstRows = [lead, ...chooseRunnersUp(profile, ordered.slice(0, SHORTLIST))];
+  const scores = firstRows.map(({ score }) => score);
   chargeRepeats(ordered);
+  // Those that were passed over come right after the first rows.
   const below = toScore(Math.max(0, Math.min(...scores) - TENTH));
-  for (let index = 0; index < ordered.length; index++)
-    if (ordered[index].score > below) ordered[index].score = below;
-  [...firstRows].forEach((grade, index) => (grade.score = scores[index]));
+  for (let index = 0; index < ordered.length; index++) {
+    const grade = ordered[index];
+    if (grade.score > below && grade.candidate.style !== null) grade.score = below;
+  }
+  firstRows.forEach((grade, index) => (grade.score = scores[index]));
   return sorted(grades);
 }
