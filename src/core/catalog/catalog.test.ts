@@ -68,6 +68,7 @@ it.each([
   ['Beat', { groove: 'eighth' }, [60, 200]],
   ['Beat', { groove: 'sixteenth' }, [60, 160]],
   ['Beat', { groove: 'sixteenth', bpmMax: 190 }, [60, 190]],
+  ['Beat', { timeSig: '6/8' }, [60, 250]],
   ['Beat', { defaultBpm: 200, bpmMin: 200, bpmMax: 200 }, [120, 300]],
   ['Proud Mary- CCR', {}, [75, 135]],
 ])("estimates the tempo range of a card's %s with %j", (name, changes, [bpmMin, bpmMax]) => {

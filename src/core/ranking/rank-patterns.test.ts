@@ -201,6 +201,11 @@ describe('the rows behind the first', () => {
     expect(new Set(topTen.map(({ pattern }) => styleOf(pattern))).size).toBeGreaterThanOrEqual(4);
   });
 
+  it('offers a general beat third, in case the style was mistaken', () => {
+    const firstRows = rank(playing({ bpm: 174 }, { kick: '9000000000900000' }, 0.9)).slice(0, 3);
+    expect(firstRows.map(({ pattern }) => styleOf(pattern))).toEqual(['drumAndBass', 'drumAndBass', 'kit']);
+  });
+
   it('keeps dance patterns out of the ten rows for a soft song without drums', () => {
     const topTen = rank(aSongWithoutDrums({ bpm: 186 }, 0.1)).slice(0, 10);
     expect(topTen.map(({ pattern }) => styleOf(pattern))).not.toContain('dance');

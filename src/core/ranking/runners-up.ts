@@ -41,22 +41,33 @@ function rowUnlikeness(a: ReadonlySet<number>, b: ReadonlySet<number>): number {
 const unlikeness = (a: Strokes, b: Strokes) =>
   sum(DRUMS.map((drum) => DRUM_WEIGHTS[drum] * rowUnlikeness(a[drum], b[drum])));
 
-/** The second and third rows. Where the song was misheard, a twin of the first pattern is no help, so other beats are favoured. */
-export function chooseRunnersUp({ styleCosts }: SongProfile, [lead, ...others]: readonly Grade[]): Grade[] {
+/**
+ * The second and third rows. Where the song was misheard, a twin of the first pattern is no help, so other beats are
+ * favoured, and the third is chosen as if the song's style had been mistaken too.
+ */
+export function chooseRunnersUp(
+  { styleCosts, character }: SongProfile,
+  [lead, ...others]: readonly Grade[],
+): Grade[] {
   const rows = others.map((grade) => {
     const { style } = grade.candidate;
-    const cost = GRADING.followerShare * Math.max(0, style === null ? 0 : styleCosts[style]);
-    const merit = grade.score / POINTS_PER_LIKENESS - cost;
-    return { grade, merit, strokes: mainStrokes(grade), unlike: GRADING.mostUnlikeness };
+    const styleCost = style === null ? 0 : styleCosts[style];
+    return {
+      grade,
+      merit: grade.score / POINTS_PER_LIKENESS - GRADING.followerShare * Math.max(0, styleCost),
+      homeBonus: character.drumsHeard * Math.max(0, -styleCost),
+      strokes: mainStrokes(grade),
+      unlike: GRADING.mostUnlikeness,
+    };
   });
   const chosen: Grade[] = [];
   let above = mainStrokes(lead);
   while (chosen.length < RUNNERS_UP && rows.length > 0) {
     for (const row of rows) row.unlike = Math.min(row.unlike, unlikeness(row.strokes, above));
-    const [best] = rows.splice(
-      indexOfMax(rows.map((row) => row.merit + GRADING.varietyShare * row.unlike)),
-      1,
+    const worths = rows.map(
+      ({ merit, unlike, homeBonus }) => merit + GRADING.varietyShare * unlike - chosen.length * homeBonus,
     );
+    const [best] = rows.splice(indexOfMax(worths), 1);
     chosen.push(best.grade);
     above = best.strokes;
   }
