@@ -3,7 +3,7 @@ import type { PartStrokes } from '@/core/catalog/parts/types';
 import type { KnownPattern, Pattern } from '@/core/catalog/types';
 import { memoize } from '@/lib/memoize';
 
-import { styleOf, type PatternStyle } from './style';
+import { styleOf, stylesOf, type PatternStyle } from './style';
 
 /** A transition moves on by one part, so a player can hardly use more. */
 const PLAYABLE_PARTS = 3;
@@ -23,19 +23,20 @@ export interface Candidate {
   parts: readonly PartStrokes[] | null;
 }
 
-export const toCandidate = (pattern: KnownPattern): Candidate => ({
+export const toCandidate = (pattern: KnownPattern, style = styleOf(pattern)): Candidate => ({
   pattern,
   meterKey: `${pattern.timeSig} ${pattern.swingUnit} ${pattern.groove}`,
-  style: pattern.role === 'groove' ? styleOf(pattern) : null,
+  style: pattern.role === 'groove' ? style : null,
   disuse: pattern.listedSongs === 0 ? 1 : Math.max(0, 1 - Math.log1p(pattern.listedSongs) / MOST_USE),
   defaultOctave: Math.log2(pattern.defaultBpm),
   parts: null,
 });
 
-export const candidatesOf = memoize(
-  (patterns: readonly Pattern[]) => patterns.filter((pattern) => pattern.role !== 'unread').map(toCandidate),
-  new WeakMap(),
-);
+export const candidatesOf = memoize((patterns: readonly Pattern[]) => {
+  const known = patterns.filter((pattern) => pattern.role !== 'unread');
+  const styles = stylesOf(known);
+  return known.map((pattern, index) => toCandidate(pattern, styles[index]));
+}, new WeakMap());
 
 export const candidateParts = (candidate: Candidate): readonly PartStrokes[] =>
   (candidate.parts ??= patternStrokes(candidate.pattern, PLAYABLE_PARTS));

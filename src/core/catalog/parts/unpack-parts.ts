@@ -26,9 +26,10 @@ function readLine(
   into: Reading,
 ) {
   let index = from;
+  const softest = FIRM_VELOCITY[line];
   into.lineAt = into.count;
   while (index < text.length && LINE_BY_CODE[text.charCodeAt(index)] === line)
-    index = readVoice(text, index, length, FIRM_VELOCITY[line], into);
+    index = readVoice(text, index, length, softest, into);
   return index;
 }
 
