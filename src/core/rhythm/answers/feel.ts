@@ -14,8 +14,8 @@ const STEPS = 100;
 const BLUR_STEPS = 3;
 /** Where the offbeat is looked for. Near 0.75 lies the last straight sixteenth, which is no swing. */
 const SEARCH = { straight: [44, 62], swing: [52, 77] };
-/** An offbeat weaker than this share of the beat is noise. */
-const FAINTEST_OFFBEAT = 0.03;
+/** An offbeat weaker than this share of the beat is noise. A ghost note is about twice that. */
+const FAINTEST_OFFBEAT = 0.015;
 
 type FeelAnswer = Pick<Rhythm, 'feel' | 'swingRatio' | 'swingUnit' | 'feelConfidence'>;
 
@@ -56,24 +56,19 @@ function measureOffbeat(excerpts: readonly ExcerptAtTempo[], unit: SwingUnit, sw
 /** Measures the eighths and, if they are straight, the sixteenths. The networks say roughly where to look. */
 export function decideFeel(excerpts: readonly ExcerptAtTempo[], estimate: RhythmEstimate): FeelAnswer {
   const [straight, eighths, sixteenths] = estimate.swings;
-  if (isCompound(likeliestTimeSig(estimate))) {
-    return {
-      feel: 'straight',
-      swingRatio: EVEN,
-      swingUnit: null,
-      feelConfidence: percent(compoundChance(estimate)),
-    };
-  }
-  const swing = { feel: 'swing', feelConfidence: percent(Math.max(0.5, 1 - straight)) } as const;
+  // A compound meter's triplets are straight.
+  const swingChance = (1 - straight) * (1 - compoundChance(estimate));
+  const swing = { feel: 'swing', feelConfidence: percent(Math.max(0.5, swingChance)) } as const;
+  const even = {
+    feel: 'straight',
+    swingUnit: null,
+    feelConfidence: percent(Math.max(0.5, 1 - swingChance)),
+  } as const;
+  if (isCompound(likeliestTimeSig(estimate))) return { ...even, swingRatio: EVEN };
   const expectsSixteenths = straight < 0.5 && sixteenths > eighths;
   const eighthRatio = measureOffbeat(excerpts, 'eighth', expectsSixteenths ? eighths : 1 - straight);
   if (eighthRatio >= SWING_RATIO) return { ...swing, swingRatio: eighthRatio, swingUnit: 'eighth' };
   const sixteenthRatio = expectsSixteenths ? measureOffbeat(excerpts, 'sixteenth', 1 - straight) : EVEN;
   if (sixteenthRatio >= SWING_RATIO) return { ...swing, swingRatio: sixteenthRatio, swingUnit: 'sixteenth' };
-  return {
-    feel: 'straight',
-    swingRatio: eighthRatio,
-    swingUnit: null,
-    feelConfidence: percent(Math.max(0.5, straight)),
-  };
+  return { ...even, swingRatio: eighthRatio };
 }

@@ -3,23 +3,31 @@ import { meterOf, readTimeSig } from '@/core/music/time-signature';
 import { indexOfMax, percent, sum, weightedMean } from '@/lib/numbers';
 
 import type { ExcerptAtTempo, WeightedExcerpt } from '../pulse/choose-pulse';
-import type { RhythmEstimate } from '../pulse/rhythm-estimate';
+import { SWINGS, type RhythmEstimate } from '../pulse/rhythm-estimate';
 
 /** Fives and sevens are rare, and the worst advice for a song in 4/4, so they must beat all the rest together. */
 const LEAST_ODD_CHANCE = 0.5;
 
-/** Ternary wins with this share of 4/4's chance: the networks miss far more ternary songs than they invent. */
-const TERNARY_HANDICAP = 0.6;
+/**
+ * What the chance of 6/8 or 12/8 counts for. The networks miss more of them than they invent, except where
+ * the beat is long-short: that is a shuffle unless its three notes are plainly even.
+ */
+const COMPOUND_WEIGHT = { even: 1.6, longShort: 0.3 };
 
-type TimeSigChances = Pick<RhythmEstimate, 'timeSigs'>;
+type TimeSigChances = Pick<RhythmEstimate, 'timeSigs' | 'swings'>;
 
 const inFamily = (family: string) =>
   SONG_TIME_SIGS.filter((timeSig) => readTimeSig(timeSig).family === family);
 const [ODD, COMPOUND] = [inFamily('odd'), inFamily('compound')];
 const TERNARY = SONG_TIME_SIGS.filter((timeSig) => meterOf(timeSig) === 'ternary');
 
-const chanceOf = ({ timeSigs }: TimeSigChances, some: readonly SongTimeSig[]) =>
-  sum(some.map((timeSig) => timeSigs[SONG_TIME_SIGS.indexOf(timeSig)]));
+function chanceOf({ timeSigs, swings }: TimeSigChances, some: readonly SongTimeSig[]): number {
+  const longShort = swings[SWINGS.indexOf('eighth')];
+  const weight = longShort * COMPOUND_WEIGHT.longShort + (1 - longShort) * COMPOUND_WEIGHT.even;
+  const weighed = (timeSig: SongTimeSig) =>
+    timeSigs[SONG_TIME_SIGS.indexOf(timeSig)] * (COMPOUND.includes(timeSig) ? weight : 1);
+  return sum(some.map(weighed)) / sum(SONG_TIME_SIGS.map(weighed));
+}
 
 const likeliestOf = (estimate: TimeSigChances, some: readonly SongTimeSig[]) =>
   some[indexOfMax(some.map((timeSig) => chanceOf(estimate, [timeSig])))];
@@ -32,9 +40,7 @@ const likeliestTernary = (estimate: TimeSigChances) =>
 
 export function likeliestTimeSig(estimate: TimeSigChances): SongTimeSig {
   if (chanceOf(estimate, ODD) > LEAST_ODD_CHANCE) return likeliestOf(estimate, ODD);
-  return chanceOf(estimate, TERNARY) > TERNARY_HANDICAP * chanceOf(estimate, ['4/4'])
-    ? likeliestTernary(estimate)
-    : '4/4';
+  return chanceOf(estimate, TERNARY) > chanceOf(estimate, ['4/4']) ? likeliestTernary(estimate) : '4/4';
 }
 
 export function decideMeter(

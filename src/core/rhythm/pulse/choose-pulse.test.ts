@@ -11,8 +11,8 @@ test.each([
   expect(preferModerateOctave(options[0], options).bpm).toBe(expected);
 });
 
-const SIMPLE = { timeSigs: [1, 0, 0, 0, 0, 0, 0] };
-const COMPOUND = { timeSigs: [0, 0, 1, 0, 0, 0, 0] };
+const SIMPLE = { timeSigs: [1, 0, 0, 0, 0, 0, 0], swings: [1, 0, 0] };
+const COMPOUND = { timeSigs: [0, 0, 1, 0, 0, 0, 0], swings: [1, 0, 0] };
 const excerpt = (weight, chances, estimate = SIMPLE) => ({
   weight,
   hypotheses: Object.entries(chances).map(([bpm, chance]) => ({ bpm: Number(bpm), chance, estimate })),

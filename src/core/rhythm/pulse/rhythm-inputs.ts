@@ -1,5 +1,6 @@
 import { mean, zeros } from '@/lib/numbers';
 
+import { cycleContrasts } from './cycle-contrast';
 import { foldHits, sampleByBeat } from './grid';
 import { recurrence } from './recurrence';
 import { TEMPO_INPUTS, type TrackedCandidate } from './tempo-inputs';
@@ -21,7 +22,8 @@ const STEADY_SHARE = 1 / 3;
 const BAR_LAGS = [1, 2, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 12, 14, 16];
 const WHOLE_BAR_LAGS = BAR_LAGS.filter(Number.isInteger);
 const BAR_CURVES: readonly CurveName[] = ['bass', 'middle', 'treble', 'kick', 'snare', 'hat', 'chords'];
-const SIXTEENTHS = 4;
+const BAR_CYCLES = [2, 3, 4, 5, 6, 7, 8];
+const [EIGHTHS, SIXTEENTHS] = [2, 4];
 
 /** For each fine step of the beat, one number from a curve's values there in all the beats. */
 function profileOf(
@@ -93,6 +95,13 @@ export const RHYTHM_INPUTS: InputBlocks<TrackedCandidate> = {
       BAR_CURVES.flatMap((name) =>
         recurrence(sampleByBeat(cues.curves[name], beats, SIXTEENTHS), BAR_LAGS, SIXTEENTHS),
       ),
+  },
+  barContrast: {
+    size: BAR_CURVES.length * BAR_CYCLES.length,
+    measure: ({ cues, beats }) =>
+      BAR_CURVES.flatMap((name) =>
+        cycleContrasts(sampleByBeat(cues.curves[name], beats, EIGHTHS), BAR_CYCLES, EIGHTHS),
+      ).map((contrast) => Math.log(0.3 + Math.max(0, contrast))),
   },
   harmonyRecurrence: { size: WHOLE_BAR_LAGS.length, measure: harmonyRecurrence },
 };
