@@ -1,4 +1,4 @@
-import { SNARE_VOICES, type Drum, type SnareVoice, type Timekeeper } from '@/core/music/drum-part';
+import { SNARE_VOICES, type SnareVoice, type Timekeeper } from '@/core/music/drum-part';
 import { indexOfMax } from '@/lib/numbers';
 
 import type { HeardSteps } from '../part/hear-steps';
@@ -6,14 +6,17 @@ import { HEARD_TIMEKEEPERS, STROKE } from '../part/hear-strokes';
 import { cellOf } from '../part/table';
 import { PART } from '../part/use-repeats';
 
-/** Each kind's share of the votes of the steps where a drum is struck. Its scores start in the column `first`. */
-export function votesOf(
+/** The first kind is by far the commonest, and the network leans to it. Another is named from this share of the votes. */
+const RARE_KIND_SHARE = { hat: 1 / 3, snare: 0.4 };
+
+/** Which kind a drum is, by the votes of the steps where it is struck. The kinds' scores start in the column `first`. */
+function kindOf(
   { strokes, chances }: HeardSteps,
   steps: readonly number[],
-  drum: Drum,
+  drum: 'hat' | 'snare',
   first: number,
   kinds: number,
-): number[] {
+): number {
   const struck = steps.filter((step) => cellOf(chances, step, PART[drum]) > 0.5);
   const [votes, weights] = [Array<number>(kinds).fill(0), new Float64Array(kinds)];
   for (const step of struck) {
@@ -22,11 +25,11 @@ export function votesOf(
       total += weights[kind] = Math.exp(cellOf(strokes.odds, step, first + kind));
     for (let kind = 0; kind < kinds; kind++) votes[kind] += weights[kind] / total / struck.length;
   }
-  return votes;
+  return indexOfMax([RARE_KIND_SHARE[drum], ...votes.slice(1)]);
 }
 
 export const timekeeperIn = (song: HeardSteps, steps: readonly number[]): Timekeeper =>
-  HEARD_TIMEKEEPERS[indexOfMax(votesOf(song, steps, 'hat', STROKE.timekeeper, HEARD_TIMEKEEPERS.length))];
+  HEARD_TIMEKEEPERS[kindOf(song, steps, 'hat', STROKE.timekeeper, HEARD_TIMEKEEPERS.length)];
 
 export const snareVoiceIn = (song: HeardSteps, steps: readonly number[]): SnareVoice =>
-  SNARE_VOICES[indexOfMax(votesOf(song, steps, 'snare', STROKE.snareVoice, SNARE_VOICES.length))];
+  SNARE_VOICES[kindOf(song, steps, 'snare', STROKE.snareVoice, SNARE_VOICES.length)];
