@@ -1,3 +1,5 @@
+import backup from './fixtures/format-2/backup.json';
+import { readSongs } from './support/read-songs-entry';
 import { bundleForHermes, runOnHermes } from '../bench/hermes';
 import { playLoop, toLoop } from '../bench/speed/loop';
 import { timeAnalysis } from '../bench/speed/time-analysis';
@@ -15,4 +17,13 @@ test.each([
   const inNode = timeAnalysis(playLoop(loop, seconds), Date.now);
   expect(onHermes.rhythm).toEqual(inNode.rhythm);
   expect(onHermes.ranking).toEqual(inNode.ranking);
+});
+
+test('Hermes reads stored songs as Node does, and refuses the same damage', () => {
+  const songs = backup.collections.songs.filter(({ fields }) => fields.title);
+  const records = [...songs, { ...songs[0], format: 0 }, { ...songs[0], id: 'no uuid' }];
+  const reader = bundleForHermes('test/support/read-songs-entry.ts', 'reader');
+  const onHermes = runOnHermes([reader, 'print(JSON.stringify(reader.readSongs(records)))'], { records });
+  expect(onHermes.trim()).toBe(JSON.stringify(readSongs(records)));
+  expect(readSongs(records).map((read) => Boolean(read?.[1]))).toEqual([true, true, true, false, false]);
 });
