@@ -1,9 +1,10 @@
 import { memoize } from '@/lib/memoize';
 import { clamp, sum, type Numbers } from '@/lib/numbers';
 
-import { compileNetwork, INPUT_LIMIT, type Layer, type Scaling } from './run-network';
+import type { Layer } from './packed-layer';
+import { compileNetwork, INPUT_LIMIT, type Scaling } from './run-network';
 
-export { WEIGHT_STEP } from './run-network';
+export { WEIGHT_STEP } from './packed-layer';
 
 /** How many numbers each named block holds, in their order. */
 export type Layout = Readonly<Record<string, number>>;
@@ -30,7 +31,8 @@ export const layoutOf = (blocks: Readonly<Record<string, { readonly size: number
 /** Where each block starts. */
 export function offsetsOf<Name extends string>(layout: Readonly<Record<Name, number>>): Record<Name, number> {
   const sizes = Object.values<number>(layout);
-  const offsets = Object.keys(layout).map((name, block) => [name, sum(sizes, 0, block)]);
+  // `| 0` makes V8 hold them as the small whole numbers that its compiled loops expect.
+  const offsets = Object.keys(layout).map((name, block) => [name, sum(sizes, 0, block) | 0]);
   return Object.fromEntries(offsets);
 }
 

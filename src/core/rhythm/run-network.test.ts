@@ -1,4 +1,5 @@
-import { compileNetwork, INPUT_LIMIT, WEIGHT_STEP } from './run-network';
+import { WEIGHT_STEP } from './packed-layer';
+import { compileNetwork, INPUT_LIMIT } from './run-network';
 import { createRandom } from '../../../bench/synth/random';
 
 test.each([[[5, 1]], [[30, 8, 3]], [[120, 51, 17, 12]]])(

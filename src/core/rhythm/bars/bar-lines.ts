@@ -23,34 +23,44 @@ export function kindOfPlace(place: number, { places, stepsPerBar, offbeat }: Bar
   return place % places.length === offbeat ? PLACE.offbeat : PLACE.between;
 }
 
+interface Counts {
+  readonly kinds: readonly number[];
+  readonly totals: Float64Array;
+  /** For each step, whether each count jumped there, and which count led before it. */
+  readonly jumped: Uint8Array;
+  readonly leaders: Uint8Array;
+}
+
+function advance({ kinds, totals, jumped, leaders }: Counts, { values, width }: Table, step: number) {
+  const places = kinds.length;
+  const afterJump = totals[leaders[step]] - JUMP_COST;
+  for (let count = 0, place = step % places, best = -Infinity; count < places; count++) {
+    const jumps = totals[count] < afterJump;
+    const total = (jumps ? afterJump : totals[count]) + values[step * width + kinds[place]];
+    if (jumps) jumped[step * places + count] = 1;
+    totals[count] = total;
+    if (total > best) {
+      best = total;
+      leaders[step + 1] = count;
+    }
+    if (++place === places) place = 0;
+  }
+}
+
 /** The likeliest count through the whole song (Viterbi 1967). One that has a bar line on `openingStep` gains `odds` a bar. */
-function* likeliestCount(
-  { values: scores, rows: steps, width }: Table,
-  grid: BarGrid,
-  openingStep: number,
-  odds: number,
-): Sliced<number[]> {
+function* likeliestCount(scores: Table, grid: BarGrid, openingStep: number, odds: number): Sliced<number[]> {
   const { stepsPerBar } = grid;
+  const steps = scores.rows;
   const kinds = upTo(stepsPerBar).map((place) => kindOfPlace(place, grid));
   const jumped = new Uint8Array(steps * stepsPerBar);
   // Counts are kept by their place at step 0, so that going on by a step moves nothing.
   const totals = new Float64Array(stepsPerBar);
   const opening = (stepsPerBar - (openingStep % stepsPerBar)) % stepsPerBar;
   const leaders = new Uint8Array(steps + 1);
+  const counts = { kinds, totals, jumped, leaders };
   yield* eachInSlices('bars', steps, (step) => {
     totals[opening] += odds / stepsPerBar;
-    const afterJump = totals[leaders[step]] - JUMP_COST;
-    for (let count = 0, best = -Infinity; count < stepsPerBar; count++) {
-      const jumps = totals[count] < afterJump;
-      const total =
-        (jumps ? afterJump : totals[count]) + scores[step * width + kinds[(count + step) % stepsPerBar]];
-      jumped[step * stepsPerBar + count] = jumps ? 1 : 0;
-      totals[count] = total;
-      if (total > best) {
-        best = total;
-        leaders[step + 1] = count;
-      }
-    }
+    advance(counts, scores, step);
   });
   const places = upTo(steps);
   for (let step = steps - 1, count = leaders[steps]; step >= 0; step--) {

@@ -1,5 +1,5 @@
 import { compareBars } from './like-bars';
-import { steadinessIn, STEADINESS_SIZE } from './steadiness';
+import { STEADINESS_SIZE, writeSteadiness } from './steadiness';
 import { chancesOf } from './step-inputs';
 import { cellOf, upTo } from './table';
 import { tableOf } from '../../../../test/support/tables';
@@ -31,7 +31,7 @@ test('a drum holds its bands from bar to bar, and a moving bass does not', () =>
   const movementOf = (bandOfBar) => {
     const noise = tableOf(upTo(5).map((bar) => upTo(12).map((band) => Number(band === bandOfBar(bar)))));
     const row = new Float32Array(STEADINESS_SIZE);
-    steadinessIn(noise, 1)(2, row, 0);
+    writeSteadiness(noise, 1, 2, row, 0);
     return row.at(-1);
   };
   expect(movementOf(() => 1)).toBe(0);

@@ -31,25 +31,32 @@ export const OWN_SOUND_SIZE = sum(SIZES);
 
 const HERE = [0];
 
-/** For each step and drum, its log odds and then its telling columns. */
-const soundsOf = (strokes: Table, { envelopes, noise, lowEnd }: StepSounds) =>
-  fillTable('drumPart', strokes.rows, OWN_SOUND_SIZE, (step, out, at) => {
-    for (let drum = 0; drum < DRUMS.length; drum++) {
-      const telling = TELLING[DRUMS[drum]];
-      out[at++] = cellOf(strokes, step, drum);
-      copyAround(envelopes, step, HERE, telling.envelope, out, at);
-      copyAround(noise, step, HERE, telling.noise, out, (at += telling.envelope.length));
-      copyAround(lowEnd, step, HERE, telling.lowEnd, out, (at += telling.noise.length));
-      at += telling.lowEnd.length;
-    }
-  });
+/** For each drum, its log odds on a step and then its telling columns. */
+function writeSound(
+  strokes: Table,
+  { envelopes, noise, lowEnd }: StepSounds,
+  step: number,
+  out: Float32Array,
+  at: number,
+) {
+  for (let drum = 0; drum < DRUMS.length; drum++) {
+    const telling = TELLING[DRUMS[drum]];
+    out[at++] = cellOf(strokes, step, drum);
+    copyAround(envelopes, step, HERE, telling.envelope, out, at);
+    copyAround(noise, step, HERE, telling.noise, out, (at += telling.envelope.length));
+    copyAround(lowEnd, step, HERE, telling.lowEnd, out, (at += telling.noise.length));
+    at += telling.lowEnd.length;
+  }
+}
 
 /**
  * Learns this song's kick, snare and hi-hat from their clearest strokes (Yoshii, Goto and Okuno 2007), and
  * gives how any step differs from each. A bass note that passes for some kick is seldom like the song's own.
  */
 export function* learnOwnSounds(strokes: Table, chances: Table, sounds: StepSounds): Sliced<Table> {
-  const heard = yield* soundsOf(strokes, sounds);
+  const heard = yield* fillTable('drumPart', strokes.rows, OWN_SOUND_SIZE, (step, out, at) =>
+    writeSound(strokes, sounds, step, out, at),
+  );
   const models = new Float32Array(OWN_SOUND_SIZE);
   for (let drum = 0, from = 0; drum < DRUMS.length; from += SIZES[drum++]) {
     const struck = columnOf(chances, drum);

@@ -1,5 +1,5 @@
 import { STROKE } from './hear-strokes';
-import type { Table, WriteRow } from './table';
+import type { Table } from './table';
 
 /** The noise bands of the kick, and two of the snare's. */
 const BANDS = [0, 1, 2, 3, 4, 5, 7, 9];
@@ -11,28 +11,30 @@ export const STEADINESS_SIZE = BANDS.length + 1;
  * How far each band falls at the same place in the bars around, then how much they all move. A drum sounds
  * the same in every bar, and a note leaves its band when the chord changes.
  */
-export function steadinessIn({ values, rows, width }: Table, stepsPerBar: number): WriteRow {
-  const others = BARS_AWAY.map(() => 0);
-  return (step, out, at) => {
+export function writeSteadiness(
+  { values, rows, width }: Table,
+  stepsPerBar: number,
+  step: number,
+  out: Float32Array,
+  at: number,
+): void {
+  const bands = BANDS.length;
+  let movement = 0;
+  for (let i = 0; i < bands; i++) {
+    const band = BANDS[i];
+    const here = values[step * width + band];
+    let falls = 0;
     for (let bar = 0; bar < BARS_AWAY.length; bar++) {
       const away = BARS_AWAY[bar] * stepsPerBar;
       const other = step + away >= 0 && step + away < rows ? step + away : step - away;
-      others[bar] = (other >= 0 && other < rows ? other : step) * width;
+      const fall = other >= 0 && other < rows ? here - values[other * width + band] : 0;
+      const size = Math.abs(fall);
+      falls += (fall + size) / 2;
+      movement += size;
     }
-    let movement = 0;
-    for (let i = 0; i < BANDS.length; i++) {
-      const band = BANDS[i];
-      const here = values[step * width + band];
-      let falls = 0;
-      for (let bar = 0, bars = others.length; bar < bars; bar++) {
-        const fall = here - values[others[bar] + band];
-        if (fall > 0) falls += fall;
-        movement += fall > 0 ? fall : -fall;
-      }
-      out[at + i] = falls;
-    }
-    out[at + BANDS.length] = movement;
-  };
+    out[at + i] = falls;
+  }
+  out[at + bands] = movement;
 }
 
 /** Each drum, and the instrument that passes for it. */

@@ -31,9 +31,19 @@ export const around =
   (step, out, at) =>
     copyAround(table, step, offsets, columns, out, at);
 
+interface Writer {
+  readonly write: WriteRow;
+  readonly at: number;
+}
+
+function gather(writers: readonly Writer[], step: number, inputs: Float32Array): Float32Array {
+  for (let block = 0; block < writers.length; block++) writers[block].write(step, inputs, writers[block].at);
+  return inputs;
+}
+
 export function inputsByStep<Song>(blocks: StepBlocks<Song>, song: Song): StepInputs {
   const inputs = new Float32Array(widthOf(layoutOf(blocks)));
-  const writers: { readonly write: WriteRow; readonly at: number }[] = [];
+  const writers: Writer[] = [];
   let at = 0;
   for (const { size, of } of Object.values(blocks)) {
     const block = of(song);
@@ -41,11 +51,7 @@ export function inputsByStep<Song>(blocks: StepBlocks<Song>, song: Song): StepIn
     else inputs.set(block, at);
     at += size;
   }
-  return (step) => {
-    for (let block = 0; block < writers.length; block++)
-      writers[block].write(step, inputs, writers[block].at);
-    return inputs;
-  };
+  return (step) => gather(writers, step, inputs);
 }
 
 /** What a network says of every step. */
@@ -57,8 +63,11 @@ export const hearEach = (
   inputsAt: StepInputs,
 ): Sliced<Table> => fillTable(name, steps, outputs, (step, out, at) => out.set(network(inputsAt(step)), at));
 
+function writeChances(odds: Table, width: number, step: number, out: Float32Array, at: number) {
+  for (let column = 0; column < width; column++)
+    out[at + column] = sigmoid(odds.values[step * odds.width + column]);
+}
+
 /** The chances that the first columns' log odds stand for. */
-export const chancesOf = ({ values, rows, width: stride }: Table, width = stride): Sliced<Table> =>
-  fillTable('drumPart', rows, width, (step, out, at) => {
-    for (let column = 0; column < width; column++) out[at + column] = sigmoid(values[step * stride + column]);
-  });
+export const chancesOf = (odds: Table, width = odds.width): Sliced<Table> =>
+  fillTable('drumPart', odds.rows, width, (step, out, at) => writeChances(odds, width, step, out, at));

@@ -3,7 +3,7 @@ import { DRUMS } from '@/core/music/drum-part';
 import { STROKE, type Strokes } from './hear-strokes';
 import { compareBars, SUMMARY_SIZE, type BarContexts } from './like-bars';
 import { learnOwnSounds, OWN_SOUND_SIZE } from './own-sounds';
-import { OVERLAP_SIZE, overlapsIn, STEADINESS_SIZE, steadinessIn } from './steadiness';
+import { OVERLAP_SIZE, overlapsIn, STEADINESS_SIZE, writeSteadiness } from './steadiness';
 import { around, inputsByStep, rowsAt, rowsIn, type StepBlocks, type StepInputs } from './step-inputs';
 import type { StepSounds } from './step-sounds';
 import { fillTable, meanRow, rowsOf, upTo, type Table, type WriteRow } from './table';
@@ -31,14 +31,24 @@ interface Song {
 }
 
 /** The drums at these distances from a step's place, going round within its bar's row. */
+function copyPlaces(
+  { values, width }: Table,
+  bar: number,
+  place: number,
+  offsets: readonly number[],
+  out: Float32Array,
+  at: number,
+) {
+  for (let i = 0, drums = DRUMS.length; i < offsets.length; i++) {
+    const from = bar * width + (((place + offsets[i]) * drums + width) % width);
+    for (let drum = 0; drum < drums; drum++) out[at++] = values[from + drum];
+  }
+}
+
 const atPlaces =
-  ({ values, width }: Table, { places, bars: { barOfStep } }: Song, offsets: readonly number[]): WriteRow =>
-  (step, out, at) => {
-    for (let i = 0, drums = DRUMS.length; i < offsets.length; i++) {
-      const from = barOfStep[step] * width + (((places[step] + offsets[i]) * drums + width) % width);
-      for (let drum = 0; drum < drums; drum++) out[at++] = values[from + drum];
-    }
-  };
+  (table: Table, { places, bars }: Song, offsets: readonly number[]): WriteRow =>
+  (step, out, at) =>
+    copyPlaces(table, bars.barOfStep[step], places[step], offsets, out, at);
 
 /** The places that bear on one: itself, the steps, offbeats and beats beside it, and two beats on. */
 function relatedPlaces({ offbeat, places: { length: beat } }: BarGrid): number[] {
@@ -65,7 +75,10 @@ export const PART_INPUTS: StepBlocks<Song> = {
   ownSounds: { size: OWN_SOUND_SIZE, of: ({ ownSounds }) => rowsIn(ownSounds) },
   steadiness: {
     size: STEADINESS_SIZE,
-    of: ({ sounds, grid }) => steadinessIn(sounds.noise, grid.stepsPerBar),
+    of:
+      ({ sounds, grid }) =>
+      (step, out, at) =>
+        writeSteadiness(sounds.noise, grid.stepsPerBar, step, out, at),
   },
   overlaps: { size: OVERLAP_SIZE, of: ({ strokes }) => overlapsIn(strokes.chances) },
   place: { size: PLACE_KINDS, of: ({ placeKinds, places }) => rowsAt(placeKinds, (step) => places[step]) },

@@ -54,23 +54,30 @@ function toPowers(paired: Float64Array, turns: Float64Array, scale: number, powe
 }
 
 const workspaceOf = memoize((size: number) => ({
+  size,
   fft: new FFT(size / 2),
   turns: new Float64Array(size).map((_, i) => (i % 2 ? Math.sin : Math.cos)((2 * Math.PI * (i >> 1)) / size)),
   paired: new Float64Array(size),
   powers: new Float64Array(size / 2 + 1),
 }));
 
+function transform(
+  { size, fft, turns, paired, powers }: ReturnType<typeof workspaceOf>,
+  samples: Float32Array,
+  from: number,
+  scale: number,
+) {
+  fft.transform(paired, viewOf(samples, from, from + size));
+  toPowers(paired, turns, scale, powers);
+  return powers;
+}
+
 /**
  * Gives the power in each bin but the first, around one of the song's samples. Any next call overwrites it.
  * Real samples are read in place as half as many complex ones, which fft.js transforms a third faster.
  */
 export function shortTimeFft({ samples, stride }: Subband, size: number): (centre: number) => Float64Array {
-  const { fft, turns, paired, powers } = workspaceOf(size);
+  const workspace = workspaceOf(size);
   const [scale, latest] = [(2 * size * stride) ** -2, samples.length - size];
-  return (centre) => {
-    const from = clamp(centre / stride - size / 2, 0, latest) | 0;
-    fft.transform(paired, viewOf(samples, from, from + size));
-    toPowers(paired, turns, scale, powers);
-    return powers;
-  };
+  return (centre) => transform(workspace, samples, clamp(centre / stride - size / 2, 0, latest) | 0, scale);
 }
