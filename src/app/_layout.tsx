@@ -31,16 +31,20 @@ function Screens() {
 }
 
 export default function RootLayout() {
-  if (!useAppReady()) return null;
+  const { hasFonts, ready } = useAppReady();
+  // The providers' libraries load while the songs are still being read.
+  if (!hasFonts) return null;
   return (
     <GestureHandlerRootView>
       <TamaguiProvider config={tamaguiConfig} defaultTheme="dark">
-        <ThemeProvider value={navigationTheme}>
-          <Screens />
-          <AnalysisQueue />
-          <Toasts />
-          <StatusBar style="light" />
-        </ThemeProvider>
+        {ready && (
+          <ThemeProvider value={navigationTheme}>
+            <Screens />
+            <AnalysisQueue />
+            <Toasts />
+            <StatusBar style="light" />
+          </ThemeProvider>
+        )}
       </TamaguiProvider>
     </GestureHandlerRootView>
   );

@@ -9,11 +9,12 @@ import { i18n } from '@/lib/i18n';
 import { startUp } from './start-up';
 
 /** Loads the fonts and all stored data behind the splash screen, and keeps the texts in the chosen language. */
-export function useAppReady(): boolean {
+export function useAppReady(): { hasFonts: boolean; ready: boolean } {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const [started, setStarted] = useState(false);
   const { locale } = useLanguage();
-  const ready = started && (fontsLoaded || fontError !== null);
+  const hasFonts = fontsLoaded || fontError !== null;
+  const ready = started && hasFonts;
 
   useEffect(() => {
     void startUp().then(() => setStarted(true));
@@ -28,5 +29,5 @@ export function useAppReady(): boolean {
     if (ready) void hideAsync();
   }, [ready]);
 
-  return ready;
+  return { hasFonts, ready };
 }
