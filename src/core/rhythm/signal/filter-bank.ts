@@ -1,6 +1,6 @@
 // Each split is a fifth-order Butterworth made of two all-pass sections, which gives both halves of a band at
 // half its rate, and twice as loud. The upper half comes out with its spectrum mirrored.
-// A section is a lattice with one multiplication and one number to remember, so that six fit in registers.
+// A section is in direct form II, with one number to remember, so that six fit in registers.
 // Digital silence would decay into denormal numbers, which are slow, so each frame adds a faint hum.
 // The memory is stored in each frame: code after a long loop has never run when V8 compiles it, and undoes that.
 // The loops copy these into registers: Hermes would look a module's constant up for every sample.
@@ -28,14 +28,12 @@ export function splitInTwo(input: Float32Array, out: Halves, memory: Float64Arra
     let lowerSum = 0;
     let upperSum = 0;
     for (const end = to + perFrame; to < end; to++, from += 2) {
-      const first = input[from];
-      const second = input[from + 1];
-      const earlyTurn = EARLY * (first - early);
-      const lateTurn = LATE * (second - late);
-      const earlyOut = early + earlyTurn;
-      const lateOut = late + lateTurn;
-      early = first + earlyTurn;
-      late = second + lateTurn;
+      const nextEarly = input[from] - EARLY * early;
+      const nextLate = input[from + 1] - LATE * late;
+      const earlyOut = EARLY * nextEarly + early;
+      const lateOut = LATE * nextLate + late;
+      early = nextEarly;
+      late = nextLate;
       const low = lateOut + earlyOut;
       const high = lateOut - earlyOut;
       lower[to] = low;
@@ -76,41 +74,19 @@ export function splitInFour(input: Float32Array, out: Quarters, memory: Float64A
     let thirdSum = 0;
     let fourthSum = 0;
     for (const end = to + perFrame; to < end; to++, from += 4) {
-      let sample = input[from];
-      let turn = EARLY * (sample - early);
-      let earlyOut = early + turn;
-      early = sample + turn;
-      sample = input[from + 1];
-      turn = LATE * (sample - late);
-      let lateOut = late + turn;
-      late = sample + turn;
+      const midEarly = input[from] - EARLY * early;
+      const midLate = input[from + 1] - LATE * late;
+      let earlyOut = EARLY * midEarly + early;
+      let lateOut = LATE * midLate + late;
+      const low = lowEarly + EARLY * (lowEarly = lateOut + earlyOut - EARLY * lowEarly);
+      const high = highEarly + EARLY * (highEarly = lateOut - earlyOut - EARLY * highEarly);
 
-      sample = lateOut + earlyOut;
-      turn = EARLY * (sample - lowEarly);
-      const low = lowEarly + turn;
-      lowEarly = sample + turn;
-      sample = lateOut - earlyOut;
-      turn = EARLY * (sample - highEarly);
-      const high = highEarly + turn;
-      highEarly = sample + turn;
-
-      sample = input[from + 2];
-      turn = EARLY * (sample - early);
-      earlyOut = early + turn;
-      early = sample + turn;
-      sample = input[from + 3];
-      turn = LATE * (sample - late);
-      lateOut = late + turn;
-      late = sample + turn;
-
-      sample = lateOut + earlyOut;
-      turn = LATE * (sample - lowLate);
-      const nextLow = lowLate + turn;
-      lowLate = sample + turn;
-      sample = lateOut - earlyOut;
-      turn = LATE * (sample - highLate);
-      const nextHigh = highLate + turn;
-      highLate = sample + turn;
+      early = input[from + 2] - EARLY * midEarly;
+      late = input[from + 3] - LATE * midLate;
+      earlyOut = EARLY * early + midEarly;
+      lateOut = LATE * late + midLate;
+      const nextLow = lowLate + LATE * (lowLate = lateOut + earlyOut - LATE * lowLate);
+      const nextHigh = highLate + LATE * (highLate = lateOut - earlyOut - LATE * highLate);
 
       first[to] = nextLow + low;
       second[to] = nextLow - low;
