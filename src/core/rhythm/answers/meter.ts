@@ -8,11 +8,11 @@ import { SWINGS, type RhythmEstimate } from '../pulse/rhythm-estimate';
 /** Fives and sevens are rare, and the worst advice for a song in 4/4, so they must beat all the rest together. */
 const LEAST_ODD_CHANCE = 0.5;
 
-/**
- * What the chance of 6/8 or 12/8 counts for. The networks miss more of them than they invent, except where
- * the beat is long-short: that is a shuffle unless its three notes are plainly even.
- */
-const COMPOUND_WEIGHT = { even: 1.6, longShort: 0.3 };
+/** Ternary wins with this share of 4/4's chance: the networks miss far more ternary songs than they invent. */
+const TERNARY_HANDICAP = 0.6;
+
+/** A long-short beat is a shuffle unless its three notes are plainly even, so 6/8 and 12/8 count this much there. */
+const LONG_SHORT_COMPOUND = 1 / 3;
 
 type TimeSigChances = Pick<RhythmEstimate, 'timeSigs' | 'swings'>;
 
@@ -23,7 +23,7 @@ const TERNARY = SONG_TIME_SIGS.filter((timeSig) => meterOf(timeSig) === 'ternary
 
 function chanceOf({ timeSigs, swings }: TimeSigChances, some: readonly SongTimeSig[]): number {
   const longShort = swings[SWINGS.indexOf('eighth')];
-  const weight = longShort * COMPOUND_WEIGHT.longShort + (1 - longShort) * COMPOUND_WEIGHT.even;
+  const weight = 1 - longShort + longShort * LONG_SHORT_COMPOUND;
   const weighed = (timeSig: SongTimeSig) =>
     timeSigs[SONG_TIME_SIGS.indexOf(timeSig)] * (COMPOUND.includes(timeSig) ? weight : 1);
   return sum(some.map(weighed)) / sum(SONG_TIME_SIGS.map(weighed));
@@ -40,7 +40,9 @@ const likeliestTernary = (estimate: TimeSigChances) =>
 
 export function likeliestTimeSig(estimate: TimeSigChances): SongTimeSig {
   if (chanceOf(estimate, ODD) > LEAST_ODD_CHANCE) return likeliestOf(estimate, ODD);
-  return chanceOf(estimate, TERNARY) > chanceOf(estimate, ['4/4']) ? likeliestTernary(estimate) : '4/4';
+  return chanceOf(estimate, TERNARY) > TERNARY_HANDICAP * chanceOf(estimate, ['4/4'])
+    ? likeliestTernary(estimate)
+    : '4/4';
 }
 
 export function decideMeter(
