@@ -48,7 +48,17 @@ describe('by the song’s drums', () => {
       { name: expect.stringMatching(/one drop/), pedalBpm: 72, reasons: expect.arrayContaining(['oneDrop']) },
     ],
     [
-      'the same, with the drop taken for the downbeat',
+      'the same, with a faint skank and a firm snare on the drop',
+      playing({ bpm: 150 }, { kick: '7000000090000000', snare: '0000300060003000' }),
+      { name: expect.stringMatching(/one drop/), pedalBpm: 75 },
+    ],
+    [
+      'a kick after 3, with the bar line a sixteenth late',
+      playing({}, { kick: '0000000909000009', snare: '0009000000090000', hat: '0909090909090909' }),
+      { reasons: expect.arrayContaining(['kickAfter3']) },
+    ],
+    [
+      'a one drop counted twice as fast, with the drop taken for the downbeat',
       playing({ bpm: 160 }, { kick: '9000000020000000', snare: '5000500000004000' }),
       { name: expect.stringMatching(/one drop/), pedalBpm: 80 },
     ],

@@ -4,7 +4,7 @@ import { clamp, indexOfMax, sum, zeros } from '@/lib/numbers';
 
 import { GRADING } from '../grading';
 import type { SongDescription } from '../types';
-import { heardLoops, type HeardLoops } from './heard-loops';
+import { heardLoops, seemsOffTheBeat, type HeardLoops } from './heard-loops';
 import { readOneDrop } from './one-drop';
 import { DRUM_GROUPS, kindOfBar, typicalBars, type TypicalBar, type TypicalBars } from './typical-bars';
 import { mapDrums, turnBars, type WrittenBar, type WrittenLoop } from './written-loop';
@@ -12,8 +12,8 @@ import { mapDrums, turnBars, type WrittenBar, type WrittenLoop } from './written
 /** A typical bar that explains under this share of a heard one is left out, for speed. */
 const NEGLIGIBLE = 0.005;
 const LEAST_DOUBT = 0.02;
-/** The log odds, before the drums are weighed, that the bar starts between two beats that were heard. */
-const OFF_THE_BEAT = -3.5;
+/** The log odds, before the drums are weighed, that a bar which seems off the beat really is. */
+const OFF_THE_BEAT = -1;
 /** A heard chance with these odds says nothing, since most slots have no kick or snare. */
 const NEUTRAL_ODDS = { kick: 0.5, snare: 0.35, hat: 1 };
 
@@ -77,17 +77,12 @@ function inTypicalBars({ share, bars }: WrittenLoop, slots: number): WrittenLoop
   return { share, bars: bars[0].kick.length > slots ? bars.flatMap(halves) : bars };
 }
 
-/** In a fast two-beat the snare is often taken for the beat, which puts the kicks between the beats. */
-function mayBeOffTheBeat({ timeSig, swingUnit }: SongDescription, { kick }: WrittenBar): boolean {
-  const kicksOn = (sixteenth: number) => sum(kick.filter((_, slot) => slot % 4 === sixteenth));
-  return timeSig === '4/4' && swingUnit !== 'eighth' && kicksOn(2) > kicksOn(0);
-}
-
 /** The sixteenth on which the bar most likely starts: a backbeat heard on 1 and 3 is a late bar line. */
 function likeliestTurn(song: SongDescription, heard: HeardLoops, { kickAndSnare }: TypicalBars): number {
   const [mainBar] = heard.loops[0].bars;
   const barSlots = mainBar.kick.length;
-  const stride = mayBeOffTheBeat(song, mainBar) ? 2 : 4 * readTimeSig(song.timeSig).quartersPerBeat;
+  const beat = 4 * readTimeSig(song.timeSig).quartersPerBeat;
+  const stride = song.timeSig === '4/4' && song.swingUnit !== 'eighth' && seemsOffTheBeat(mainBar) ? 1 : beat;
   if (barSlots % stride !== 0) return 0;
   const logChances = Array.from({ length: barSlots / stride }, (_, turn) => {
     const fits = heard.loops.map(({ share, bars }) => {
@@ -96,7 +91,7 @@ function likeliestTurn(song: SongDescription, heard: HeardLoops, { kickAndSnare 
         share * Math.log(sum(explanations(hitOdds(bar, DRUM_GROUPS.kickAndSnare, heard.trust), kickAndSnare)))
       );
     });
-    return sum(fits) + (stride === 2 && turn % 2 === 1 ? OFF_THE_BEAT : 0);
+    return sum(fits) + ((turn * stride) % beat === 0 ? 0 : OFF_THE_BEAT);
   });
   return indexOfMax(logChances) * stride;
 }

@@ -17,7 +17,8 @@ const STATED_HATS = { eighth: [0.9, 0.03, 0.9, 0.03], sixteenth: [0.9, 0.9, 0.9,
 /** The first engine's `drumPresence` from where its accents begin to count, and to where they count in full. */
 const FAINT_DRUMS = 0.2;
 const CLEAR_DRUMS = 0.7;
-const CLEARLY_SURER = 0.6;
+/** By how much strokes in the wrong places must lead, for the typical bars to be asked about the bar line. */
+const SURER = { kicks: 0.3, besideBackbeat: 0.4, onOneAndThree: 0.6 };
 
 /** What is known of a song's drums, and how far it counts against what drummers usually play. */
 export interface HeardLoops {
@@ -43,10 +44,13 @@ function writtenBars(song: SongDescription, grid: StepGrid, row: string): number
   );
 }
 
-/** A backbeat on 1 and 3, or a two-beat whose snare was taken for the beat, which puts every kick between the beats. */
-const seemsTurned = ({ kick, snare }: WrittenBar) =>
-  at(snare, 0, 8) - at(snare, 4, 12) > CLEARLY_SURER ||
-  Math.min(kick[2], kick[6], kick[10], kick[14]) - at(kick, 0, 4, 8, 12) > CLEARLY_SURER;
+/** A two-beat's snare or a syncopated kick was taken for the beat: the kicks fall between beats, or the backbeat beside its own. */
+export const seemsOffTheBeat = ({ kick, snare }: WrittenBar): boolean =>
+  at(kick, 2, 6, 10, 14) - at(kick, 0, 4, 8, 12) > SURER.kicks ||
+  Math.max(at(snare, 3, 11), at(snare, 5, 13)) - at(snare, 4, 12) > SURER.besideBackbeat;
+
+const seemsTurned = (bar: WrittenBar) =>
+  seemsOffTheBeat(bar) || at(bar.snare, 0, 8) - at(bar.snare, 4, 12) > SURER.onOneAndThree;
 
 function fromDrumPart(song: SongDescription, part: DrumPart): HeardLoops {
   const seconds = secondsPerLoop(part);

@@ -18,6 +18,8 @@ const LEAST_KICK = 0.6;
 const LEAST_TRACE = 0.08;
 /** Without a skank, a firm snare on the drop may be a plain backbeat, so its kick must stand out clearly. */
 const CLEARLY_LONE = 0.3;
+/** A skank is no snare, so it is often heard only faintly. */
+const FAINT_SKANK = 0.25;
 const MOST_SYNCOPATION = 0.55;
 /** What is left of the bass's and the guitar's notes, which passed for kick and snare. */
 const OFF_THE_DROP = 0.3;
@@ -38,7 +40,7 @@ function dropsOn(drop: 0 | typeof DROP, kick: readonly number[], snare: readonly
   return (
     kick[drop] >= LEAST_KICK &&
     Math.max(kick[1], kick[3], kick[5], kick[7]) <= MOST_SYNCOPATION &&
-    lone >= (skank > snare[drop] ? LEAST_TRACE : CLEARLY_LONE) &&
+    lone >= (skank > Math.min(snare[drop], FAINT_SKANK) ? LEAST_TRACE : CLEARLY_LONE) &&
     rim >= LEAST_TRACE &&
     lone + rim - skank >= LEAST_EVIDENCE[drop]
   );
