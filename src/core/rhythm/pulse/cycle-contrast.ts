@@ -1,7 +1,7 @@
 import { mean, zeros } from '@/lib/numbers';
 
-/** Against the squared mean. Beats that differ very little carry no accent, however regular the difference. */
-const FAINTEST_ACCENT = 0.02;
+import { FAINTEST_ACCENT } from './recurrence';
+
 /** Keeps a curve that is all but silent, such as an absent drum's, from showing a cycle. */
 const FAINTEST_MEAN = 0.03;
 

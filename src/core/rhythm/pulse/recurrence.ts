@@ -1,7 +1,7 @@
 import { mean } from '@/lib/numbers';
 
 /** Against the squared mean. Beats that differ very little carry no accent, however regular the difference. */
-const FAINTEST_ACCENT = 0.02;
+export const FAINTEST_ACCENT = 0.02;
 
 function accentsOf(values: readonly number[], stepsPerBeat: number): Float64Array {
   const accents = new Float64Array(values);

@@ -1,9 +1,9 @@
 import { SNARE_VOICES, type SnareVoice, type Timekeeper } from '@/core/music/drum-part';
-import { indexOfMax } from '@/lib/numbers';
+import { indexOfMax, mean, softmax } from '@/lib/numbers';
 
 import type { HeardSteps } from '../part/hear-steps';
 import { HEARD_TIMEKEEPERS, STROKE } from '../part/hear-strokes';
-import { cellOf } from '../part/table';
+import { cellOf, upTo } from '../part/table';
 import { PART } from '../part/use-repeats';
 
 /** The first kind is by far the commonest, and the network leans to it. Another is named from this share of the votes. */
@@ -18,13 +18,11 @@ function kindOf(
   kinds: number,
 ): number {
   const struck = steps.filter((step) => cellOf(chances, step, PART[drum]) > 0.5);
-  const [votes, weights] = [Array<number>(kinds).fill(0), new Float64Array(kinds)];
-  for (const step of struck) {
-    let total = 0;
-    for (let kind = 0; kind < kinds; kind++)
-      total += weights[kind] = Math.exp(cellOf(strokes.odds, step, first + kind));
-    for (let kind = 0; kind < kinds; kind++) votes[kind] += weights[kind] / total / struck.length;
-  }
+  const columns = upTo(kinds);
+  const ballots = struck.map((step) =>
+    softmax(columns.map((kind) => cellOf(strokes.odds, step, first + kind))),
+  );
+  const votes = columns.map((kind) => mean(ballots.map((ballot) => ballot[kind])));
   return indexOfMax([RARE_KIND_SHARE[drum], ...votes.slice(1)]);
 }
 
