@@ -3,6 +3,7 @@ import type { PartStrokes } from '@/core/catalog/parts/types';
 import type { KnownPattern, Pattern } from '@/core/catalog/types';
 import { memoize } from '@/lib/memoize';
 
+import { hatSpan } from './matches';
 import { styleOf, stylesOf, type PatternStyle } from './style';
 
 /** A transition moves on by one part, so a player can hardly use more. */
@@ -25,7 +26,7 @@ export interface Candidate {
 
 export const toCandidate = (pattern: KnownPattern, style = styleOf(pattern)): Candidate => ({
   pattern,
-  meterKey: `${pattern.timeSig} ${pattern.swingUnit} ${pattern.groove}`,
+  meterKey: `${pattern.timeSig} ${pattern.swingUnit} ${hatSpan(pattern)}`,
   style: pattern.role === 'groove' ? style : null,
   disuse: pattern.listedSongs === 0 ? 1 : Math.max(0, 1 - Math.log1p(pattern.listedSongs) / MOST_USE),
   defaultOctave: Math.log2(pattern.defaultBpm),

@@ -190,6 +190,15 @@ describe('by style', () => {
       'brushes',
     );
   });
+
+  it.each([90, 120, 165])('leads a swung waltz at %d with brushes only when it is soft', (bpm) => {
+    const song = { bpm, meter: 'ternary', timeSig: '3/4', ...SHUFFLE };
+    const loop = { stepsPerQuarter: 3, kick: '900000000', snare: '000900900', hat: '900909900' };
+    const loud = first(playing(song, loop, 0.8));
+    expect(loud.style).not.toBe('brushes');
+    expect(loud.timeSig).toEqual(oneOf('3/4', '6/8'));
+    expect(first(playing(song, loop, 0.1))).toMatchObject({ style: 'brushes', timeSig: '3/4' });
+  });
 });
 
 describe('by what a player states', () => {

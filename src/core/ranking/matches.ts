@@ -39,6 +39,12 @@ export function swungSpan({ timeSig, swingUnit }: Metered, kinship: MeterKinship
   return swingUnit === 'eighth' ? 1 : 1 / 2;
 }
 
+/** In quarter notes, from one of the pattern's hats to the next. */
+export function hatSpan({ groove, hatsPerQuarter }: KnownPattern): number {
+  if (groove === 'sixteenth') return 1 / 4;
+  return (hatsPerQuarter ?? 2) > 1 ? 1 / 2 : 1;
+}
+
 export type FeelKinship = 'sameFeel' | 'otherSwing' | 'patternSwings' | 'patternStraight';
 
 /** `pace` is the pattern's quarter notes to one of the song's: a shuffle at double time swings sixteenths. */
@@ -65,13 +71,11 @@ export function feelMatch(
   const { feelConfidence = 100 } = song;
   if (kinship === 'sameFeel') return 1;
   if (kinship === 'otherSwing') return OTHER_SWING;
-  // Straight eighths never meet a swung sixteenth.
-  const isNeutral =
-    song.swingUnit === 'sixteenth' &&
-    pattern.groove === 'eighth' &&
-    pace <= 1 &&
-    kinship === 'patternStraight';
-  if (isNeutral && feelConfidence < 100) return NEARLY_SAME_FEEL;
+  // Hats that are no closer than the swung pairs never meet a late note.
+  const isNeutral = kinship === 'patternStraight' && swungSpan(song, 'sameMeter') * pace <= hatSpan(pattern);
+  // Elsewhere the pedal has swung patterns enough, and a straight kick would fall between swung eighths.
+  const needsNeutral = song.timeSig === '3/4' || (song.swingUnit === 'sixteenth' && feelConfidence < 100);
+  if (isNeutral && needsNeutral) return NEARLY_SAME_FEEL;
   return Math.min(NEARLY_SAME_FEEL, (100 - feelConfidence) / feelConfidence);
 }
 

@@ -5,6 +5,8 @@ import type { PatternStyle } from './style';
 
 // In likeness. One kick of three in the wrong place is about 0.1.
 const FOREIGN = 0.2;
+/** A loud band drowns brushes, however well their strokes fit. */
+const DROWNED = 0.6;
 const UNUSUAL = 0.08;
 const ELECTRONIC = 0.06;
 const OTHER_SOUND = 0.03;
@@ -36,7 +38,7 @@ export function styleCosts(song: Character): Record<PatternStyle, number> {
     beatbox: FOREIGN,
     train: by(song.twoBeat, FOREIGN, AT_HOME),
     jazz: by(song.jazzTime, UNUSUAL, AT_HOME_BY_NAME),
-    brushes: by(song.soft, FOREIGN, 0) + GENTLE * Math.max(song.gentle, song.soft * song.brushed),
+    brushes: by(song.soft, DROWNED, 0) + GENTLE * Math.max(song.gentle, song.soft * song.brushed),
     hands: by(song.gentle, FOREIGN, AT_HOME),
     drumAndBass: by(song.twoStep, FOREIGN, AT_HOME_BY_NAME),
     dance: by(song.fourOnTheFloor, FOREIGN, by(song.clubBeat, GRADING.danceCost, 0)),
