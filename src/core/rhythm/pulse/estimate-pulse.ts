@@ -1,14 +1,17 @@
 import type { WeightedExcerpt } from './choose-pulse';
 import { hearExcerpt } from './hear-excerpt';
-import { loadPulseNetworks } from './networks';
+import { loadPulseNetworks, type PulseWeights } from './networks';
 import { summarize, type PulseEstimate } from '../answers/summarize';
 import type { Excerpt } from '../signal/excerpts';
 import { measureSpectrum } from '../signal/spectrum';
 import type { Sliced } from '../types';
-import weights from '../weights.json';
+import shippedWeights from '../weights.json';
 
 /** Finds tempo, meter, groove and feel. Gives null where no excerpt holds music. */
-export function* estimatePulse(excerpts: readonly Excerpt[]): Sliced<PulseEstimate | null> {
+export function* estimatePulse(
+  excerpts: readonly Excerpt[],
+  weights: PulseWeights = shippedWeights,
+): Sliced<PulseEstimate | null> {
   const networks = yield* loadPulseNetworks(weights);
   const heard: WeightedExcerpt[] = [];
   for (const excerpt of excerpts) {
