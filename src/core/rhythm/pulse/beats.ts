@@ -29,7 +29,10 @@ export function beatStrength(curves: Curves): Float32Array {
   return strength;
 }
 
-/** Fills in, for each frame, the score of the best run of beats that ends there, and its last gap. */
+/**
+ * Fills in, for each frame, the score of the best run of beats that ends there, and its last gap. The penalties
+ * are convex, so a later frame's best beat before it is never an earlier one, and half the gaps need no try.
+ */
 function scoreRuns(
   strength: Float32Array,
   penalties: Float32Array,
@@ -38,10 +41,11 @@ function scoreRuns(
   gaps: Int16Array,
 ) {
   const longest = penalties.length - 1;
-  for (let frame = 0, count = strength.length; frame < count; frame++) {
+  for (let frame = 0, earliest = 0, count = strength.length; frame < count; frame++) {
     let best = frame < longest ? 0 : -Infinity;
     let bestGap = 0;
-    for (let gap = shortest, end = frame < longest ? frame : longest; gap <= end; gap++) {
+    const reach = frame - earliest;
+    for (let gap = shortest, end = reach < longest ? reach : longest; gap <= end; gap++) {
       const score = scores[frame - gap] - penalties[gap];
       if (score > best) {
         best = score;
@@ -50,6 +54,7 @@ function scoreRuns(
     }
     scores[frame] = best + strength[frame];
     gaps[frame] = bestGap;
+    if (bestGap > 0) earliest = frame - bestGap;
   }
 }
 
