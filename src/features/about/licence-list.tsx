@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Copy } from '@/components/ui/copy';
 import { ActionRow, RowDivider } from '@/components/ui/group';
@@ -9,8 +10,19 @@ import { space } from '@/constants/theme';
 // scripts/make-licences.ts writes it. Works under the very same text share an entry.
 import licences from './licences.json';
 
+type Licence = (typeof licences)[number];
+
+/** Dozens of names would fill the screen, so a larger group's are listed above its text. */
+const MOST_NAMES_IN_ROW = 2;
+
+const isGroup = ({ names }: Licence) => names.length > MOST_NAMES_IN_ROW;
+
+const paragraphsOf = (licence: Licence) =>
+  isGroup(licence) ? [licence.names.join(', '), ...licence.paragraphs] : licence.paragraphs;
+
 export function LicenceList() {
-  const [opened, setOpened] = useState<(typeof licences)[number] | null>(null);
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState<Licence | null>(null);
   return (
     <PageList
       room={0}
@@ -20,14 +32,18 @@ export function LicenceList() {
       renderItem={({ item }) => (
         <>
           <ActionRow
-            label={item.names.join(', ')}
+            label={
+              isGroup(item)
+                ? t('about.licences.group', { name: item.names[0], others: item.names.length - 1 })
+                : item.names.join(', ')
+            }
             hint={item.licence}
             aria-expanded={item === opened}
             onPress={() => setOpened(item === opened ? null : item)}>
             <Icon name={item === opened ? 'chevron-up' : 'chevron-down'} tone="quiet" />
           </ActionRow>
           {item === opened &&
-            item.paragraphs.map((paragraph, index) => (
+            paragraphsOf(item).map((paragraph, index) => (
               <Copy
                 key={index}
                 kind="note"
